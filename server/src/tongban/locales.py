@@ -1,0 +1,6 @@
+from enum import StrEnum
+
+
+class Locale(StrEnum):
+    ZH = "zh"
+    EN = "en"

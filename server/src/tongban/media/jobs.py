@@ -1,0 +1,3 @@
+from tongban.jobs import Job
+
+JOBS: list[Job] = []

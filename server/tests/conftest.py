@@ -1,0 +1,17 @@
+pytest_plugins = [
+    "tests.support.app_fixtures",
+    "tests.support.database_fixtures",
+    "tests.support.factory_fixtures",
+    "tests.support.recorder_fixtures",
+    "tests.activity.fixtures",
+    "tests.approvals.fixtures",
+    "tests.attendance.fixtures",
+    "tests.comments.fixtures",
+    "tests.media.fixtures",
+    "tests.notifications.fixtures",
+    "tests.projects.fixtures",
+    "tests.search.fixtures",
+    "tests.staff.fixtures",
+    "tests.tasks.fixtures",
+    "tests.workbench.fixtures",
+]
