@@ -1,0 +1,21 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tongban.approvals.models import ApprovalRequest, RequestState
+from tongban.pagination import AnySelect
+
+
+def build_approved_leave_statement(company_id: UUID, start_date: date, end_date: date) -> AnySelect:
+    """Select the approved leave that overlaps the period. All dates are inclusive."""
+    return select(
+        ApprovalRequest.submitter_id.label("user_id"),
+        ApprovalRequest.leave_start.label("start_date"),
+        ApprovalRequest.leave_end.label("end_date"),
+    ).where(
+        ApprovalRequest.company_id == company_id,
+        ApprovalRequest.state == RequestState.APPROVED,
+        ApprovalRequest.leave_end >= start_date,
+        ApprovalRequest.leave_start <= end_date,
+    )
