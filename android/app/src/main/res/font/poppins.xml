@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<font-family xmlns:app="http://schemas.android.com/apk/res-auto">
+    <font app:font="@font/poppins_medium" app:fontStyle="normal" app:fontWeight="500" />
+    <font app:font="@font/poppins_semibold" app:fontStyle="normal" app:fontWeight="600" />
+</font-family>
