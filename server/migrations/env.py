@@ -5,7 +5,7 @@ from sqlalchemy import Connection
 
 from tongban.database import create_database_engine
 from tongban.model_registry import metadata
-from tongban.settings import DatabaseSettings
+from tongban.settings import DatabaseSettings, load_settings
 
 
 def run_migrations(connection: Connection) -> None:
@@ -15,7 +15,10 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_run_migrations() -> None:
-    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    database_url = (
+        context.config.attributes.get("database_url")
+        or load_settings(DatabaseSettings).database_url
+    )
     engine = create_database_engine(database_url)
     try:
         async with engine.connect() as connection:

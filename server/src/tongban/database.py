@@ -1,5 +1,7 @@
 """The engine, the session factory and the building blocks of every model."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
@@ -72,3 +74,14 @@ def create_session_factory(engine: AsyncEngine, job_queue: JobQueue) -> SessionF
     return async_sessionmaker(
         engine, class_=JobEnqueuingSession, job_queue=job_queue, expire_on_commit=False
     )
+
+
+@asynccontextmanager
+async def open_standalone_session(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Yield a session with an engine of its own and no job queue, for a one-off command."""
+    engine = create_database_engine(database_url)
+    try:
+        async with AsyncSession(engine, expire_on_commit=False) as db_session:
+            yield db_session
+    finally:
+        await engine.dispose()

@@ -1,9 +1,9 @@
 """Configuration, read from environment variables or a `.env` file in the working directory."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Literal, TypeVar
 
-from pydantic import AnyHttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic import AnyHttpUrl, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -44,7 +44,7 @@ class Settings(DatabaseSettings):
     database_pool_size: PositiveInt = 10
     hourly_code_requests_per_email: PositiveInt = 10
     hourly_code_requests_per_client: PositiveInt = 1000
-    hourly_failed_sign_ins_per_email: PositiveInt = 20
+    hourly_failed_sign_ins_per_email: PositiveInt = 10
     hourly_failed_sign_ins_per_client: PositiveInt = 1000
 
     @field_validator("secret_key")
@@ -72,3 +72,15 @@ class ProductionSettings(Settings, SmtpSettings):
 
     redis_url: str
     media_directory: Path
+
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class` from the environment, or exit with one line per invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        raise SystemExit("\n".join(["Invalid settings:", *lines])) from None

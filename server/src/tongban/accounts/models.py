@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tongban.database import Base, PrimaryKey, build_enum_type
-from tongban.locales import Locale
+from tongban.locales import DEFAULT_LOCALE, Locale
 
 
 class Role(StrEnum):
@@ -33,7 +33,7 @@ class User(Base):
     # True until the user has entered a name; `name` is then the local part of `email`.
     needs_profile: Mapped[bool] = mapped_column(default=True)
     role: Mapped[Role] = mapped_column(build_enum_type(Role), default=Role.EMPLOYEE)
-    locale: Mapped[Locale] = mapped_column(build_enum_type(Locale), default=Locale.ZH)
+    locale: Mapped[Locale] = mapped_column(build_enum_type(Locale), default=DEFAULT_LOCALE)
     password_hash: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
@@ -42,6 +42,10 @@ class User(Base):
     first_signed_in_at: Mapped[datetime | None]
     deactivated_at: Mapped[datetime | None]
     invitation_revoked_at: Mapped[datetime | None]
+
+    def set_name(self, name: str) -> None:
+        self.name = name
+        self.needs_profile = False
 
 
 class UserSession(Base):

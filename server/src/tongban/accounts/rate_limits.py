@@ -1,0 +1,79 @@
+"""Fixed-window rate limits, counted in PostgreSQL so that all workers share them."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from enum import StrEnum
+
+from sqlalchemy import case, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tongban.accounts.models import RateLimitCounter
+from tongban.errors import RateLimitError
+from tongban.settings import Settings
+
+RATE_LIMIT_WINDOW = timedelta(hours=1)
+
+
+class AttemptKind(StrEnum):
+    """Each kind has its own counters, so wrong passwords do not block a code sign-in."""
+
+    CODE_REQUEST = "code_request"
+    CODE_CHECK = "code_check"
+    PASSWORD_CHECK = "password_check"
+
+
+@dataclass(frozen=True)
+class RateLimiter:
+    """Counts the attempts of one request per e-mail address and per client address."""
+
+    db_session: AsyncSession
+    settings: Settings
+    client_address: str
+    now: datetime
+
+    async def consume_attempt(self, kind: AttemptKind, email: str) -> None:
+        """Count an attempt and commit, or raise `RateLimitError`.
+
+        Committing first makes the count survive a failed request and bound concurrent ones.
+        """
+        for key, limit in self._get_limits_by_key(kind, email).items():
+            if await self._increment_counter(key) > limit:
+                raise RateLimitError("rate_limited", f"Too many attempts of kind={kind}")
+        await self.db_session.commit()
+
+    async def refund_attempt(self, kind: AttemptKind, email: str) -> None:
+        """Undo `consume_attempt` after a success, so that only failures count."""
+        for key in self._get_limits_by_key(kind, email):
+            await self.db_session.execute(
+                update(RateLimitCounter)
+                .where(RateLimitCounter.key == key)
+                .values(attempt_count=RateLimitCounter.attempt_count - 1)
+            )
+
+    def _get_limits_by_key(self, kind: AttemptKind, email: str) -> dict[str, int]:
+        if kind == AttemptKind.CODE_REQUEST:
+            client_limit = self.settings.hourly_code_requests_per_client
+            email_limit = self.settings.hourly_code_requests_per_email
+        else:
+            client_limit = self.settings.hourly_failed_sign_ins_per_client
+            email_limit = self.settings.hourly_failed_sign_ins_per_email
+        return {
+            f"{kind}:client:{self.client_address}": client_limit,
+            f"{kind}:email:{email}": email_limit,
+        }
+
+    async def _increment_counter(self, key: str) -> int:
+        window_end = self.now + RATE_LIMIT_WINDOW
+        is_expired = RateLimitCounter.expires_at <= self.now
+        next_values = {
+            "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
+            "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
+        }
+        statement = (
+            insert(RateLimitCounter)
+            .values(key=key, attempt_count=1, expires_at=window_end)
+            .on_conflict_do_update(index_elements=[RateLimitCounter.key], set_=next_values)
+            .returning(RateLimitCounter.attempt_count)
+        )
+        return (await self.db_session.scalars(statement)).one()

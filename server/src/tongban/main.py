@@ -1,0 +1,22 @@
+"""The production entry point of `uvicorn tongban.main:app`."""
+
+from tongban.accounts.codes import StoredCodeVerifier
+from tongban.app import create_app
+from tongban.app_context import Adapters
+from tongban.celery_jobs import CeleryJobQueue
+from tongban.clock import SystemClock
+from tongban.media.storage import DiskMediaStorage
+from tongban.request_logging import configure_logging
+from tongban.settings import ProductionSettings, load_settings
+
+configure_logging()
+settings = load_settings(ProductionSettings)
+app = create_app(
+    settings,
+    Adapters(
+        job_queue=CeleryJobQueue(settings.redis_url),
+        code_verifier=StoredCodeVerifier(settings.secret_key),
+        media_storage=DiskMediaStorage(settings.media_directory),
+        clock=SystemClock(),
+    ),
+)
