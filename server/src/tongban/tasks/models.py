@@ -1,0 +1,126 @@
+from datetime import date, datetime
+from enum import StrEnum
+from typing import TypedDict
+from uuid import UUID
+
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    and_,
+    func,
+    text,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tongban.database import Base, CompanyId, PrimaryKey, build_enum_type
+
+MAX_TITLE_LENGTH = 100
+MAX_CHECKLIST_ITEM_COUNT = 50
+
+
+class TaskStatus(StrEnum):
+    TODO = "todo"
+    DOING = "doing"
+    DONE = "done"
+
+
+class TaskPriority(StrEnum):
+    LOW = "low"
+    NORMAL = "normal"
+    HIGH = "high"
+
+
+class TaskAction(StrEnum):
+    """A right on a task. `EDIT` includes the status, the checklist and the attachments."""
+
+    EDIT = "edit"
+    DELETE = "delete"
+    COMMENT = "comment"
+
+
+OPEN_STATUSES = [TaskStatus.TODO, TaskStatus.DOING]
+
+
+class StoredChecklistItem(TypedDict):
+    """An element of `Task.checklist`. `id` is unique within its task."""
+
+    id: str
+    text: str
+    is_done: bool
+
+
+class Task(Base):
+    __tablename__ = "tasks"
+    __table_args__ = (
+        CheckConstraint(
+            f"char_length(title) BETWEEN 1 AND {MAX_TITLE_LENGTH}", name="title_length"
+        ),
+        CheckConstraint(
+            f"jsonb_array_length(checklist) <= {MAX_CHECKLIST_ITEM_COUNT}", name="checklist_length"
+        ),
+        CheckConstraint(
+            "(status = 'done') = (completed_at IS NOT NULL)", name="completed_at_matches_status"
+        ),
+        Index(None, "project_id", "status", "due_date"),
+        Index(None, "assignee_id", "status", "due_date"),
+        Index(None, "company_id", "sequence_number"),
+        Index("ix_tasks_default_order", "company_id", text("completed_at DESC"), "due_date"),
+        Index(
+            "ix_tasks_title_trigrams",
+            "title",
+            postgresql_using="gin",
+            postgresql_ops={"title": "gin_trgm_ops"},
+        ),
+        # Serves search terms that are shorter than a trigram, as most Chinese words are.
+        Index(
+            "ix_tasks_title_characters",
+            text("string_to_array(lower(title), NULL::text)"),
+            postgresql_using="gin",
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    company_id: Mapped[CompanyId]
+    project_id: Mapped[UUID | None] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
+    # Insertion order, which `created_at` does not give for the tasks of one bulk call.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(server_default="")
+    assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # The user who last set `assignee_id`.
+    assigner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    due_date: Mapped[date | None]
+    priority: Mapped[TaskPriority] = mapped_column(
+        build_enum_type(TaskPriority), default=TaskPriority.NORMAL
+    )
+    status: Mapped[TaskStatus] = mapped_column(build_enum_type(TaskStatus), default=TaskStatus.TODO)
+    checklist: Mapped[list[StoredChecklistItem]] = mapped_column(JSONB, server_default="[]")
+    checklist_item_count: Mapped[int] = mapped_column(
+        Computed("jsonb_array_length(checklist)", persisted=True)
+    )
+    checklist_done_count: Mapped[int] = mapped_column(
+        Computed(
+            "jsonb_array_length(jsonb_path_query_array(checklist, '$[*] ? (@.is_done == true)'))",
+            persisted=True,
+        )
+    )
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    completed_at: Mapped[datetime | None]
+    # When the current assignee first opened the task; a reassignment clears it.
+    assignee_read_at: Mapped[datetime | None]
+
+
+IS_TASK_OPEN = Task.status.in_(OPEN_STATUSES)
+
+
+def build_overdue_condition(today: date) -> ColumnElement[bool]:
+    """Return a condition that is false, never NULL, for a task without a due date."""
+    return and_(IS_TASK_OPEN, Task.due_date.is_not(None), Task.due_date < today)

@@ -1,0 +1,126 @@
+"""Who can see and change a task."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tongban.accounts.actor import Actor
+from tongban.accounts.models import User
+from tongban.errors import ForbiddenError, NotFoundError
+from tongban.projects.access import (
+    build_project_membership,
+    can_manage_project,
+    check_project_is_active,
+    get_writable_project,
+    select_project_viewer_ids,
+)
+from tongban.projects.models import Project
+from tongban.tasks.models import Task, TaskAction
+
+OWNER_ACTIONS = [TaskAction.EDIT, TaskAction.DELETE, TaskAction.COMMENT]
+ASSIGNEE_ACTIONS = [TaskAction.EDIT, TaskAction.COMMENT]
+VIEWER_ACTIONS = [TaskAction.COMMENT]
+
+
+def build_visibility_condition(user: Actor) -> ColumnElement[bool]:
+    is_in_company = Task.company_id == user.company_id
+    if user.is_admin:
+        return is_in_company
+    is_own_task = or_(Task.assignee_id == user.id, Task.creator_id == user.id)
+    is_project_member = build_project_membership(user.id, Task.project_id)
+    return and_(is_in_company, or_(is_project_member, and_(Task.project_id.is_(None), is_own_task)))
+
+
+def get_allowed_actions(
+    user: Actor, creator_id: UUID, assignee_id: UUID, manager_id: UUID | None
+) -> list[TaskAction]:
+    """Return the rights of `user` on a visible task that is not in an archived project."""
+    if user.id == creator_id or can_manage_project(user, manager_id):
+        return OWNER_ACTIONS
+    return ASSIGNEE_ACTIONS if user.id == assignee_id else VIEWER_ACTIONS
+
+
+async def get_visible_task(db_session: AsyncSession, user: Actor, task_id: UUID) -> Task:
+    task = await db_session.scalar(
+        select(Task).where(Task.id == task_id, build_visibility_condition(user))
+    )
+    if task is None:
+        raise NotFoundError(f"task_id={task_id} was not found")
+    return task
+
+
+async def lock_tasks(
+    db_session: AsyncSession, user: Actor, task_ids: Collection[UUID], action: TaskAction
+) -> list[Task]:
+    """Lock `task_ids` for `action` and return them in the same order.
+
+    Raises 404, 409 or 403 for the first task that is not visible, is in an archived project,
+    or does not allow `action`.
+    """
+    projects = await _lock_projects_of_tasks(db_session, user, task_ids)
+    statement = (
+        select(Task)
+        .where(Task.id.in_(task_ids), build_visibility_condition(user))
+        # A fixed lock order prevents deadlocks between bulk calls.
+        .order_by(Task.id)
+        .with_for_update(key_share=True)
+    )
+    tasks = {task.id: task for task in await db_session.scalars(statement)}
+    for task_id in task_ids:
+        task = tasks.get(task_id)
+        if task is None:
+            raise NotFoundError(f"task_id={task_id} was not found")
+        if task.project_id is not None and task.project_id not in projects:
+            # A concurrent transaction moved the task between the two statements.
+            projects[task.project_id] = await get_writable_project(
+                db_session, user, task.project_id
+            )
+        _check_action_is_allowed(user, task, projects.get(task.project_id), action)
+    return [tasks[task_id] for task_id in task_ids]
+
+
+async def lock_task(
+    db_session: AsyncSession, user: Actor, task_id: UUID, action: TaskAction
+) -> Task:
+    (task,) = await lock_tasks(db_session, user, [task_id], action)
+    return task
+
+
+async def lock_commentable_task(db_session: AsyncSession, user: Actor, task_id: UUID) -> Task:
+    return await lock_task(db_session, user, task_id, TaskAction.COMMENT)
+
+
+async def get_task_viewer_ids(db_session: AsyncSession, task: Task) -> set[UUID]:
+    """Return the active users who can see `task`."""
+    project_ids = [task.project_id] if task.project_id else []
+    participant_ids = [] if task.project_id else [task.creator_id, task.assignee_id]
+    viewer_ids = await db_session.scalars(select_project_viewer_ids(task.company_id, project_ids))
+    statement = select(User.id).where(User.id.in_([*viewer_ids, *participant_ids]), User.active)
+    return set(await db_session.scalars(statement))
+
+
+async def _lock_projects_of_tasks(
+    db_session: AsyncSession, user: Actor, task_ids: Collection[UUID]
+) -> dict[UUID | None, Project]:
+    project_ids = select(Task.project_id).where(Task.id.in_(task_ids))
+    statement = (
+        select(Project)
+        .where(Project.id.in_(project_ids), Project.company_id == user.company_id)
+        .order_by(Project.id)
+        .with_for_update(read=True, key_share=True)
+    )
+    return {project.id: project for project in await db_session.scalars(statement)}
+
+
+def _check_action_is_allowed(
+    user: Actor, task: Task, project: Project | None, action: TaskAction
+) -> None:
+    if project is not None:
+        check_project_is_active(project.id, project.status)
+    manager_id = project.manager_id if project else None
+    if action not in get_allowed_actions(user, task.creator_id, task.assignee_id, manager_id):
+        raise ForbiddenError(
+            "task_action_forbidden", f"user_id={user.id} cannot {action} task_id={task.id}"
+        )
