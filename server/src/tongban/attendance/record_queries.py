@@ -1,0 +1,51 @@
+from collections.abc import Collection
+from datetime import timedelta, timezone
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tongban.attendance.capture_time import MAX_UNFLAGGED_UPLOAD_DELAY
+from tongban.attendance.date_ranges import DateRange
+from tongban.attendance.enums import RecordFlag, RecordKind
+from tongban.attendance.models import AttendanceRecord
+from tongban.attendance.schemas import AttendanceRecordResponse
+from tongban.pagination import RowValues, fetch_rows
+
+IS_UPLOAD_DELAYED = AttendanceRecord.received_at - AttendanceRecord.at > MAX_UNFLAGGED_UPLOAD_DELAY
+
+
+async def list_records(
+    db_session: AsyncSession, company_id: UUID, user_ids: Collection[UUID], date_range: DateRange
+) -> list[AttendanceRecordResponse]:
+    """Return the records of `user_ids` by date, with a check-in before its check-out."""
+    rows = await fetch_rows(
+        db_session,
+        select(AttendanceRecord.__table__, IS_UPLOAD_DELAYED.label("is_upload_delayed"))
+        .where(
+            AttendanceRecord.company_id == company_id,
+            AttendanceRecord.user_id.in_(user_ids),
+            AttendanceRecord.date.between(date_range.start_date, date_range.end_date),
+        )
+        .order_by(AttendanceRecord.user_id, AttendanceRecord.date, AttendanceRecord.kind),
+    )
+    check_in_keys = {(row["user_id"], row["date"]) for row in rows if row["kind"] == RecordKind.IN}
+    return [
+        _build_record_response(row, has_check_in=(row["user_id"], row["date"]) in check_in_keys)
+        for row in rows
+    ]
+
+
+def _build_record_response(row: RowValues, *, has_check_in: bool) -> AttendanceRecordResponse:
+    utc_offset = timezone(timedelta(minutes=row["utc_offset_minutes"]))
+    flag_states = {
+        RecordFlag.DELAYED_UPLOAD: row["is_upload_delayed"],
+        RecordFlag.MOCKED_LOCATION: row["is_location_mocked"],
+        RecordFlag.MISSING_CHECK_IN: not has_check_in,
+    }
+    derived_values = {
+        "at": row["at"].astimezone(utc_offset),
+        "received_at": row["received_at"].astimezone(utc_offset),
+        "flags": [flag for flag, is_set in flag_states.items() if is_set],
+    }
+    return AttendanceRecordResponse.model_validate(row | derived_values)
