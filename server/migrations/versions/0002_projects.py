@@ -39,7 +39,11 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["manager_id"], ["users.id"]),
         sa.ForeignKeyConstraint(["creator_id"], ["users.id"]),
     )
-    op.create_index(None, "projects", ["company_id", "status", "last_activity_at"])
+    op.create_index(
+        "ix_projects_company_id_status_last_activity_at",
+        "projects",
+        ["company_id", "status", sa.text("last_activity_at DESC"), "id"],
+    )
     op.create_index(None, "projects", ["company_id", "status", "due_date", "id"])
     op.create_index(
         "ix_projects_company_id_status_name",

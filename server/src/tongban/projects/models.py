@@ -27,7 +27,13 @@ class Project(Base):
             initially="DEFERRED",
             use_alter=True,
         ),
-        Index(None, "company_id", "status", "last_activity_at"),
+        Index(
+            "ix_projects_company_id_status_last_activity_at",
+            "company_id",
+            "status",
+            text("last_activity_at DESC"),
+            "id",
+        ),
         Index(None, "company_id", "status", "due_date", "id"),
         Index("ix_projects_company_id_status_name", "company_id", "status", text("lower(name)")),
     )

@@ -14,6 +14,7 @@ from tongban.schemas import (
     Name,
     RequestModel,
     ResponseModel,
+    SearchText,
 )
 
 MAX_SHIFT_DAYS = 3650
@@ -35,6 +36,12 @@ class ProjectAction(StrEnum):
     ARCHIVE = "archive"
     UNARCHIVE = "unarchive"
     DELETE = "delete"
+
+
+class ProjectFilters(RequestModel):
+    status: ProjectStatus | None = None
+    query: SearchText = ""
+    sort: ProjectSort = ProjectSort.RECENT
 
 
 class ProjectCreate(RequestModel):
@@ -94,10 +101,15 @@ class ProjectResponse(ProjectSummary):
     company_id: UUID
     description: str
     created_at: datetime
-    earliest_task_due_date: date | None
     member_ids: list[UUID]
     members: list[ProjectMemberResponse]
     allowed_actions: list[ProjectAction]
+
+
+class DuplicatedProject(ProjectResponse):
+    """`reassigned_task_count` tasks went to the manager, because their assignee is not eligible."""
+
+    reassigned_task_count: int
 
 
 class BurnUpPoint(ResponseModel):

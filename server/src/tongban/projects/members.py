@@ -1,0 +1,211 @@
+"""Changes to a project's members and manager."""
+
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tongban.accounts.actor import Actor
+from tongban.accounts.models import User
+from tongban.activity.models import ActivityKind
+from tongban.activity.service import ActivityEntry, build_change_entries, record_activities
+from tongban.errors import ConflictError, InvalidInputError, NotFoundError
+from tongban.notifications.kinds import NotificationKind, NotificationTarget, TargetType
+from tongban.notifications.service import notify_users
+from tongban.projects.access import (
+    get_active_member_ids,
+    get_managed_project,
+    publish_project_event,
+)
+from tongban.projects.models import MAX_MEMBER_COUNT, Project, ProjectMember, ProjectStatus
+from tongban.tasks.models import IS_TASK_OPEN, Task
+
+
+async def add_members(
+    db_session: AsyncSession, user: Actor, project_id: UUID, user_ids: list[UUID], now: datetime
+) -> None:
+    project = await get_managed_project(db_session, user, project_id)
+    await check_users_are_active(db_session, user.company_id, user_ids, field="userIds")
+    added_ids = await _add_memberships(db_session, user, [project.id], user_ids, now)
+    await notify_about_project(
+        db_session, user, project, NotificationKind.PROJECT_MEMBER_ADDED, added_ids, now
+    )
+
+
+async def join_projects(
+    db_session: AsyncSession,
+    user: Actor,
+    project_ids: Collection[UUID],
+    member_id: UUID,
+    now: datetime,
+) -> None:
+    """Add `member_id` to `project_ids`. The caller has authorized `user` and validated the ids."""
+    if project_ids:
+        await _add_memberships(db_session, user, project_ids, [member_id], now)
+
+
+async def remove_member(
+    db_session: AsyncSession,
+    user: Actor,
+    project_id: UUID,
+    *,
+    member_id: UUID,
+    reassign_to_id: UUID | None,
+    now: datetime,
+) -> None:
+    """Remove `member_id` and validate `reassign_to_id`. The caller reassigns the open tasks."""
+    project = await get_managed_project(db_session, user, project_id)
+    if member_id == project.manager_id:
+        raise ConflictError(
+            "manager_not_removable", f"user_id={member_id} manages project_id={project_id}"
+        )
+    # Precedes the delete, so that the removed member is among the recipients.
+    await publish_project_event(db_session, user.company_id, [project_id], ["Task", "Notification"])
+    removed_id = await db_session.scalar(
+        delete(ProjectMember)
+        .where(ProjectMember.project_id == project_id, ProjectMember.user_id == member_id)
+        .returning(ProjectMember.user_id)
+    )
+    if removed_id is None:
+        raise NotFoundError(f"user_id={member_id} is not a member of project_id={project_id}")
+    if reassign_to_id is None:
+        await _check_no_open_tasks(db_session, project_id, member_id)
+    else:
+        await check_is_active_member(db_session, project_id, reassign_to_id, field="reassignToId")
+    entry = ActivityEntry(ActivityKind.MEMBER_REMOVED, project_id, old_value=member_id)
+    await record_activities(db_session, user, [entry], now)
+
+
+async def count_managed_projects(db_session: AsyncSession, user_id: UUID) -> int:
+    """Return the number of active projects that `user_id` manages."""
+    statement = select(func.count()).where(
+        Project.manager_id == user_id, Project.status == ProjectStatus.ACTIVE
+    )
+    return (await db_session.scalars(statement)).one()
+
+
+async def transfer_managed_projects(
+    db_session: AsyncSession, user: Actor, from_user_id: UUID, to_user_id: UUID, now: datetime
+) -> list[Project]:
+    """Make `to_user_id` the manager of the active projects of `from_user_id`, and return them."""
+    statement = (
+        select(Project)
+        .where(
+            Project.company_id == user.company_id,
+            Project.manager_id == from_user_id,
+            Project.status == ProjectStatus.ACTIVE,
+        )
+        .order_by(Project.id)
+        .with_for_update()
+    )
+    projects = list(await db_session.scalars(statement))
+    await join_projects(db_session, user, [project.id for project in projects], to_user_id, now)
+    entries = []
+    for project in projects:
+        entries += build_change_entries(
+            ActivityKind.PROJECT_UPDATED, project, {"manager_id": to_user_id}, project_id=project.id
+        )
+        project.manager_id = to_user_id
+        await notify_about_project(
+            db_session, user, project, NotificationKind.PROJECT_MANAGER_ASSIGNED, [to_user_id], now
+        )
+    await record_activities(db_session, user, entries, now)
+    return projects
+
+
+async def insert_memberships(
+    db_session: AsyncSession,
+    company_id: UUID,
+    project_ids: Collection[UUID],
+    user_ids: Collection[UUID],
+) -> list[ProjectMember]:
+    """Make each of `user_ids` a member of each of `project_ids`, and return the new rows."""
+    rows = [
+        {"company_id": company_id, "project_id": project_id, "user_id": user_id}
+        for project_id in project_ids
+        for user_id in dict.fromkeys(user_ids)
+    ]
+    statement = insert(ProjectMember).on_conflict_do_nothing().returning(ProjectMember)
+    memberships = list(await db_session.scalars(statement, rows))
+    oversized_project_id = await db_session.scalar(
+        select(ProjectMember.project_id)
+        .where(ProjectMember.project_id.in_(project_ids))
+        .group_by(ProjectMember.project_id)
+        .having(func.count() > MAX_MEMBER_COUNT)
+    )
+    if oversized_project_id is not None:
+        raise InvalidInputError(
+            "too_many_members",
+            f"project_id={oversized_project_id} would exceed {MAX_MEMBER_COUNT} members",
+        )
+    return memberships
+
+
+async def check_users_are_active(
+    db_session: AsyncSession, company_id: UUID, user_ids: Collection[UUID], *, field: str
+) -> None:
+    active_ids = await db_session.scalars(
+        select(User.id).where(User.id.in_(user_ids), User.company_id == company_id, User.active)
+    )
+    invalid_ids = set(user_ids).difference(active_ids)
+    if invalid_ids:
+        raise InvalidInputError(
+            "invalid_member",
+            f"user_id={min(invalid_ids)} is not an active user of the company",
+            field=field,
+        )
+
+
+async def check_is_active_member(
+    db_session: AsyncSession, project_id: UUID, user_id: UUID, *, field: str
+) -> None:
+    if user_id not in await get_active_member_ids(db_session, project_id):
+        raise InvalidInputError(
+            "not_project_member",
+            f"user_id={user_id} is not an active member of project_id={project_id}",
+            field=field,
+        )
+
+
+async def notify_about_project(
+    db_session: AsyncSession,
+    user: Actor,
+    project: Project,
+    kind: NotificationKind,
+    user_ids: list[UUID],
+    now: datetime,
+) -> None:
+    target = NotificationTarget(TargetType.PROJECT, project.id, project.name)
+    await notify_users(db_session, user, kind=kind, user_ids=user_ids, target=target, now=now)
+
+
+async def _add_memberships(
+    db_session: AsyncSession,
+    user: Actor,
+    project_ids: Collection[UUID],
+    user_ids: Collection[UUID],
+    now: datetime,
+) -> list[UUID]:
+    """Insert, record and publish memberships. Return the user id of each new one."""
+    memberships = await insert_memberships(db_session, user.company_id, project_ids, user_ids)
+    entries = [
+        ActivityEntry(ActivityKind.MEMBER_ADDED, row.project_id, new_value=row.user_id)
+        for row in memberships
+    ]
+    await record_activities(db_session, user, entries, now)
+    await publish_project_event(db_session, user.company_id, project_ids, ["Task"])
+    return [row.user_id for row in memberships]
+
+
+async def _check_no_open_tasks(db_session: AsyncSession, project_id: UUID, user_id: UUID) -> None:
+    open_task_exists = exists().where(
+        Task.project_id == project_id, Task.assignee_id == user_id, IS_TASK_OPEN
+    )
+    if await db_session.scalar(select(open_task_exists)):
+        raise ConflictError(
+            "member_has_open_tasks",
+            f"user_id={user_id} has open tasks in project_id={project_id}; pass reassignToId",
+        )
