@@ -28,7 +28,9 @@ async def test_unattached_upload_is_deleted_after_7_days(
     assert await db_session.scalar(select(Media.key)) is None
 
 
-async def test_attached_file_never_expires(uploader_client, post_task_with_keys, clock, job_context):
+async def test_attached_file_never_expires(
+    uploader_client, post_task_with_keys, clock, job_context
+):
     key = await upload_file(uploader_client)
     await post_task_with_keys([key])
     clock.advance_time(timedelta(days=365))

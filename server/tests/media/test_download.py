@@ -6,7 +6,9 @@ from PIL import ExifTags, Image
 from tests.media.uploads import PDF_CONTENT, encode_image, upload_file, upload_photo
 
 
-async def test_colleague_downloads_the_uploaded_content(uploader_client, create_user, create_client):
+async def test_colleague_downloads_the_uploaded_content(
+    uploader_client, create_user, create_client
+):
     key = await upload_file(uploader_client)
     colleague_client = await create_client(await create_user())
 

@@ -10,7 +10,9 @@ CLOSING_BOUNDARY = b"\r\n--boundary--\r\n"
 
 
 def build_part_header(name=b"plan.pdf"):
-    return b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="%s"\r\n\r\n' % name
+    return (
+        b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="%s"\r\n\r\n' % name
+    )
 
 
 async def test_upload_keeps_name_size_and_type(uploader_client):
@@ -115,7 +117,9 @@ async def test_no_database_connection_is_held_while_the_body_arrives(uploader_cl
             connection_counts.append(engine.pool.checkedout())
             yield chunk
 
-    response = await uploader_client.post("/media", content=stream_body(), headers=MULTIPART_HEADERS)
+    response = await uploader_client.post(
+        "/media", content=stream_body(), headers=MULTIPART_HEADERS
+    )
 
     assert response.status_code == 201
     assert connection_counts == [0, 0, 0]

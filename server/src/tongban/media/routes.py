@@ -56,7 +56,11 @@ async def upload_media(
 
 @router.get("/media/{key}", response_class=StreamingResponse, responses=OPENAPI_FILE_RESPONSES)
 async def download_media(
-    key: str, db_session: DatabaseSession, user: CompanyUser, adapters: AppAdapters, now: CurrentTime
+    key: str,
+    db_session: DatabaseSession,
+    user: CompanyUser,
+    adapters: AppAdapters,
+    now: CurrentTime,
 ) -> StreamingResponse:
     media = await service.get_visible_media(db_session, user, key, now)
     disposition = "inline" if media.is_image else "attachment"
@@ -71,7 +75,11 @@ async def download_media(
     "/media/{key}/thumbnail", response_class=StreamingResponse, responses=OPENAPI_FILE_RESPONSES
 )
 async def download_thumbnail(
-    key: str, db_session: DatabaseSession, user: CompanyUser, adapters: AppAdapters, now: CurrentTime
+    key: str,
+    db_session: DatabaseSession,
+    user: CompanyUser,
+    adapters: AppAdapters,
+    now: CurrentTime,
 ) -> StreamingResponse:
     media = await service.get_visible_media(db_session, user, key, now)
     if not media.is_image:
