@@ -11,6 +11,7 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
+    SQLColumnExpression,
     and_,
     func,
     text,
@@ -121,6 +122,6 @@ class Task(Base):
 IS_TASK_OPEN = Task.status.in_(OPEN_STATUSES)
 
 
-def build_overdue_condition(today: date) -> ColumnElement[bool]:
+def build_overdue_condition(today: date | SQLColumnExpression[date]) -> ColumnElement[bool]:
     """Return a condition that is false, never NULL, for a task without a due date."""
     return and_(IS_TASK_OPEN, Task.due_date.is_not(None), Task.due_date < today)

@@ -1,0 +1,55 @@
+"""Who can be assigned a task: an active colleague who, inside a project, is a member of it."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tongban.accounts.actor import Actor
+from tongban.accounts.models import User
+from tongban.errors import InvalidInputError
+from tongban.projects.models import Project, ProjectMember
+
+
+@dataclass(frozen=True, slots=True)
+class EligibleAssignees:
+    project_id: UUID | None
+    user_ids: set[UUID]
+    fallback_ids: list[UUID]
+
+    def check_assignee(self, assignee_id: UUID) -> None:
+        if assignee_id not in self.user_ids:
+            raise self._build_error(assignee_id)
+
+    def resolve_assignee(self, assignee_id: UUID) -> UUID:
+        """Return the first eligible of `assignee_id`, the project's manager and the acting user."""
+        for user_id in (assignee_id, *self.fallback_ids):
+            if user_id in self.user_ids:
+                return user_id
+        raise self._build_error(assignee_id)
+
+    def _build_error(self, assignee_id: UUID) -> InvalidInputError:
+        scope = f"project_id={self.project_id}" if self.project_id else "the company"
+        return InvalidInputError(
+            "assignee_not_eligible",
+            f"assignee_id={assignee_id} is not an active member of {scope}",
+            field="assigneeId",
+        )
+
+
+async def get_eligible_assignees(
+    db_session: AsyncSession, user: Actor, project: Project | None, candidate_ids: Collection[UUID]
+) -> EligibleAssignees:
+    """Return the eligibility of `candidate_ids` in `project`, or outside any project."""
+    fallback_ids = [project.manager_id, user.id] if project else [user.id]
+    statement = select(User.id).where(
+        User.id.in_({*candidate_ids, *fallback_ids}),
+        User.company_id == user.company_id,
+        User.active,
+    )
+    if project is not None:
+        statement = statement.join(ProjectMember).where(ProjectMember.project_id == project.id)
+    user_ids = set(await db_session.scalars(statement))
+    return EligibleAssignees(project.id if project else None, user_ids, fallback_ids)
