@@ -22,7 +22,13 @@ class AttendanceClient:
 
     async def build_record_body(self, kind, **fields):
         photo_key = await upload_photo(self.http_client, width=48, height=64)
-        return {"kind": kind, "accuracyM": 10, "photoKey": photo_key, **build_position(50), **fields}
+        return {
+            "kind": kind,
+            "accuracyM": 10,
+            "photoKey": photo_key,
+            **build_position(50),
+            **fields,
+        }
 
     async def post_record(self, kind, local_time, **fields):
         with self._override_time(local_time):

@@ -27,3 +27,28 @@ async def attendance_admin(create_attendance_client):
 async def attendee(create_attendance_client, attendance_admin):
     """An employee of the company of `attendance_admin`."""
     return await create_attendance_client(name="He Tao")
+
+
+@pytest.fixture
+def create_leave(attendance_admin, create_client):
+    """Submit a leave request as `user`, with `attendance_admin` as its only approver."""
+    admin_client = attendance_admin.http_client
+    template_body = {
+        "name": "Leave",
+        "isLeave": True,
+        "fields": [{"key": "dates", "label": "Dates", "type": "dateRange", "required": True}],
+        "steps": [{"order": 1, "approverId": str(attendance_admin.user.id)}],
+    }
+
+    async def create_leave(user, start_date, end_date, *, is_approved=True):
+        template = (await admin_client.post("/templates", json=template_body)).json()
+        body = {
+            "templateId": template["id"],
+            "values": {"dates": {"start": start_date, "end": end_date}},
+        }
+        response = await (await create_client(user)).post("/requests", json=body)
+        actions_path = f"/requests/{response.json()['id']}/actions"
+        if is_approved:
+            await admin_client.post(actions_path, json={"action": "approve", "step": 1})
+
+    return create_leave

@@ -7,7 +7,7 @@ LIST_URLS = [f"{REPORT_PATH}?date={MONDAY}", "/attendance/reports/month?month=20
 
 
 def list_statuses(report):
-    return [(row["user"]["name"], row["status"]) for row in report["items"]]
+    return [(row["name"], row["status"]) for row in report["items"]]
 
 
 @pytest.fixture
@@ -40,7 +40,9 @@ async def test_exceptions_come_first(attendance_admin):
 
 @pytest.mark.usefixtures("varied_monday")
 async def test_exceptions_filter_includes_flagged_records(attendance_admin):
-    report = await attendance_admin.get_json(REPORT_PATH, date=MONDAY, exceptionsOnly=True, offset=4)
+    report = await attendance_admin.get_json(
+        REPORT_PATH, date=MONDAY, exceptionsOnly=True, offset=4
+    )
 
     assert list_statuses(report) == [("C", "early"), ("B", "normal")]
 
@@ -59,7 +61,7 @@ async def test_each_row_equals_the_day_in_that_users_history(attendance_admin):
     report = await attendance_admin.get_json(REPORT_PATH, date=MONDAY)
 
     for row in report["items"]:
-        history = await attendance_admin.get_json("/attendance", userId=row["user"]["id"])
+        history = await attendance_admin.get_json("/attendance", userId=row["id"])
         assert {"date": MONDAY, "status": row["status"]} in history["days"]
         assert row["records"] == history["items"]
 
@@ -93,7 +95,7 @@ async def test_report_filters_by_department(attendance_admin, create_department,
 
     response = await attendance_admin.http_client.get(f"{url}&departmentId={department.id}")
 
-    assert [row["user"]["departmentName"] for row in response.json()["items"]] == ["Design"]
+    assert [row["departmentName"] for row in response.json()["items"]] == ["Design"]
 
 
 @pytest.mark.parametrize("url", [*LIST_URLS, "/attendance"])

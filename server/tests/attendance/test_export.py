@@ -26,7 +26,12 @@ async def test_summary_sheet_holds_the_totals_of_the_screens(attendance_admin, a
     workbook = await download_workbook(attendance_admin)
 
     totals = await attendee.get_totals()
-    assert list(workbook["Summary"].values)[2] == ("He Tao", attendee.user.email, None, *totals.values())
+    assert list(workbook["Summary"].values)[2] == (
+        "He Tao",
+        attendee.user.email,
+        None,
+        *totals.values(),
+    )
 
 
 async def test_daily_sheet_has_date_and_number_cells(attendance_admin, attendee):

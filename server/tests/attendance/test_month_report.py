@@ -6,7 +6,7 @@ REPORT_PATH = "/attendance/reports/month"
 
 
 def list_names(report):
-    return [row["user"]["name"] for row in report["items"]]
+    return [row["name"] for row in report["items"]]
 
 
 async def test_totals_count_each_kind_of_day(attendee, create_leave):
@@ -87,7 +87,10 @@ async def test_report_is_paged_by_name(attendance_admin, create_user):
 
 async def test_report_covers_users_employed_during_the_month(attendance_admin, create_user):
     await create_user(name="Invited", first_signed_in_at=None)
-    for name, local_time in (("Left in February", "2027-02-28 23:59"), ("Left in March", "2027-03-01")):
+    for name, local_time in (
+        ("Left in February", "2027-02-28 23:59"),
+        ("Left in March", "2027-03-01"),
+    ):
         await create_user(name=name, active=False, deactivated_at=parse_local_time(local_time))
 
     report = await attendance_admin.get_json(REPORT_PATH)

@@ -21,7 +21,7 @@ from tongban.attendance.date_ranges import DateRange
 from tongban.attendance.enums import DayStatus, RecordKind
 from tongban.attendance.models import AttendanceRecord
 from tongban.attendance.record_queries import IS_UPLOAD_DELAYED, list_records
-from tongban.attendance.schemas import AttendanceUser, DayReport, DayReportRow, DayReportSummary
+from tongban.attendance.schemas import DayReport, DayReportRow, DayReportSummary
 from tongban.attendance.statuses import DayContext, DayFacts, get_day_status
 from tongban.pagination import PageRequest, RowValues, fetch_page_rows, fetch_rows
 
@@ -94,7 +94,7 @@ async def get_day_report(
     records = await list_records(db_session, admin.company_id, user_ids, day_range)
     items = [
         DayReportRow(
-            user=AttendanceUser.model_validate(row),
+            **row,
             status=get_day_status(context, _get_day_facts(row)),
             records=[record for record in records if record.user_id == row["id"]],
         )

@@ -1,6 +1,6 @@
 """The month's XLSX workbook: a summary sheet and a daily sheet."""
 
-from collections.abc import Awaitable, Callable, Iterable, Iterator
+from collections.abc import Callable, Coroutine, Iterable, Iterator
 from datetime import datetime
 from functools import partial
 from uuid import UUID
@@ -39,7 +39,7 @@ DAILY_COLUMN_KEYS = (
     "flags",
 )
 
-PageLoader = Callable[[PageRequest], Awaitable[tuple[list[Timesheet], int | None]]]
+PageLoader = Callable[[PageRequest], Coroutine[None, None, tuple[list[Timesheet], int | None]]]
 
 
 def build_export_file_name(month_range: DateRange, locale: Locale) -> str:

@@ -135,7 +135,7 @@ async def get_month_report(
         now=now,
     )
     items = [
-        MonthReportRow(user=timesheet.user, totals=compute_totals(timesheet.days))
+        MonthReportRow(**timesheet.user.model_dump(), totals=compute_totals(timesheet.days))
         for timesheet in timesheets
     ]
     return Page(items=items, next_offset=next_offset)

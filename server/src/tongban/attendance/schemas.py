@@ -161,13 +161,11 @@ class AttendanceMonth(Page[AttendanceRecordResponse]):
     totals: AttendanceTotals
 
 
-class MonthReportRow(ResponseModel):
-    user: AttendanceUser
+class MonthReportRow(AttendanceUser):
     totals: AttendanceTotals
 
 
-class DayReportRow(ResponseModel):
-    user: AttendanceUser
+class DayReportRow(AttendanceUser):
     status: DayStatus | None
     records: list[AttendanceRecordResponse]
 

@@ -69,7 +69,9 @@ def build_record(
     received_at: datetime,
 ) -> AttendanceRecord:
     """Compute the distance, date and status of `body` under `rule`."""
-    distance_m = compute_distance_m(Coordinates(body.lat, body.lng), Coordinates(rule.lat, rule.lng))
+    distance_m = compute_distance_m(
+        Coordinates(body.lat, body.lng), Coordinates(rule.lat, rule.lng)
+    )
     outside = is_outside_area(
         distance_m=distance_m, radius_m=rule.radius_m, accuracy_m=body.accuracy_m
     )
