@@ -1,0 +1,3 @@
+export {getColorVariant} from './colorVariants';
+export {ThemeContext, useTheme, useThemedStyles} from './ThemeContext';
+export {THEMES} from './themes';
