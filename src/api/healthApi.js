@@ -1,0 +1,7 @@
+import {api} from './api';
+
+export const healthApi = api.injectEndpoints({
+  endpoints: build => ({
+    getHealth: build.query({query: () => '/health'}),
+  }),
+});

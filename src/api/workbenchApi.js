@@ -1,0 +1,22 @@
+import {api} from './api';
+import {getListTag} from './tags';
+
+const SUMMARIZED_TYPES = [
+  'Attendance',
+  'AttendanceRule',
+  'Notification',
+  'Project',
+  'Request',
+  'Task',
+  'Template',
+  'User',
+];
+
+export const workbenchApi = api.injectEndpoints({
+  endpoints: build => ({
+    getWorkbench: build.query({
+      query: () => '/workbench',
+      providesTags: SUMMARIZED_TYPES.map(getListTag),
+    }),
+  }),
+});

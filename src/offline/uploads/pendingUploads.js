@@ -1,0 +1,3 @@
+import {createDurableList} from '../durableList';
+
+export const pendingUploads = createDurableList('pendingUploads');
