@@ -1,0 +1,30 @@
+import {Switch} from 'react-native';
+import ListRow from '@components/lists/ListRow';
+import {useTheme} from '@theme';
+
+/** A `ListRow` with the platform's switch. */
+const SwitchRow = ({
+  value,
+  onChange,
+  isDisabled,
+  accessibleName,
+  ...rowProps
+}) => {
+  const {chartColors, colors} = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={accessibleName ?? rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          thumbColor={colors.onFill}
+          trackColor={{false: chartColors.grey, true: colors.primary}}
+        />
+      }
+    />
+  );
+};
+export default SwitchRow;
