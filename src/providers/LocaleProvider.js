@@ -1,0 +1,46 @@
+import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {DateFormatterContext} from '@hooks/useDateFormatter';
+import {useOnForeground} from '@hooks/useOnForeground';
+import {selectTimezone} from '@redux/slices/sessionSlice';
+import {selectLocale} from '@redux/slices/settingsSlice';
+import {i18n} from '@translations/i18n';
+import {createDateFormatter} from '@utils/dateFormatter';
+import {getDateInTimezone} from '@utils/dates';
+
+const CLOCK_INTERVAL_MS = 30000;
+
+const useToday = timezone => {
+  const [now, setNow] = useState(Date.now);
+  useOnForeground(() => setNow(Date.now()));
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return getDateInTimezone(now, timezone);
+};
+
+/** Applies the language setting, and provides dates in the company's timezone. */
+const LocaleProvider = ({children}) => {
+  const locale = useSelector(selectLocale);
+  const timezone = useSelector(selectTimezone);
+  const today = useToday(timezone);
+
+  useLayoutEffect(() => {
+    if (i18n.language !== locale) {
+      i18n.changeLanguage(locale);
+    }
+  }, [locale]);
+
+  const dateFormatter = useMemo(
+    () =>
+      createDateFormatter({t: i18n.getFixedT(locale), locale, timezone, today}),
+    [locale, timezone, today],
+  );
+  return (
+    <DateFormatterContext value={dateFormatter}>
+      {children}
+    </DateFormatterContext>
+  );
+};
+export default LocaleProvider;

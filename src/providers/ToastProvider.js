@@ -1,0 +1,49 @@
+import {useEffect, useMemo, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import Toast from '@components/feedback/Toast';
+import {ToastContext} from '@hooks/useToast';
+import {getErrorMessage} from '@utils/errorMessages';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+const ToastProvider = ({children}) => {
+  const [toast, setToast] = useState(null);
+
+  const toastControls = useMemo(() => {
+    const showToast = (message, {tone = 'success', action} = {}) =>
+      setToast({message, tone, action});
+    const showErrorToast = error =>
+      showToast(getErrorMessage(error), {tone: 'error'});
+    return {showToast, showErrorToast};
+  }, []);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isBrief = toast.tone === 'success' && !toast.action;
+    const timer = setTimeout(
+      () => setToast(null),
+      isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const dismissingAction = toast?.action && {
+    label: toast.action.label,
+    onPress: () => {
+      setToast(null);
+      toast.action.onPress();
+    },
+  };
+
+  return (
+    <ToastContext value={toastControls}>
+      {children}
+      {toast && <Toast {...toast} action={dismissingAction} />}
+    </ToastContext>
+  );
+};
+export default ToastProvider;
