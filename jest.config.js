@@ -18,6 +18,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     './dev/testing/mockNativeModules.js',
   ],
+  setupFilesAfterEnv: ['./dev/testing/resetBetweenTests.js'],
   // Lucide ships .mjs files, which the preset does not transform.
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [

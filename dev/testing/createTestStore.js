@@ -1,0 +1,34 @@
+import {sessionStarted} from '@redux/slices/sessionSlice';
+import {settingsChanged} from '@redux/slices/settingsSlice';
+import {createStore} from '@redux/store';
+import {createFakeAdapters} from './createFakeAdapters';
+
+export const TEST_SERVER_URL = 'https://office.example.com';
+
+export const buildUser = overrides => ({
+  id: 'user-1',
+  email: 'lin.mei@example.com',
+  name: 'Lin Mei',
+  role: 'admin',
+  locale: 'en',
+  departmentId: null,
+  departmentName: null,
+  hasPassword: true,
+  needsProfile: false,
+  company: {id: 'company-1', name: 'Test Co', timezone: 'Asia/Shanghai'},
+  ...overrides,
+});
+
+/** Creates the app's store, signed in as `user` unless that is null. */
+export const createTestStore = ({
+  user = buildUser(),
+  locale = 'en',
+  adapters = createFakeAdapters(),
+} = {}) => {
+  const store = createStore({adapters});
+  store.dispatch(settingsChanged({locale, serverUrl: TEST_SERVER_URL}));
+  if (user) {
+    store.dispatch(sessionStarted({token: 'test-token', user}));
+  }
+  return store;
+};
