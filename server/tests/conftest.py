@@ -3,6 +3,7 @@ pytest_plugins = [
     "tests.support.database_fixtures",
     "tests.support.factory_fixtures",
     "tests.support.recorder_fixtures",
+    "tests.support.smtp_fixtures",
     "tests.activity.fixtures",
     "tests.approvals.fixtures",
     "tests.attendance.fixtures",

@@ -6,6 +6,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from celery import Celery
 from kombu.exceptions import OperationalError
+from sqlalchemy import make_url
 
 from tongban.clock import SystemClock
 from tongban.database import create_database_engine, create_session_factory
@@ -24,11 +25,18 @@ BROKER_TIMEOUT_SECONDS = 1
 logger = logging.getLogger(__name__)
 
 
+def create_celery_app(settings: ProductionSettings) -> Celery:
+    celery_app = Celery("tongban", broker=settings.redis_url, set_as_current=False)
+    # One queue per database keeps installations that share a Redis server apart.
+    celery_app.conf.task_default_queue = f"tongban.{make_url(settings.database_url).database}"
+    return celery_app
+
+
 class CeleryJobQueue:
     """Publishes from a thread of its own, so that a Redis outage delays no request."""
 
-    def __init__(self, broker_url: str) -> None:
-        self.celery_app = Celery("tongban", broker=broker_url, set_as_current=False)
+    def __init__(self, settings: ProductionSettings) -> None:
+        self.celery_app = create_celery_app(settings)
         self.celery_app.conf.update(
             task_publish_retry=False,
             broker_transport_options={
@@ -56,8 +64,8 @@ class CeleryJobQueue:
 
 def create_worker_app(settings: ProductionSettings) -> Celery:
     """Return the Celery application of `celery worker` and `celery beat`."""
-    job_queue = CeleryJobQueue(settings.redis_url)
-    celery_app = Celery("tongban", broker=settings.redis_url)
+    job_queue = CeleryJobQueue(settings)
+    celery_app = create_celery_app(settings)
 
     @celery_app.task(
         name=TASK_NAME,

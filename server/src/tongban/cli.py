@@ -2,10 +2,14 @@
 
 import asyncio
 import json
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated
 
 import typer
+from asyncpg import PostgresError
+from sqlalchemy.exc import ProgrammingError
 
 from tongban.accounts import service as accounts_service
 from tongban.app import build_api
@@ -22,22 +26,46 @@ cli = typer.Typer(
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,
+    rich_markup_mode=None,
 )
 
-EmailArgument = Annotated[str, typer.Argument(parser=normalize_email, metavar="EMAIL")]
+
+def parse_email(text: str) -> str:
+    try:
+        return normalize_email(text)
+    except ValueError as error:
+        raise typer.BadParameter(str(error)) from None
+
+
+EmailArgument = Annotated[str, typer.Argument(parser=parse_email, metavar="EMAIL")]
+
+
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    try:
+        yield
+    except ProgrammingError as error:
+        raise SystemExit(
+            f"The database refused a statement: {error.orig}. "
+            "Check the role's privileges, and run `tongban migrate` before other commands."
+        ) from None
+    except (OSError, PostgresError) as error:
+        raise SystemExit(f"Cannot connect to the database of DATABASE_URL: {error}") from None
 
 
 @cli.command("migrate")
 def apply_migrations() -> None:
     """Upgrade the database of DATABASE_URL to the current schema."""
-    migrate_database(load_settings(DatabaseSettings).database_url)
+    with exit_on_database_error():
+        migrate_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database schema is up to date.")
 
 
 @cli.command()
 def create_admin(email: EmailArgument) -> None:
     """Create an admin with no company, or promote and reactivate an existing user."""
-    asyncio.run(_save_admin(load_settings(DatabaseSettings).database_url, email))
+    with exit_on_database_error():
+        asyncio.run(_save_admin(load_settings(DatabaseSettings).database_url, email))
     typer.echo(f"{email} is an admin and can sign in with a one-time code.")
 
 

@@ -14,7 +14,7 @@ settings = load_settings(ProductionSettings)
 app = create_app(
     settings,
     Adapters(
-        job_queue=CeleryJobQueue(settings.redis_url),
+        job_queue=CeleryJobQueue(settings),
         code_verifier=StoredCodeVerifier(settings.secret_key),
         media_storage=DiskMediaStorage(settings.media_directory),
         clock=SystemClock(),

@@ -32,8 +32,14 @@ def configure_logging(level: int = logging.INFO) -> None:
     logging.getLogger("uvicorn.access").disabled = True
 
 
+def get_route_path(scope: Scope) -> str:
+    """Return the matched route's path template, so that a media key is never logged."""
+    route = scope.get("route")
+    return str(route.path) if route else quote(scope["path"])
+
+
 class RequestLoggingMiddleware:
-    """Logs each request's method, path and status, and never its query, headers or body."""
+    """Logs each request's method, route and status, and never its query, headers or body."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -61,7 +67,7 @@ class RequestLoggingMiddleware:
             logger.info(
                 "%s %s status=%d duration_ms=%.1f",
                 scope["method"],
-                quote(scope["path"]),
+                get_route_path(scope),
                 status_code,
                 (time.perf_counter() - start_time) * 1000,
             )

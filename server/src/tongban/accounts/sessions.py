@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -45,16 +46,21 @@ class SessionUser:
     actor: Actor | None
 
 
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(user_session: UserSession, secret_key: SecretStr) -> str:
     claims = {"sub": str(user_session.user_id), "sid": str(user_session.id)}
-    return jwt.encode(claims, secret_key.get_secret_value(), algorithm=TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret_key), algorithm=TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str, secret_key: SecretStr) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            secret_key.get_secret_value(),
+            load_signing_key(secret_key),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sub", "sid"]},
         )

@@ -27,6 +27,10 @@ def render_email(template: str, locale: Locale, context: Mapping[str, object]) -
     """
     template_file = template_environment.get_template(f"{template}.{locale}.txt")
     template_module = template_file.make_module(dict(context))
-    # Users' text may contain line breaks, which are not allowed in a header.
-    subject = " ".join(vars(template_module)["subject"].split())
+    subject = _sanitize_header_text(vars(template_module)["subject"])
     return RenderedEmail(subject, body=str(template_module).strip())
+
+
+def _sanitize_header_text(text: str) -> str:
+    """Remove line breaks, and split `=?` so that no RFC 2047 encoded word is decoded."""
+    return " ".join(text.split()).replace("=?", "= ?")
