@@ -1,3 +1,10 @@
-from tongban.jobs import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from tongban.jobs import Job
+from tongban.notifications.email_channel import queue_notification_emails
+from tongban.notifications.reminders import send_daily_reminders
+
+JOBS = [
+    Job(queue_notification_emails, interval=timedelta(seconds=30)),
+    Job(send_daily_reminders, interval=timedelta(minutes=5)),
+]

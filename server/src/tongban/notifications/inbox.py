@@ -1,0 +1,109 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, case, exists, false, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tongban.accounts.actor import Actor
+from tongban.accounts.models import User
+from tongban.approvals.access import build_request_visibility_filter
+from tongban.approvals.models import ApprovalRequest
+from tongban.errors import NotFoundError
+from tongban.live_events import publish_event
+from tongban.notifications.kinds import TargetType
+from tongban.notifications.models import Notification
+from tongban.notifications.schemas import MAX_UNREAD_COUNT, NotificationResponse, UnreadCount
+from tongban.pagination import AnySelect, Page, PageRequest, fetch_page
+from tongban.projects.access import build_project_visibility
+from tongban.projects.models import Project
+from tongban.tasks.access import build_visibility_condition
+from tongban.tasks.models import Task
+
+IS_UNREAD = Notification.read_at.is_(None)
+
+
+def build_target_visibility(user: Actor) -> ColumnElement[bool]:
+    """Return whether `user` can see a notification's target now; NULL if it is deleted."""
+    task = select(build_visibility_condition(user)).where(Task.id == Notification.target_id)
+    project = select(build_project_visibility(user, Project.id)).where(
+        Project.id == Notification.target_id
+    )
+    request = select(build_request_visibility_filter(user)).where(
+        ApprovalRequest.id == Notification.target_id
+    )
+    return case(
+        (Notification.target_type == TargetType.TASK, task.scalar_subquery()),
+        (Notification.target_type == TargetType.PROJECT, project.scalar_subquery()),
+        (Notification.target_type == TargetType.REQUEST, request.scalar_subquery()),
+        else_=True,
+    )
+
+
+def select_notifications() -> AnySelect:
+    """Select the fields of `NotificationResponse`."""
+    return select(
+        Notification.id,
+        Notification.kind,
+        Notification.actor_id,
+        User.name.label("actor_name"),
+        Notification.target_type,
+        Notification.target_id,
+        Notification.target_title,
+        Notification.record_count,
+        Notification.overdue_count,
+        Notification.excerpt,
+        Notification.should_alert,
+        Notification.created_at,
+        Notification.read_at,
+    ).outerjoin_from(Notification, User, User.id == Notification.actor_id)
+
+
+def select_unread_count(user: Actor) -> Select[int]:
+    """Select the number on the badge, which stops counting at `MAX_UNREAD_COUNT`."""
+    unread_ids = select(Notification.id).where(_build_inbox_condition(user), IS_UNREAD)
+    return select(func.count()).select_from(unread_ids.limit(MAX_UNREAD_COUNT).subquery())
+
+
+async def count_unread_notifications(db_session: AsyncSession, user: Actor) -> UnreadCount:
+    return UnreadCount(count=(await db_session.scalars(select_unread_count(user))).one())
+
+
+async def list_notifications(
+    db_session: AsyncSession, user: Actor, page_request: PageRequest, *, unread_only: bool
+) -> Page[NotificationResponse]:
+    statement = select_notifications().where(_build_inbox_condition(user))
+    if unread_only:
+        statement = statement.where(IS_UNREAD)
+    return await fetch_page(
+        db_session,
+        statement.order_by(Notification.created_at.desc()),
+        page_request,
+        id_column=Notification.id,
+        build_item=NotificationResponse.model_validate,
+    )
+
+
+async def mark_notification_read(
+    db_session: AsyncSession, user: Actor, notification_id: UUID, now: datetime
+) -> None:
+    updated_id = await db_session.scalar(
+        update(Notification)
+        .where(Notification.id == notification_id, Notification.user_id == user.id)
+        .values(read_at=func.coalesce(Notification.read_at, now))
+        .returning(Notification.id)
+    )
+    if updated_id is None:
+        raise NotFoundError(f"notification_id={notification_id} does not exist")
+    await publish_event(db_session, tags=["Notification"], user_ids=[user.id])
+
+
+async def mark_all_notifications_read(db_session: AsyncSession, user: Actor, now: datetime) -> None:
+    await db_session.execute(
+        update(Notification).where(Notification.user_id == user.id, IS_UNREAD).values(read_at=now)
+    )
+    await publish_event(db_session, tags=["Notification"], user_ids=[user.id])
+
+
+def _build_inbox_condition(user: Actor) -> ColumnElement[bool]:
+    # The notification of a deleted record stays, and opens the "no longer available" state.
+    return (Notification.user_id == user.id) & build_target_visibility(user).is_not(False)
