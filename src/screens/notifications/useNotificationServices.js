@@ -1,1 +1,70 @@
-export const useNotificationServices = () => {};
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {notificationsApi} from '@api/notificationsApi';
+import {useAdapters} from '@hooks/useAdapters';
+import {ROUTES} from '@navigation/routeNames';
+import {describeNotification} from './describeNotification';
+import {getDestination} from './getDestination';
+import {useOpenNotification} from './useOpenNotification';
+
+/** @returns {import('@adapters/contract').Message} */
+const buildMessage = (t, notification) => {
+  const {headline, summary} = describeNotification(t, notification);
+  return {
+    id: notification.id,
+    title: headline,
+    body: [summary, notification.excerpt].filter(Boolean).join(' · '),
+    data: {destination: JSON.stringify(getDestination(notification))},
+  };
+};
+
+/** Displays the notifications that arrive after the first response. */
+const useAlerts = () => {
+  const {t} = useTranslation();
+  const {notifier} = useAdapters();
+  const {data: latestPage} =
+    notificationsApi.endpoints.listLatestNotifications.useQuery();
+  const knownIds = useRef(null);
+
+  useEffect(() => {
+    if (!latestPage) {
+      return;
+    }
+    knownIds.current ??= new Set(latestPage.items.map(({id}) => id));
+    const newItems = latestPage.items.filter(
+      ({id}) => !knownIds.current.has(id),
+    );
+    for (const notification of newItems.reverse()) {
+      knownIds.current.add(notification.id);
+      if (notification.shouldAlert && !notification.readAt) {
+        notifier.displayMessage(buildMessage(t, notification));
+      }
+    }
+  }, [latestPage, notifier, t]);
+};
+
+/** Connects the `Notifier` to the signed-in user's notifications. */
+export const useNotificationServices = () => {
+  const {t} = useTranslation();
+  const {notifier} = useAdapters();
+  const navigation = useNavigation();
+  const openNotification = useOpenNotification();
+  useAlerts();
+
+  const registerNotifier = useEffectEvent(() =>
+    notifier.register({channelName: t('notifications.channelName')}),
+  );
+  const handlePress = useEffectEvent(({id, data}) => {
+    if (data?.destination) {
+      openNotification(id, JSON.parse(data.destination));
+    } else {
+      navigation.navigate(ROUTES.notifications);
+    }
+  });
+
+  useEffect(() => {
+    registerNotifier();
+    return notifier.onPress(message => handlePress(message));
+  }, [notifier]);
+};

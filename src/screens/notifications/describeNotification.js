@@ -1,0 +1,32 @@
+const summarizeReminder = (t, {recordCount, overdueCount}) =>
+  [
+    ['notifications.dueToday', recordCount - overdueCount],
+    ['notifications.overdue', overdueCount],
+  ]
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(key, {count}))
+    .join(' · ');
+
+const summarizeTarget = (t, {targetTitle, recordCount}) =>
+  recordCount === 1
+    ? targetTitle
+    : t('notifications.titleAndMore', {
+        title: targetTitle,
+        totalCount: recordCount,
+        otherCount: recordCount - 1,
+      });
+
+/**
+ * Returns what happened (`headline`) and what it concerns (`summary`).
+ * @param {import('@api/generated/schema').NotificationResponse} notification
+ */
+export const describeNotification = (t, notification) => ({
+  headline: t(`notifications.kinds.${notification.kind}`, {
+    name: notification.actorName,
+    count: notification.recordCount,
+  }),
+  summary:
+    notification.kind === 'dailyReminder'
+      ? summarizeReminder(t, notification)
+      : summarizeTarget(t, notification),
+});
