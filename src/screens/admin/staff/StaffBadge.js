@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import Badge from '@components/primitives/Badge';
+
+const STATUS_VARIANTS = {invited: 'amber', deactivated: 'grey'};
+const ROLE_VARIANTS = {admin: 'blue', manager: 'violet'};
+
+/**
+ * The status of a member who is not active, otherwise a role above Employee.
+ * @param {{member: import('@api/generated/schema').StaffMember}} props
+ */
+const StaffBadge = ({member: {status, role}}) => {
+  const {t} = useTranslation();
+  if (status !== 'active') {
+    return (
+      <Badge
+        label={t(`staff.statuses.${status}`)}
+        variant={STATUS_VARIANTS[status]}
+      />
+    );
+  }
+  return role === 'employee' ? null : (
+    <Badge label={t(`roles.${role}`)} variant={ROLE_VARIANTS[role]} />
+  );
+};
+export default StaffBadge;
