@@ -9,17 +9,24 @@ export const settingsSlice = createSlice({
     locale: 'en',
     /** The API's base URL, without a trailing slash. */
     serverUrl: '',
+    /** The users who have read what a check-in collects. */
+    checkInNoticeUserIds: [],
   },
   reducers: {
     settingsChanged: (state, {payload}) => ({...state, ...payload}),
   },
   selectors: {
     selectAppearance: state => state.appearance,
+    selectCheckInNoticeUserIds: state => state.checkInNoticeUserIds,
     selectLocale: state => state.locale,
     selectServerUrl: state => state.serverUrl,
   },
 });
 
 export const {settingsChanged} = settingsSlice.actions;
-export const {selectAppearance, selectLocale, selectServerUrl} =
-  settingsSlice.selectors;
+export const {
+  selectAppearance,
+  selectCheckInNoticeUserIds,
+  selectLocale,
+  selectServerUrl,
+} = settingsSlice.selectors;
