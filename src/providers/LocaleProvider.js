@@ -1,5 +1,6 @@
-import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {revalidateQueries} from '@api/api';
 import {DateFormatterContext} from '@hooks/useDateFormatter';
 import {useOnForeground} from '@hooks/useOnForeground';
 import {selectTimezone} from '@redux/slices/sessionSlice';
@@ -20,11 +21,24 @@ const useToday = timezone => {
   return getDateInTimezone(now, timezone);
 };
 
+/** Responses hold values that depend on the date, such as `isOverdue`. */
+const useRevalidationOnDateChange = today => {
+  const dispatch = useDispatch();
+  const previousDate = useRef(today);
+  useEffect(() => {
+    if (previousDate.current !== today) {
+      previousDate.current = today;
+      dispatch(revalidateQueries());
+    }
+  }, [dispatch, today]);
+};
+
 /** Applies the language setting, and provides dates in the company's timezone. */
 const LocaleProvider = ({children}) => {
   const locale = useSelector(selectLocale);
   const timezone = useSelector(selectTimezone);
   const today = useToday(timezone);
+  useRevalidationOnDateChange(today);
 
   useLayoutEffect(() => {
     if (i18n.language !== locale) {
