@@ -7,3 +7,7 @@ export const ToastContext = createContext(null);
  * `tone` is 'success', 'info' or 'error'; `action` is `{label, onPress}`.
  */
 export const useToast = () => useContext(ToastContext);
+
+export const ToastVisibilityContext = createContext(false);
+
+export const useIsToastVisible = () => useContext(ToastVisibilityContext);

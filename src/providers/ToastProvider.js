@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import Toast from '@components/feedback/Toast';
-import {ToastContext} from '@hooks/useToast';
+import {ToastContext, ToastVisibilityContext} from '@hooks/useToast';
 import {getErrorMessage} from '@utils/errorMessages';
 
 const SHORT_DURATION_MS = 3000;
@@ -41,7 +41,9 @@ const ToastProvider = ({children}) => {
 
   return (
     <ToastContext value={toastControls}>
-      {children}
+      <ToastVisibilityContext value={toast !== null}>
+        {children}
+      </ToastVisibilityContext>
       {toast && <Toast {...toast} action={dismissingAction} />}
     </ToastContext>
   );

@@ -8,6 +8,8 @@ export const sizes = {
   header: 52,
   tabBar: 56,
   floatingButton: 56,
+  /** A toast's distance from the home bar; it clears a tab bar or a footer. */
+  toastOffset: 80,
 };
 
 // An explicit weight also applies to the system font that draws Chinese text.

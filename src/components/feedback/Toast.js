@@ -47,8 +47,7 @@ const buildStyles = ({colors, radii, sizes, spacing}) =>
       position: 'absolute',
       left: spacing.lg,
       right: spacing.lg,
-      // Clears the tab bar and a screen's footer.
-      bottom: sizes.control + spacing.xxl,
+      bottom: sizes.toastOffset,
       minHeight: sizes.control,
       flexDirection: 'row',
       alignItems: 'center',
