@@ -5,7 +5,6 @@ import logging
 from concurrent.futures import ThreadPoolExecutor
 
 from celery import Celery
-from kombu.exceptions import OperationalError
 from sqlalchemy import make_url
 
 from tongban.clock import SystemClock
@@ -58,8 +57,9 @@ class CeleryJobQueue:
         self.pending_job_names.discard(job_name)
         try:
             self.celery_app.send_task(TASK_NAME, args=(job_name,))
-        except OperationalError as error:
-            logger.warning("job_name=%s waits for its periodic run: %s", job_name, error)
+        except Exception as error:
+            # The executor would discard the exception unseen.
+            logger.warning("job_name=%s waits for its periodic run: %r", job_name, error)
 
 
 def create_worker_app(settings: ProductionSettings) -> Celery:

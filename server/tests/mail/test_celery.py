@@ -66,6 +66,8 @@ class TestUnreachableBroker:
     async def test_write_succeeds_and_its_email_stays_queued(
         self, create_client, get_queued_emails, caplog
     ):
+        caplog.set_level("WARNING", logger="tongban")
+
         response = await post_code_request(create_client)
 
         await wait_until(lambda: "waits for its periodic run" in caplog.text)
