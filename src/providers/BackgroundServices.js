@@ -7,6 +7,7 @@ import {useOnForeground} from '@hooks/useOnForeground';
 import {startConnectivityMonitor} from '@offline/connectivityMonitor';
 import {drafts} from '@offline/drafts';
 import {selectAccountKey} from '@offline/durableList';
+import {startPendingUploads} from '@offline/uploads/uploadRunner';
 import {startWriteQueueReplay} from '@offline/writeQueueReplay';
 
 const SessionServices = () => {
@@ -14,6 +15,7 @@ const SessionServices = () => {
   accountApi.endpoints.getMe.useQuerySubscription();
   useOnForeground(() => store.dispatch(revalidateQueries()));
   useEffect(() => startWriteQueueReplay(store), [store]);
+  useEffect(() => startPendingUploads(store), [store]);
   useEffect(() => {
     store.dispatch(drafts.loadEntries());
   }, [store]);

@@ -30,4 +30,3 @@ export const compressPhoto = async (images, uri) => {
     `uri=${uri} exceeds ${MAX_PHOTO_SIZE} bytes at every encoding step`,
   );
 };
-

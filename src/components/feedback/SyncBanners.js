@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import FailedUploadsBanner from '@components/attachments/FailedUploadsBanner';
 import FailedWritesSheet from '@components/sheets/FailedWritesSheet';
 import {useIsOffline} from '@hooks/useIsOffline';
 import {useSheet} from '@hooks/useSheet';
@@ -42,6 +43,7 @@ const SyncBanners = () => {
           }}
         />
       )}
+      <FailedUploadsBanner />
       {sheetName === 'failedWrites' && (
         <FailedWritesSheet onClose={closeSheet} />
       )}

@@ -1,0 +1,16 @@
+import {api} from './api';
+import {getChangeTags} from './tags';
+
+export const attachmentsApi = api.injectEndpoints({
+  endpoints: build => ({
+    addTaskAttachment: build.mutation({
+      query: ({taskId, key}) => ({
+        url: `/tasks/${taskId}/attachments`,
+        method: 'POST',
+        body: {key},
+      }),
+      invalidatesTags: (result, error, {taskId}) =>
+        error ? [] : [...getChangeTags('Task', taskId), 'Activity'],
+    }),
+  }),
+});

@@ -1,0 +1,60 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import Notice from '@components/feedback/Notice';
+import ListRow from '@components/lists/ListRow';
+import IconTile from '@components/primitives/IconTile';
+import {queueTaskAttachments, usePendingUploads} from '@offline/uploads';
+import {getAttachmentKeys, MAX_ATTACHMENT_COUNT} from '@utils/attachments';
+import AttachmentList from './AttachmentList';
+import PendingUploadRow from './PendingUploadRow';
+import {useAttachmentPicker} from './useAttachmentPicker';
+
+/**
+ * A task's attachments and pending uploads, and the row that adds more.
+ * @param {{attachments: import('@api/generated/schema').Attachment[]}} props
+ */
+const TaskAttachments = ({taskId, attachments, canAdd}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const attachedKeys = getAttachmentKeys(attachments);
+  const uploads = usePendingUploads('task', taskId).filter(
+    upload => !attachedKeys.includes(upload.key),
+  );
+  const count = attachments.length + uploads.length;
+  const picker = useAttachmentPicker({
+    remainingCount: MAX_ATTACHMENT_COUNT - count,
+    onPicked: picked => dispatch(queueTaskAttachments(taskId, picked)),
+  });
+  const countText = t('attachments.count', {
+    current: count,
+    max: MAX_ATTACHMENT_COUNT,
+  });
+  return (
+    <>
+      <AttachmentList attachments={attachments}>
+        {uploads.map(upload => (
+          <PendingUploadRow key={upload.id} upload={upload} />
+        ))}
+        {canAdd && (
+          <ListRow
+            leading={<IconTile icon={Paperclip} size={36} />}
+            title={t('attachments.add')}
+            titleColor="accent"
+            value={count > 0 ? countText : undefined}
+            hasChevron={false}
+            isDisabled={picker.isPicking}
+            onPress={picker.openPicker}
+          />
+        )}
+      </AttachmentList>
+      <Notice
+        variant="red"
+        message={picker.rejection}
+        action={{label: t('common.close'), onPress: picker.clearRejection}}
+      />
+      {picker.sheet}
+    </>
+  );
+};
+export default TaskAttachments;

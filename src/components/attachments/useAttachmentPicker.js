@@ -1,0 +1,118 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DEVICE_ERRORS} from '@constants/deviceErrors';
+import {useAdapters} from '@hooks/useAdapters';
+import {useToast} from '@hooks/useToast';
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_ATTACHMENT_SIZE,
+  prepareAttachment,
+} from '@utils/attachments';
+import AttachmentSourceSheet from './AttachmentSourceSheet';
+
+const PICKER_NAMES = {
+  camera: 'takePhoto',
+  gallery: 'pickPhotos',
+  documents: 'pickDocuments',
+};
+
+const getRejectionReason = attachment => {
+  if (attachment === null) {
+    return 'unreadable';
+  }
+  if (attachment.size === 0) {
+    return 'empty';
+  }
+  return attachment.size > MAX_ATTACHMENT_SIZE ? 'tooLarge' : null;
+};
+
+/**
+ * Picks up to `remainingCount` files and passes the valid ones to `onPicked`.
+ * Render the returned `sheet`; `rejection` explains each file that was left out.
+ */
+export const useAttachmentPicker = ({remainingCount, onPicked}) => {
+  const {t} = useTranslation();
+  const {files, images, permissions} = useAdapters();
+  const {showToast, showErrorToast} = useToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
+  const [rejections, setRejections] = useState([]);
+  const limitMessage = t('attachments.limitReached', {
+    max: MAX_ATTACHMENT_COUNT,
+  });
+
+  const addRejection = message =>
+    setRejections(messages => [...messages, message]);
+
+  const prepareValidFiles = async (pickedFiles, options) => {
+    const attachments = [];
+    for (const file of pickedFiles) {
+      if (attachments.length === remainingCount) {
+        addRejection(limitMessage);
+        break;
+      }
+      const attachment = await prepareAttachment(images, file, options).catch(
+        () => null,
+      );
+      const reason = getRejectionReason(attachment);
+      if (reason) {
+        addRejection(t(`attachments.rejections.${reason}`, {name: file.name}));
+      } else {
+        attachments.push(attachment);
+      }
+    }
+    return attachments;
+  };
+
+  const showPickerError = error => {
+    if (error.code === DEVICE_ERRORS.cameraDenied) {
+      showToast(t('attachments.cameraDenied'), {
+        tone: 'error',
+        action: {
+          label: t('attachments.openSettings'),
+          onPress: () => permissions.openSettings(),
+        },
+      });
+    } else if (error.code === DEVICE_ERRORS.cameraUnavailable) {
+      showToast(t('attachments.cameraUnavailable'), {tone: 'error'});
+    } else {
+      showErrorToast(error);
+    }
+  };
+
+  const pickFromSource = async source => {
+    setIsPicking(true);
+    try {
+      const pickedFiles = await files[PICKER_NAMES[source]]({
+        limit: remainingCount,
+      });
+      const attachments = await prepareValidFiles(pickedFiles, {
+        isPhoto: source !== 'documents',
+      });
+      if (attachments.length > 0) {
+        await onPicked(attachments);
+      }
+    } catch (error) {
+      showPickerError(error);
+    }
+    setIsPicking(false);
+  };
+
+  const openPicker = () => {
+    setRejections(remainingCount > 0 ? [] : [limitMessage]);
+    setIsSheetOpen(remainingCount > 0);
+  };
+
+  return {
+    openPicker,
+    isPicking,
+    rejection: rejections.join('\n'),
+    clearRejection: () => setRejections([]),
+    sheet: isSheetOpen && (
+      <AttachmentSourceSheet
+        onSelect={pickFromSource}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    ),
+  };
+};

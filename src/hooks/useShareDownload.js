@@ -1,0 +1,17 @@
+import {useAdapters} from './useAdapters';
+import {useDownload} from './useDownload';
+
+const XLSX_CONTENT_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+/**
+ * Returns `shareDownload({path, name, type})`, which downloads an API `path`,
+ * including its query string, and opens the system share sheet.
+ */
+export const useShareDownload = () => {
+  const {files} = useAdapters();
+  const {startDownload, isDownloading} = useDownload(files.shareFile);
+  const shareDownload = ({path, name, type = XLSX_CONTENT_TYPE}) =>
+    startDownload({path, name, type});
+  return {shareDownload, isDownloading};
+};
