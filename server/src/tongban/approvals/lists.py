@@ -1,0 +1,133 @@
+"""The request lists. Each personal segment reads one index in its sort order."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, and_, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from tongban.accounts.actor import Actor
+from tongban.accounts.models import User
+from tongban.approvals.models import ApprovalRequest, ReadReceipt, RequestParticipant, RequestStep
+from tongban.approvals.schemas import RequestSegment, RequestSummary
+from tongban.errors import ForbiddenError
+from tongban.pagination import AnySelect, Page, PageRequest, RowValues, fetch_page
+from tongban.text_search import match_substring
+
+ADMIN_SEGMENTS = (RequestSegment.ALL_PENDING, RequestSegment.BLOCKED)
+
+HEADER_COLUMNS = (
+    ApprovalRequest.id,
+    ApprovalRequest.template_id,
+    ApprovalRequest.title,
+    ApprovalRequest.icon,
+    ApprovalRequest.state,
+    ApprovalRequest.current_step,
+    ApprovalRequest.step_count,
+    ApprovalRequest.submitter_id,
+    ApprovalRequest.created_at,
+    ApprovalRequest.updated_at,
+)
+
+Submitter = aliased(User, name="submitter")
+CurrentApprover = aliased(User, name="current_approver")
+
+SUMMARY_STATEMENT: AnySelect = (
+    select(
+        *HEADER_COLUMNS,
+        ApprovalRequest.summary,
+        Submitter.name.label("submitter_name"),
+        Submitter.active.label("submitter_active"),
+        CurrentApprover.id.label("approver_id"),
+        CurrentApprover.name.label("approver_name"),
+        CurrentApprover.active.label("approver_active"),
+    )
+    .join(Submitter, Submitter.id == ApprovalRequest.submitter_id)
+    .outerjoin(CurrentApprover, CurrentApprover.id == ApprovalRequest.current_approver_id)
+)
+
+
+async def list_requests(
+    db_session: AsyncSession,
+    user: Actor,
+    segment: RequestSegment,
+    search_text: str,
+    page_request: PageRequest,
+) -> Page[RequestSummary]:
+    if segment in ADMIN_SEGMENTS and not user.is_admin:
+        raise ForbiddenError("admin_required", f"segment={segment} requires role=admin")
+    is_own_receipt = and_(
+        ReadReceipt.request_id == ApprovalRequest.id, ReadReceipt.user_id == user.id
+    )
+    is_unread = and_(ReadReceipt.user_id.is_(None), ApprovalRequest.submitter_id != user.id)
+    statement = (
+        _select_segment(user, segment)
+        .add_columns(is_unread.label("is_unread"))
+        .outerjoin(ReadReceipt, is_own_receipt)
+        .where(ApprovalRequest.company_id == user.company_id)
+    )
+    if search_text:
+        statement = statement.where(
+            or_(
+                match_substring(ApprovalRequest.search_text, search_text),
+                match_substring(Submitter.name, search_text),
+            )
+        )
+    return await fetch_page(
+        db_session, statement, page_request, id_column=ApprovalRequest.id, build_item=_build_summary
+    )
+
+
+def select_pending_count(user: Actor) -> Select[int]:
+    """Select the number of requests whose current approver is `user`."""
+    return select(func.count()).where(ApprovalRequest.current_approver_id == user.id)
+
+
+def select_blocked_request_ids(company_id: UUID) -> Select[UUID]:
+    """Select the requests that have a pending step with a deactivated approver."""
+    return (
+        select(RequestStep.request_id)
+        .join(User, User.id == RequestStep.approver_id)
+        .where(User.company_id == company_id, ~User.active, RequestStep.is_pending)
+        .distinct()
+    )
+
+
+def _select_segment(user: Actor, segment: RequestSegment) -> AnySelect:
+    match segment:
+        case RequestSegment.TO_ME:
+            statement = SUMMARY_STATEMENT.where(ApprovalRequest.current_approver_id == user.id)
+            return statement.order_by(ApprovalRequest.updated_at.desc())
+        case RequestSegment.SUBMITTED:
+            statement = SUMMARY_STATEMENT.where(ApprovalRequest.submitter_id == user.id)
+            return statement.order_by(ApprovalRequest.created_at.desc())
+        case RequestSegment.CC:
+            statement = _select_participated(user).where(
+                RequestParticipant.cc_position.is_not(None)
+            )
+            return statement.order_by(RequestParticipant.submitted_at.desc())
+        case RequestSegment.DONE:
+            statement = _select_participated(user).where(RequestParticipant.done_at.is_not(None))
+            return statement.order_by(RequestParticipant.done_at.desc())
+        case RequestSegment.ALL_PENDING:
+            statement = SUMMARY_STATEMENT.where(ApprovalRequest.current_approver_id.is_not(None))
+            return statement.order_by(ApprovalRequest.updated_at)
+        case RequestSegment.BLOCKED:
+            is_blocked = ApprovalRequest.id.in_(select_blocked_request_ids(user.company_id))
+            return _select_segment(user, RequestSegment.ALL_PENDING).where(is_blocked)
+
+
+def _select_participated(user: Actor) -> AnySelect:
+    return SUMMARY_STATEMENT.join(ApprovalRequest.participants).where(
+        RequestParticipant.user_id == user.id
+    )
+
+
+def _build_summary(row: RowValues) -> RequestSummary:
+    row["submitter"] = _extract_person(row, "submitter")
+    row["current_approver"] = _extract_person(row, "approver") if row["approver_id"] else None
+    return RequestSummary.model_validate(row)
+
+
+def _extract_person(row: RowValues, prefix: str) -> RowValues:
+    return {name: row[f"{prefix}_{name}"] for name in ("id", "name", "active")}

@@ -1,0 +1,46 @@
+from collections.abc import Iterable, Mapping
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tongban.accounts.models import User
+from tongban.approvals.template_schemas import Approver
+from tongban.companies.models import Department
+from tongban.errors import InvalidInputError
+
+
+async def get_people_by_id(
+    db_session: AsyncSession, user_ids: Iterable[UUID]
+) -> dict[UUID, Approver]:
+    statement = (
+        select(User.id, User.name, User.active, Department.name.label("department_name"))
+        .outerjoin(Department, Department.id == User.department_id)
+        .where(User.id.in_(set(user_ids)))
+    )
+    return {row.id: Approver.model_validate(row) for row in await db_session.execute(statement)}
+
+
+async def lock_active_user_ids(
+    db_session: AsyncSession, company_id: UUID, user_ids: Iterable[UUID]
+) -> set[UUID]:
+    """Return the active `user_ids` of `company_id`, and block their deactivation until commit."""
+    statement = (
+        select(User.id)
+        .where(User.id.in_(set(user_ids)), User.company_id == company_id, User.active)
+        .with_for_update(read=True)
+    )
+    return set(await db_session.scalars(statement))
+
+
+async def check_users_are_active(
+    db_session: AsyncSession, company_id: UUID, user_ids_by_field: Mapping[str, UUID]
+) -> None:
+    active_ids = await lock_active_user_ids(db_session, company_id, user_ids_by_field.values())
+    for field, user_id in user_ids_by_field.items():
+        if user_id not in active_ids:
+            raise InvalidInputError(
+                "participant_not_active",
+                f"user_id={user_id} is not an active user of the company",
+                field=field,
+            )
