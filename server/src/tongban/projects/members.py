@@ -14,7 +14,7 @@ from tongban.activity.models import ActivityKind
 from tongban.activity.service import ActivityEntry, build_change_entries, record_activities
 from tongban.errors import ConflictError, InvalidInputError, NotFoundError
 from tongban.notifications.kinds import NotificationKind, NotificationTarget, TargetType
-from tongban.notifications.service import notify_users
+from tongban.notifications.service import notify_users, notify_users_in_bulk
 from tongban.projects.access import (
     get_active_member_ids,
     get_managed_project,
@@ -79,18 +79,10 @@ async def remove_member(
     await record_activities(db_session, user, [entry], now)
 
 
-async def count_managed_projects(db_session: AsyncSession, user_id: UUID) -> int:
-    """Return the number of active projects that `user_id` manages."""
-    statement = select(func.count()).where(
-        Project.manager_id == user_id, Project.status == ProjectStatus.ACTIVE
-    )
-    return (await db_session.scalars(statement)).one()
-
-
 async def transfer_managed_projects(
     db_session: AsyncSession, user: Actor, from_user_id: UUID, to_user_id: UUID, now: datetime
-) -> list[Project]:
-    """Make `to_user_id` the manager of the active projects of `from_user_id`, and return them."""
+) -> None:
+    """Make `to_user_id` the manager of the active projects of `from_user_id`."""
     statement = (
         select(Project)
         .where(
@@ -109,11 +101,14 @@ async def transfer_managed_projects(
             ActivityKind.PROJECT_UPDATED, project, {"manager_id": to_user_id}, project_id=project.id
         )
         project.manager_id = to_user_id
-        await notify_about_project(
-            db_session, user, project, NotificationKind.PROJECT_MANAGER_ASSIGNED, [to_user_id], now
-        )
     await record_activities(db_session, user, entries, now)
-    return projects
+    await notify_users_in_bulk(
+        db_session,
+        user,
+        kind=NotificationKind.PROJECT_MANAGER_ASSIGNED,
+        targets_by_user_id={to_user_id: [_build_target(project) for project in projects]},
+        now=now,
+    )
 
 
 async def insert_memberships(
@@ -178,8 +173,12 @@ async def notify_about_project(
     user_ids: list[UUID],
     now: datetime,
 ) -> None:
-    target = NotificationTarget(TargetType.PROJECT, project.id, project.name)
+    target = _build_target(project)
     await notify_users(db_session, user, kind=kind, user_ids=user_ids, target=target, now=now)
+
+
+def _build_target(project: Project) -> NotificationTarget:
+    return NotificationTarget(TargetType.PROJECT, project.id, project.name)
 
 
 async def _add_memberships(

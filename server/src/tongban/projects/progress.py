@@ -24,7 +24,7 @@ def calculate_progress_percent(done_count: int, task_count: int) -> int:
 def build_burn_up(
     created_counts: CountsByDate, completed_counts: CountsByDate, today: date
 ) -> list[BurnUpPoint]:
-    """Return cumulative counts at evenly spaced dates, from the first task's creation to `today`."""
+    """Return cumulative counts at evenly spaced dates, from the first creation to `today`."""
     if not created_counts:
         return []
     day_count = max((today - min(created_counts)).days, MIN_BURN_UP_DAYS)

@@ -42,7 +42,7 @@ async def create_project(
 async def duplicate_project(
     db_session: AsyncSession, user: Actor, source_id: UUID, body: ProjectDuplicate, now: datetime
 ) -> UUID:
-    """Copy a project and its active members, with `user` as manager. The caller copies the tasks."""
+    """Copy a project and its active members, with `user` as manager. The caller copies tasks."""
     source = await get_visible_project(db_session, user, source_id)
     _check_can_create_project(user)
     shift = timedelta(days=body.shift_days)

@@ -1,0 +1,97 @@
+from datetime import date
+from uuid import uuid4
+
+import pytest
+
+
+@pytest.fixture
+def duplicate_project(manager_client):
+    async def duplicate_project(project, **body):
+        url = f"/projects/{project.id}/duplicate"
+        return (await manager_client.post(url, json={"name": "Second floor", **body})).json()
+
+    return duplicate_project
+
+
+@pytest.fixture
+def get_only_task(manager_client):
+    async def get_only_task(project_id):
+        (item,) = (await manager_client.get(f"/tasks?projectId={project_id}")).json()["items"]
+        return (await manager_client.get(f"/tasks/{item['id']}")).json()
+
+    return get_only_task
+
+
+async def test_copies_description_and_members_with_caller_as_manager(
+    create_project, manager, member, duplicate_project
+):
+    source = await create_project(manager=member, members=[manager], description="12th floor")
+
+    copy = await duplicate_project(source)
+
+    assert (copy["name"], copy["description"]) == ("Second floor", "12th floor")
+    assert copy["managerId"] == str(manager.id)
+    assert copy["memberIds"] == [str(manager.id), str(member.id)]
+
+
+async def test_shifts_project_and_task_dates(
+    create_project, create_task, manager, duplicate_project, get_only_task
+):
+    source = await create_project(manager=manager, due_date=date(2027, 3, 31))
+    await create_task(assignee=manager, project=source, due_date=date(2027, 2, 25))
+
+    copy = await duplicate_project(source, shiftDays=7)
+
+    assert copy["dueDate"] == "2027-04-07"
+    assert (await get_only_task(copy["id"]))["dueDate"] == "2027-03-04"
+
+
+async def test_resets_statuses_and_checklists(
+    create_task, member, project, duplicate_project, get_only_task
+):
+    checklist = [{"id": str(uuid4()), "text": "Count the desks", "is_done": True}]
+    await create_task(assignee=member, project=project, status="done", checklist=checklist)
+
+    task = await get_only_task((await duplicate_project(project))["id"])
+
+    assert task["status"] == "todo"
+    assert [(item["text"], item["isDone"]) for item in task["checklist"]] == [
+        ("Count the desks", False)
+    ]
+
+
+async def test_tasks_of_deactivated_member_go_to_manager(
+    create_user, create_project, create_task, manager, duplicate_project, get_only_task
+):
+    deactivated_user = await create_user(active=False)
+    source = await create_project(manager=manager, members=[deactivated_user])
+    await create_task(assignee=deactivated_user, project=source)
+
+    copy = await duplicate_project(source)
+
+    assert (copy["memberCount"], copy["reassignedTaskCount"]) == (1, 1)
+    assert (await get_only_task(copy["id"]))["assigneeId"] == str(manager.id)
+
+
+async def test_copy_of_archived_project_is_active(create_project, manager, duplicate_project):
+    source = await create_project(manager=manager, status="archived")
+
+    assert (await duplicate_project(source))["status"] == "active"
+
+
+async def test_repeated_id_copies_tasks_once(create_task, member, project, duplicate_project):
+    await create_task(assignee=member, project=project)
+    copy_id = str(uuid4())
+    await duplicate_project(project, id=copy_id)
+
+    copy = await duplicate_project(project, id=copy_id)
+
+    assert (copy["id"], copy["taskCount"]) == (copy_id, 1)
+
+
+async def test_shift_beyond_supported_years_is_rejected(
+    create_task, member, project, duplicate_project
+):
+    await create_task(assignee=member, project=project, due_date=date(2199, 12, 31))
+
+    assert (await duplicate_project(project, shiftDays=1))["code"] == "date_out_of_range"
