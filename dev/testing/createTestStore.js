@@ -1,3 +1,4 @@
+import {api} from '@api/api';
 import {sessionStarted} from '@redux/slices/sessionSlice';
 import {settingsChanged} from '@redux/slices/settingsSlice';
 import {createStore} from '@redux/store';
@@ -19,6 +20,15 @@ export const buildUser = overrides => ({
   ...overrides,
 });
 
+const createdStores = [];
+
+/** Cancels the cache expiry timers, which would keep Jest running. */
+export const resetTestStores = () => {
+  for (const store of createdStores.splice(0)) {
+    store.dispatch(api.util.resetApiState());
+  }
+};
+
 /** Creates the app's store, signed in as `user` unless that is null. */
 export const createTestStore = ({
   user = buildUser(),
@@ -30,5 +40,6 @@ export const createTestStore = ({
   if (user) {
     store.dispatch(sessionStarted({token: 'test-token', user}));
   }
+  createdStores.push(store);
   return store;
 };

@@ -1,8 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {cleanup, configure} from '@testing-library/react-native';
+import {resetTestStores} from './createTestStore';
 import {startFakeServer} from './fakeServer';
+
+// With a cold transform cache, a render can compile modules for many seconds.
+configure({asyncUtilTimeout: 20000});
 
 beforeEach(async () => {
   await AsyncStorage.clear();
   // No test reaches the network.
   startFakeServer({});
+});
+
+afterEach(() => {
+  cleanup();
+  resetTestStores();
 });
