@@ -1,4 +1,5 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
+import {useDebouncedValue} from './useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 250;
 
@@ -6,18 +7,13 @@ const DEBOUNCE_DELAY_MS = 250;
 export const useSearch = () => {
   const [isActive, setIsActive] = useState(false);
   const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(text.trim()), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const debouncedText = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS);
+  const query = text === '' ? '' : debouncedText;
 
   const openSearch = () => setIsActive(true);
   const closeSearch = () => {
     setIsActive(false);
     setText('');
-    setQuery('');
   };
   return {isActive, text, query, setText, openSearch, closeSearch};
 };

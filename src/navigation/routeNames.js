@@ -38,6 +38,7 @@ export const ROUTES = {
   staff: 'Staff',
   staffDetail: 'StaffDetail',
   inviteStaff: 'InviteStaff',
+  transferWork: 'TransferWork',
   departments: 'Departments',
   templates: 'Templates',
   templateEditor: 'TemplateEditor',

@@ -56,4 +56,7 @@ export const createStore = ({adapters, preloadedState}) =>
           ignoredPaths: LARGE_STATE_PATHS,
         },
       }).concat(api.middleware),
+    // Animation frames, the default for batching, stop in the background.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({autoBatch: {type: 'tick'}}),
   });

@@ -15,6 +15,7 @@ const SelectField = ({
   icon = ChevronDown,
   accessibleName,
   isDisabled,
+  isInvalid,
   onPress,
   ...fieldProps
 }) => {
@@ -26,7 +27,10 @@ const SelectField = ({
         aria-label={`${accessibleName ?? fieldProps.label}: ${shownText}`}
         isDisabled={isDisabled}
         onPress={onPress}
-        style={[inputStyles.box, fieldProps.error && inputStyles.invalidBox]}>
+        style={[
+          inputStyles.box,
+          (isInvalid || fieldProps.error) && inputStyles.invalidBox,
+        ]}>
         {leading}
         <AppText
           color={text ? 'text' : 'textMuted'}

@@ -11,6 +11,8 @@ export const settingsSlice = createSlice({
     serverUrl: '',
     /** The users who have read what a check-in collects. */
     checkInNoticeUserIds: [],
+    /** The company whose set-up guide is hidden on this phone. */
+    hiddenSetupCompanyId: null,
   },
   reducers: {
     settingsChanged: (state, {payload}) => ({...state, ...payload}),
@@ -18,6 +20,7 @@ export const settingsSlice = createSlice({
   selectors: {
     selectAppearance: state => state.appearance,
     selectCheckInNoticeUserIds: state => state.checkInNoticeUserIds,
+    selectHiddenSetupCompanyId: state => state.hiddenSetupCompanyId,
     selectLocale: state => state.locale,
     selectServerUrl: state => state.serverUrl,
   },
@@ -27,6 +30,7 @@ export const {settingsChanged} = settingsSlice.actions;
 export const {
   selectAppearance,
   selectCheckInNoticeUserIds,
+  selectHiddenSetupCompanyId,
   selectLocale,
   selectServerUrl,
 } = settingsSlice.selectors;
