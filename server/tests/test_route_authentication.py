@@ -45,7 +45,11 @@ async def test_route_gets_403_without_a_company(create_user, create_client, meth
     assert get_error(response) == (403, "company_required")
 
 
-def test_operation_ids_are_unique():
-    operation_ids = [route.name for route in HTTP_ROUTES]
+def test_operation_ids_are_unique(shared_api):
+    operation_ids = [
+        operation["operationId"]
+        for operations in shared_api.openapi()["paths"].values()
+        for operation in operations.values()
+    ]
 
     assert sorted(operation_ids) == sorted(set(operation_ids))

@@ -1,1 +1,8 @@
-export const meScreens = [];
+import {ROUTES} from '@navigation/routeNames';
+import ChangePasswordScreen from './ChangePasswordScreen';
+import ProfileScreen from './ProfileScreen';
+
+export const meScreens = [
+  {name: ROUTES.profile, component: ProfileScreen},
+  {name: ROUTES.changePassword, component: ChangePasswordScreen},
+];

@@ -1,0 +1,39 @@
+import {useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import OptionRow from '@components/lists/OptionRow';
+import {useSearch} from '@hooks/useSearch';
+import {searchTimezones} from '@utils/timezones';
+import SearchableList from './SearchableList';
+import Sheet from './Sheet';
+
+const TimezoneSheet = ({value, onChange, onClose}) => {
+  const {t} = useTranslation();
+  const sheetRef = useRef(null);
+  const search = useSearch();
+  const items = useMemo(
+    () => searchTimezones(search.query, value, t),
+    [search.query, t, value],
+  );
+  return (
+    <Sheet
+      ref={sheetRef}
+      title={t('timezones.label')}
+      layout="list"
+      onClose={onClose}>
+      <SearchableList
+        search={search}
+        searchPlaceholder={t('timezones.search')}
+        query={{items}}
+        renderItem={({item}) => (
+          <OptionRow
+            title={item.city}
+            subtitle={item.offset}
+            isSelected={item.id === value}
+            onPress={() => sheetRef.current.closeSheet(() => onChange(item.id))}
+          />
+        )}
+      />
+    </Sheet>
+  );
+};
+export default TimezoneSheet;

@@ -1,0 +1,26 @@
+import {moment} from './dates';
+import {matchesQuery} from './text';
+
+const getCityName = timezone => timezone.split('/').at(-1).replace(/_/g, ' ');
+
+/** Returns the translated city and the current UTC offset of an IANA `timezone`. */
+export const describeTimezone = (timezone, t) => ({
+  id: timezone,
+  city: t(`timezones.cities.${timezone}`, getCityName(timezone)),
+  offset: `UTC${moment.tz(timezone).format('Z')}`,
+});
+
+/** Lists the zones that have translated names; a `query` searches all zones. */
+export const searchTimezones = (query, selectedTimezone, t) => {
+  const translatedZones = Object.keys(
+    t('timezones.cities', {returnObjects: true}),
+  );
+  const otherZones = query
+    ? moment.tz.countries().flatMap(code => moment.tz.zonesForCountry(code))
+    : [];
+  return [...new Set([selectedTimezone, ...translatedZones, ...otherZones])]
+    .map(timezone => describeTimezone(timezone, t))
+    .filter(({id, city, offset}) =>
+      matchesQuery(`${id} ${getCityName(id)} ${city} ${offset}`, query),
+    );
+};
