@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {t} from 'i18next';
+import {selectUser} from '@redux/slices/sessionSlice';
 import {enqueueWrite, selectQueuedWrites} from './writeQueue';
 
 /** The `TaskResponse` fields that every new task starts with. */
@@ -20,22 +21,24 @@ const NEW_TASK_DEFAULTS = {
 };
 
 /** @param {import('@api/generated/schema').TaskCreate} body */
-export const enqueueNewTask = (body, {creator, assigneeName, projectName}) =>
-  enqueueWrite({
-    endpointName: 'createTask',
-    args: body,
-    recordId: body.id,
-    text: [body.title, body.description].filter(Boolean).join('\n'),
-    preview: {
-      ...NEW_TASK_DEFAULTS,
-      ...body,
-      assigneeName,
-      projectName,
-      creatorId: creator.id,
-      creatorName: creator.name,
-      createdAt: new Date().toISOString(),
-    },
-  });
+export const enqueueNewTask =
+  (body, {assigneeName, projectName}) =>
+  (dispatch, getState) =>
+    dispatch(
+      enqueueWrite({
+        endpointName: 'createTask',
+        args: body,
+        recordId: body.id,
+        text: [body.title, body.description].filter(Boolean).join('\n'),
+        preview: {
+          ...NEW_TASK_DEFAULTS,
+          ...body,
+          assigneeName,
+          projectName,
+          creatorId: selectUser(getState()).id,
+        },
+      }),
+    );
 
 /** The server rejects the write if the status is no longer that of `task`. */
 export const enqueueStatusChange = (task, status) =>
@@ -50,6 +53,7 @@ export const enqueueStatusChange = (task, status) =>
 /**
  * @typedef {object} TaskOverlay The combined effect of a task's queued writes.
  * @property {object} preview The task before its first queued status change.
+ * @property {boolean} isNew The first write creates the task.
  * @property {boolean} isLocal The server does not have the task yet.
  * @property {string} [status] Ignores a failed write and those after it.
  * @property {'pending' | 'failed' | 'sent'} writeStatus
@@ -61,6 +65,7 @@ export const selectTaskOverlays = createSelector(selectQueuedWrites, writes => {
   for (const write of writes) {
     const overlay = overlays.get(write.recordId) ?? {
       preview: write.preview,
+      isNew: write.endpointName === 'createTask',
       isLocal: write.endpointName === 'createTask' && write.status !== 'sent',
     };
     const isTaskWrite = write.endpointName !== 'createComment';

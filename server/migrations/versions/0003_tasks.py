@@ -63,7 +63,8 @@ def upgrade() -> None:
             "checklist_done_count",
             sa.Integer(),
             sa.Computed(
-                "jsonb_array_length(jsonb_path_query_array(checklist, '$[*] ? (@.is_done == true)'))",
+                "jsonb_array_length("
+                "jsonb_path_query_array(checklist, '$[*] ? (@.is_done == true)'))",
                 persisted=True,
             ),
             nullable=False,

@@ -3,7 +3,7 @@ from functools import partial
 
 import pytest
 
-from tests.tasks.support import TODAY, TOMORROW, YESTERDAY, list_titles
+from tests.tasks.support import TODAY, TOMORROW, YESTERDAY, list_tasks, list_titles
 
 
 @pytest.fixture
@@ -178,3 +178,15 @@ async def test_statement_count_does_not_depend_on_row_count(
         await add_task(assignee=other_member)
 
     assert await count_statements(member_client, "/tasks") == expected_count
+
+
+async def test_only_done_task_of_ineligible_assignee_reassigns_on_reopen(
+    add_task, manager_client, non_member
+):
+    await add_task(title="Member", status="done")
+    await add_task(title="No project", status="done", assignee=non_member, project=None)
+    await add_task(title="Former member", status="done", assignee=non_member)
+
+    rows = await list_tasks(manager_client)
+
+    assert [row["title"] for row in rows if row["reassignsOnReopen"]] == ["Former member"]

@@ -84,7 +84,10 @@ const TaskRow = ({
             </View>
           )}
           <View style={styles.texts}>
-            <AppText variant="label" color={status === 'done' ? 'textMuted' : 'text'} numberOfLines={2}>
+            <AppText
+              variant="label"
+              color={status === 'done' ? 'textMuted' : 'text'}
+              numberOfLines={2}>
               {task.title}
             </AppText>
             <TaskRowMetadata

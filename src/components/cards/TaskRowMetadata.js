@@ -35,13 +35,47 @@ const TaskRowMetadata = ({
   const mark = WRITE_MARKS[writeStatus];
 
   const taskItems = [
-    showDueDate && task.dueDate && {key: 'dueDate', icon: Calendar, ...describeDueDate(task, dateFormatter)},
-    showProject && task.projectName && {key: 'project', icon: Folder, text: task.projectName},
-    isOpen && task.priority === 'high' && {key: 'priority', icon: Flag, color: 'red', text: t('tasks.priorities.high')},
-    task.checklistItemCount > 0 && {key: 'checklist', icon: ListChecks, text: `${task.checklistDoneCount}/${task.checklistItemCount}`},
-    task.attachmentCount > 0 && {key: 'attachments', icon: Paperclip, text: task.attachmentCount},
-    task.commentCount > 0 && {key: 'comments', icon: MessageSquare, text: task.commentCount},
-    showReadStatus && task.status === 'todo' && !task.assigneeReadAt && {key: 'readStatus', icon: EyeOff, text: t('tasks.unread')},
+    showDueDate &&
+      task.dueDate && {
+        key: 'dueDate',
+        icon: Calendar,
+        ...describeDueDate(task, dateFormatter),
+      },
+    showProject &&
+      task.projectName && {
+        key: 'project',
+        icon: Folder,
+        text: task.projectName,
+      },
+    isOpen &&
+      task.priority === 'high' && {
+        key: 'priority',
+        icon: Flag,
+        color: 'red',
+        text: t('tasks.priorities.high'),
+      },
+    task.checklistItemCount > 0 && {
+      key: 'checklist',
+      icon: ListChecks,
+      text: `${task.checklistDoneCount}/${task.checklistItemCount}`,
+    },
+    task.attachmentCount > 0 && {
+      key: 'attachments',
+      icon: Paperclip,
+      text: task.attachmentCount,
+    },
+    task.commentCount > 0 && {
+      key: 'comments',
+      icon: MessageSquare,
+      text: task.commentCount,
+    },
+    showReadStatus &&
+      task.status === 'todo' &&
+      !task.assigneeReadAt && {
+        key: 'readStatus',
+        icon: EyeOff,
+        text: t('tasks.unread'),
+      },
   ].filter(Boolean);
   const items = mark ? [{...mark, text: t(mark.key)}] : taskItems;
 
@@ -54,7 +88,9 @@ const TaskRowMetadata = ({
         <View key={key} style={styles.item}>
           <Icon icon={icon} size={13} color={color} />
           <AppText
-            aria-label={mark ? undefined : `${t(`tasks.fields.${key}`)} ${text}`}
+            aria-label={
+              mark ? undefined : `${t(`tasks.fields.${key}`)} ${text}`
+            }
             variant="caption"
             color={color}
             numberOfLines={1}
@@ -71,6 +107,11 @@ export default TaskRowMetadata;
 const buildStyles = ({spacing}) =>
   StyleSheet.create({
     line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
-    item: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+    item: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+    },
     text: {flexShrink: 1},
   });

@@ -24,17 +24,26 @@ const TaskStatusButton = ({title, status, onChange}) => {
 
   if (!onChange) {
     return (
-      <View accessible role="img" aria-label={t(`tasks.statuses.${status}`)} style={[styles.button, styles.readOnly]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(`tasks.statuses.${status}`)}
+        style={[styles.button, styles.readOnly]}>
         {icon}
       </View>
     );
   }
   const advanceStatus = () => {
-    scale.set(withSequence(withTiming(1.25, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
+    scale.set(
+      withSequence(withTiming(1.25, PULSE_TIMING), withTiming(1, PULSE_TIMING)),
+    );
     onChange(NEXT_STATUSES[status]);
   };
   return (
-    <Touchable aria-label={t(`tasks.advanceFrom.${status}`, {title})} onPress={advanceStatus} style={styles.button}>
+    <Touchable
+      aria-label={t(`tasks.advanceFrom.${status}`, {title})}
+      onPress={advanceStatus}
+      style={styles.button}>
       <Animated.View style={animatedScale}>{icon}</Animated.View>
     </Touchable>
   );

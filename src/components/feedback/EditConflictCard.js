@@ -23,11 +23,22 @@ const VersionRow = ({caption, text, actionLabel, onPress}) => {
 };
 
 /** Shows both values of the field `label` after a stale edit. */
-const EditConflictCard = ({label, myText, theirText, onKeepMine, onUseTheirs}) => {
+const EditConflictCard = ({
+  label,
+  myText,
+  theirText,
+  onKeepMine,
+  onUseTheirs,
+}) => {
   const {t} = useTranslation();
   return (
     <CardGroup>
-      <Notice isBanner variant="amber" title={label} message={t('editConflict.message')} />
+      <Notice
+        isBanner
+        variant="amber"
+        title={label}
+        message={t('editConflict.message')}
+      />
       <VersionRow
         caption={t('editConflict.theirs')}
         text={theirText}

@@ -23,7 +23,12 @@ const DueDateField = ({value, onChange, error}) => {
     <Field label={t('tasks.fields.dueDate')} error={error}>
       <ChipGroup>
         {presets.map(({date, label}) => (
-          <Chip key={label} label={label} isSelected={date === value} onPress={() => onChange(date)} />
+          <Chip
+            key={label}
+            label={label}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+          />
         ))}
         <Chip
           icon={Calendar}
@@ -33,7 +38,12 @@ const DueDateField = ({value, onChange, error}) => {
         />
       </ChipGroup>
       {sheetName === 'date' && (
-        <DateSheet title={t('tasks.fields.dueDate')} value={value} onChange={onChange} onClose={closeSheet} />
+        <DateSheet
+          title={t('tasks.fields.dueDate')}
+          value={value}
+          onChange={onChange}
+          onClose={closeSheet}
+        />
       )}
     </Field>
   );

@@ -19,7 +19,13 @@ const AssigneeField = ({people, value, onChange, ...fieldProps}) => {
         {...fieldProps}
       />
       {sheetName === 'people' && (
-        <PeoplePickerSheet title={label} people={people} value={value} onChange={onChange} onClose={closeSheet} />
+        <PeoplePickerSheet
+          title={label}
+          people={people}
+          value={value}
+          onChange={onChange}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -23,7 +23,14 @@ const buildDraft = text => ({id: generateId(), text});
  *   it rejects, the text returns to the input and a retry has the same `id`.
  * @param {(lines: string[], clearInput: () => void) => void} props.onPasteLines
  */
-const InlineAddRow = ({label, placeholder, isOpen, onChangeOpen, onAdd, onPasteLines}) => {
+const InlineAddRow = ({
+  label,
+  placeholder,
+  isOpen,
+  onChangeOpen,
+  onAdd,
+  onPasteLines,
+}) => {
   const {t} = useTranslation();
   const {colors, colorScheme} = useTheme();
   const inputStyles = useThemedStyles(buildInputStyles);
@@ -66,11 +73,20 @@ const InlineAddRow = ({label, placeholder, isOpen, onChangeOpen, onAdd, onPasteL
   const icon = <Icon icon={Plus} color="accent" />;
   if (!isOpen) {
     return (
-      <ListRow leading={icon} title={label} titleColor="accent" hasChevron={false} onPress={() => onChangeOpen(true)} style={styles.row} />
+      <ListRow
+        leading={icon}
+        title={label}
+        titleColor="accent"
+        hasChevron={false}
+        onPress={() => onChangeOpen(true)}
+        style={styles.row}
+      />
     );
   }
   return (
-    <Field error={draft.error} style={[styles.field, draft.error && styles.invalidField]}>
+    <Field
+      error={draft.error}
+      style={[styles.field, draft.error && styles.invalidField]}>
       <View style={styles.row}>
         {icon}
         <TextInput
@@ -86,7 +102,9 @@ const InlineAddRow = ({label, placeholder, isOpen, onChangeOpen, onAdd, onPasteL
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={colorScheme}
           value={draft.text}
-          onChangeText={text => (hasLineBreak(text) ? submitText(text) : setDraft(buildDraft(text)))}
+          onChangeText={text =>
+            hasLineBreak(text) ? submitText(text) : setDraft(buildDraft(text))
+          }
           onSubmitEditing={() => submitText(draft.text)}
           style={[inputStyles.textInput, styles.input]}
         />
@@ -104,6 +122,11 @@ const buildStyles = ({sizes, spacing}) =>
   StyleSheet.create({
     field: {gap: 0, paddingHorizontal: spacing.lg},
     invalidField: {paddingBottom: spacing.sm},
-    row: {minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: 14},
+    row: {
+      minHeight: sizes.control,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 14,
+    },
     input: {alignSelf: 'center'},
   });

@@ -31,22 +31,28 @@ const ProjectTasksTab = ({project, searchQuery, filters, onChangeFilters}) => {
   const {sheetName, sheetData, openSheet, closeSheet} = useSheet();
   const [isAdding, setIsAdding] = useState(false);
   const projectId = project.id;
-  const {groups, query} = useStatusGroups({projectId, ...buildFilterParams(filters, searchQuery)});
+  const {groups, query} = useStatusGroups({
+    projectId,
+    ...buildFilterParams(filters, searchQuery),
+  });
 
   // An added task takes the filtered values, so that it appears in the list.
   const priority = filters.priority ?? 'normal';
   const assignee =
-    project.members.find(({id, active}) => active && id === (filters.assigneeId ?? user.id)) ?? project.manager;
+    project.members.find(
+      ({id, active}) => active && id === (filters.assigneeId ?? user.id),
+    ) ?? project.manager;
 
   const canCreate = project.allowedActions.includes('createTask');
   const hasTasks = groups?.some(({count}) => count > 0);
-  const hasAddRow = canCreate && !searchQuery && !filters.due && (hasTasks || isAdding);
+  const hasAddRow =
+    canCreate && !searchQuery && !filters.due && (hasTasks || isAdding);
 
   const addTask = ({id, text}) =>
     dispatch(
       enqueueNewTask(
         {id, title: text, projectId, assigneeId: assignee.id, priority},
-        {creator: user, assigneeName: assignee.name, projectName: project.name},
+        {assigneeName: assignee.name, projectName: project.name},
       ),
     );
 
@@ -57,11 +63,21 @@ const ProjectTasksTab = ({project, searchQuery, filters, onChangeFilters}) => {
       isOpen={isAdding}
       onChangeOpen={setIsAdding}
       onAdd={addTask}
-      onPasteLines={(titles, clearInput) => openSheet('paste', {titles, clearInput})}
+      onPasteLines={(titles, clearInput) =>
+        openSheet('paste', {titles, clearInput})
+      }
     />
   );
   const floatingButton = canCreate && !isAdding && (
-    <FloatingButton label={t('tasks.newTask')} onPress={() => navigation.navigate(ROUTES.taskEditor, {projectId})} />
+    <FloatingButton
+      label={t('tasks.newTask')}
+      onPress={() =>
+        navigation.navigate(ROUTES.taskEditor, {
+          projectId,
+          projectName: project.name,
+        })
+      }
+    />
   );
 
   return (
@@ -71,12 +87,22 @@ const ProjectTasksTab = ({project, searchQuery, filters, onChangeFilters}) => {
         query={query}
         filters={filters}
         searchQuery={searchQuery}
-        header={<ProjectFilterChips project={project} filters={filters} onChange={onChangeFilters} />}
+        header={
+          <ProjectFilterChips
+            project={project}
+            filters={filters}
+            onChange={onChangeFilters}
+          />
+        }
         emptyState={{
           icon: ListPlus,
           title: t('tasks.empty.project.title'),
           message: canCreate && t('tasks.empty.project.message'),
-          action: canCreate && {label: t('tasks.add.label'), icon: Plus, onPress: () => setIsAdding(true)},
+          action: canCreate && {
+            label: t('tasks.add.label'),
+            icon: Plus,
+            onPress: () => setIsAdding(true),
+          },
         }}
         addRow={addRow}
         floatingButton={floatingButton}

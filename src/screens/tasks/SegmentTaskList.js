@@ -13,12 +13,22 @@ const EMPTY_ILLUSTRATIONS = {
   overdue: {icon: CheckCheck, variant: 'green'},
 };
 
-const SegmentTaskList = ({segment, filters, searchQuery, onChangeFilters, onCreateTask}) => {
+const SegmentTaskList = ({
+  segment,
+  filters,
+  searchQuery,
+  onChangeFilters,
+  onCreateTask,
+}) => {
   const {t} = useTranslation();
-  const {groups, query} = useSegmentGroups({segment, ...buildFilterParams(filters, searchQuery)});
+  const {groups, query} = useSegmentGroups({
+    segment,
+    ...buildFilterParams(filters, searchQuery),
+  });
 
   const getRowProps = ({key}) => {
-    const isDelegated = segment === 'assignedByMe' || key === 'assignedToOthers';
+    const isDelegated =
+      segment === 'assignedByMe' || key === 'assignedToOthers';
     return {
       showProject: true,
       showDueDate: key !== 'dueToday',
@@ -37,7 +47,11 @@ const SegmentTaskList = ({segment, filters, searchQuery, onChangeFilters, onCrea
         ...EMPTY_ILLUSTRATIONS[segment],
         title: t(`tasks.empty.${segment}.title`),
         message: t(`tasks.empty.${segment}.message`),
-        action: {label: t('tasks.empty.action'), icon: Plus, onPress: onCreateTask},
+        action: {
+          label: t('tasks.empty.action'),
+          icon: Plus,
+          onPress: onCreateTask,
+        },
       }}
       getRowProps={getRowProps}
       onChangeFilters={onChangeFilters}

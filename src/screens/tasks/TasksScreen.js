@@ -22,11 +22,15 @@ const TasksScreen = ({navigation, route}) => {
   const search = useSearch();
   const {sheetName, openSheet, closeSheet} = useSheet();
   const [filtersBySegment, setFiltersBySegment] = useState({});
-  const overdueCount = useCachedQuery(tasksApi.endpoints.countTasks, {segment: 'overdue'}).data?.overdue;
+  const overdueCount = useCachedQuery(tasksApi.endpoints.countTasks, {
+    segment: 'overdue',
+  }).data?.overdue;
 
-  const activeSegment = SEGMENTS.find(segment => segment === route.params?.segment) ?? SEGMENTS[0];
+  const activeSegment =
+    SEGMENTS.find(segment => segment === route.params?.segment) ?? SEGMENTS[0];
   const getFilters = segment => filtersBySegment[segment] ?? {};
-  const setFilters = (segment, filters) => setFiltersBySegment({...filtersBySegment, [segment]: filters});
+  const setFilters = (segment, filters) =>
+    setFiltersBySegment({...filtersBySegment, [segment]: filters});
   const openEditor = () => navigation.navigate(ROUTES.taskEditor);
 
   const header = (
@@ -44,8 +48,16 @@ const TasksScreen = ({navigation, route}) => {
             badgeCount={countFilters(getFilters(activeSegment))}
             onPress={() => openSheet('filters')}
           />
-          <IconButton icon={Folder} label={t('tasks.openProjects')} onPress={() => navigation.navigate(ROUTES.projects)} />
-          <IconButton icon={Plus} label={t('tasks.newTask')} onPress={openEditor} />
+          <IconButton
+            icon={Folder}
+            label={t('tasks.openProjects')}
+            onPress={() => navigation.navigate(ROUTES.projects)}
+          />
+          <IconButton
+            icon={Plus}
+            label={t('tasks.newTask')}
+            onPress={openEditor}
+          />
         </>
       }
     />

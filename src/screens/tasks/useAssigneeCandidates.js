@@ -6,7 +6,11 @@ import {useCachedQuery} from '@hooks/useCachedQuery';
  * `PeoplePickerSheet`: its active members, or undefined for all staff.
  */
 export const useAssigneeCandidates = projectId => {
-  const {data: project} = useCachedQuery(projectsApi.endpoints.getProject, projectId, {skip: !projectId});
+  const {data: project} = useCachedQuery(
+    projectsApi.endpoints.getProject,
+    projectId,
+    {skip: !projectId},
+  );
   if (!projectId) {
     return {};
   }

@@ -4,13 +4,26 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
 from tongban.accounts.models import User
 from tongban.errors import InvalidInputError
 from tongban.projects.models import Project, ProjectMember
+
+
+def build_eligibility_condition(
+    project_id: SQLColumnExpression[UUID | None],
+) -> ColumnElement[bool]:
+    """Return the condition on `User`, for a `project_id` that can be NULL."""
+    is_member = (
+        select(ProjectMember.user_id)
+        .where(ProjectMember.project_id == project_id, ProjectMember.user_id == User.id)
+        .correlate_except(ProjectMember)
+        .exists()
+    )
+    return and_(User.active, or_(project_id.is_(None), is_member))
 
 
 @dataclass(frozen=True, slots=True)
@@ -43,13 +56,12 @@ async def get_eligible_assignees(
     db_session: AsyncSession, user: Actor, project: Project | None, candidate_ids: Collection[UUID]
 ) -> EligibleAssignees:
     """Return the eligibility of `candidate_ids` in `project`, or outside any project."""
+    project_id = project.id if project else None
     fallback_ids = [project.manager_id, user.id] if project else [user.id]
     statement = select(User.id).where(
         User.id.in_({*candidate_ids, *fallback_ids}),
         User.company_id == user.company_id,
-        User.active,
+        build_eligibility_condition(literal(project_id, Uuid)),
     )
-    if project is not None:
-        statement = statement.join(ProjectMember).where(ProjectMember.project_id == project.id)
     user_ids = set(await db_session.scalars(statement))
-    return EligibleAssignees(project.id if project else None, user_ids, fallback_ids)
+    return EligibleAssignees(project_id, user_ids, fallback_ids)

@@ -5,7 +5,7 @@ from datetime import date
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, SQLColumnExpression, func, outerjoin, select
+from sqlalchemy import ScalarSelect, Select, SQLColumnExpression, and_, func, outerjoin, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -17,6 +17,7 @@ from tongban.media.models import Media
 from tongban.pagination import AnySelect, Page, PageRequest, RowValues, fetch_page, fetch_rows
 from tongban.projects.models import Project, ProjectStatus
 from tongban.tasks.access import build_visibility_condition, get_allowed_actions
+from tongban.tasks.assignees import build_eligibility_condition
 from tongban.tasks.filters import TaskFilters, TaskSegment, build_conditions, build_sort_keys
 from tongban.tasks.models import IS_TASK_OPEN, Task, TaskStatus, build_overdue_condition
 from tongban.tasks.schemas import TaskCounts, TaskResponse, TaskSummary
@@ -27,6 +28,13 @@ def _select_user_name(user_id_column: SQLColumnExpression[UUID]) -> ScalarSelect
 
 
 TASKS_WITH_PROJECTS = outerjoin(Task, Project, Project.id == Task.project_id)
+
+IS_ASSIGNEE_ELIGIBLE = (
+    select(build_eligibility_condition(Task.project_id))
+    .where(User.id == Task.assignee_id)
+    .correlate(Task)
+    .scalar_subquery()
+)
 
 # Unlike joins, the subqueries run only for the rows that remain after LIMIT.
 SUMMARY_STATEMENT = select(
@@ -45,6 +53,7 @@ SUMMARY_STATEMENT = select(
     Project.name.label("project_name"),
     Project.manager_id,
     Project.status.is_not_distinct_from(ProjectStatus.ARCHIVED).label("is_project_archived"),
+    and_(Task.status == TaskStatus.DONE, ~IS_ASSIGNEE_ELIGIBLE).label("reassigns_on_reopen"),
     _select_user_name(Task.assignee_id).label("assignee_name"),
     select(func.count()).where(Comment.task_id == Task.id).label("comment_count"),
     build_attachment_count(Media.task_id, Task.id).label("attachment_count"),

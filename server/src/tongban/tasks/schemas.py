@@ -104,7 +104,7 @@ class ChecklistItem(ResponseModel):
 
 
 class TaskSummary(ResponseModel):
-    """A task as a list row."""
+    """A list row. `reassigns_on_reopen` marks a done task whose assignee is no longer eligible."""
 
     id: UUID
     project_id: UUID | None
@@ -118,6 +118,7 @@ class TaskSummary(ResponseModel):
     priority: TaskPriority
     status: TaskStatus
     is_overdue: bool
+    reassigns_on_reopen: bool
     checklist_item_count: int
     checklist_done_count: int
     comment_count: int

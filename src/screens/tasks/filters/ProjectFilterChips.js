@@ -18,7 +18,9 @@ const ProjectFilterChips = ({project, filters, onChange}) => {
   const setFilter = (name, value) => onChange({...filters, [name]: value});
 
   const otherFilters = Object.entries({
-    assigneeId: !isMine && project.members.find(({id}) => id === filters.assigneeId)?.name,
+    assigneeId:
+      !isMine &&
+      project.members.find(({id}) => id === filters.assigneeId)?.name,
     priority: filters.priority && t(`tasks.priorities.${filters.priority}`),
     due: filters.due && !isOverdue && t(`tasks.filters.due.${filters.due}`),
   }).filter(([, label]) => label);
@@ -26,10 +28,20 @@ const ProjectFilterChips = ({project, filters, onChange}) => {
   return (
     <>
       <ChipGroup isScrollable>
-        <Chip label={t('common.all')} isSelected={countFilters(filters) === 0} onPress={() => onChange({sort: filters.sort})} />
-        <Chip label={t('tasks.filters.mine')} isSelected={isMine} onPress={() => setFilter('assigneeId', isMine ? undefined : userId)} />
         <Chip
-          label={[t('tasks.filters.due.overdue'), project.overdueCount].filter(Boolean).join(' ')}
+          label={t('common.all')}
+          isSelected={countFilters(filters) === 0}
+          onPress={() => onChange({sort: filters.sort})}
+        />
+        <Chip
+          label={t('tasks.filters.mine')}
+          isSelected={isMine}
+          onPress={() => setFilter('assigneeId', isMine ? undefined : userId)}
+        />
+        <Chip
+          label={[t('tasks.filters.due.overdue'), project.overdueCount]
+            .filter(Boolean)
+            .join(' ')}
           isSelected={isOverdue}
           onPress={() => setFilter('due', isOverdue ? undefined : 'overdue')}
         />
@@ -53,7 +65,12 @@ const ProjectFilterChips = ({project, filters, onChange}) => {
         ))}
       </ChipGroup>
       {sheetName === 'filters' && (
-        <TaskFilterSheet filters={filters} people={project.members} onChange={onChange} onClose={closeSheet} />
+        <TaskFilterSheet
+          filters={filters}
+          people={project.members}
+          onChange={onChange}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

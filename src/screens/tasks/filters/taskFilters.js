@@ -14,7 +14,10 @@ export const countFilters = ({assigneeId, priority, due}) =>
   [assigneeId, priority, due].filter(Boolean).length;
 
 /** Returns the query parameters of a task list. */
-export const buildFilterParams = ({assigneeId, priority, due, sort}, searchQuery) => ({
+export const buildFilterParams = (
+  {assigneeId, priority, due, sort},
+  searchQuery,
+) => ({
   assigneeId,
   priority,
   due,

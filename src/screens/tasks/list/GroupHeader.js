@@ -20,7 +20,11 @@ const GroupHeader = ({group, isExpanded, selection, onToggle}) => {
         aria-expanded={isExpanded}
         onPress={onToggle}
         style={styles.toggle}>
-        <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="textMuted" />
+        <Icon
+          icon={isExpanded ? ChevronDown : ChevronRight}
+          size={18}
+          color="textMuted"
+        />
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color="textMuted">
           {group.count}

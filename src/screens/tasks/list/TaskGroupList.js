@@ -48,7 +48,8 @@ const TaskGroupList = ({
 
   const isFiltered = countFilters(filters) > 0;
   const isNarrowed = isFiltered || Boolean(searchQuery);
-  const isGroupExpanded = key => expansions[key] ?? (key !== 'done' || isNarrowed);
+  const isGroupExpanded = key =>
+    expansions[key] ?? (key !== 'done' || isNarrowed);
   const addRowGroupKey = addRow ? 'todo' : undefined;
 
   const trackViewablePageRow = useCallback(({viewableItems}) => {
@@ -61,7 +62,12 @@ const TaskGroupList = ({
       return addRow;
     }
     if (type === 'nextPage') {
-      return <NextPageRow query={group.query} isViewable={id === viewablePageRowId} />;
+      return (
+        <NextPageRow
+          query={group.query}
+          isViewable={id === viewablePageRowId}
+        />
+      );
     }
     return (
       <TaskRow
@@ -80,7 +86,9 @@ const TaskGroupList = ({
         group={row.group}
         isExpanded={row.isExpanded}
         selection={selection}
-        onToggle={() => setExpansions({...expansions, [row.id]: !row.isExpanded})}
+        onToggle={() =>
+          setExpansions({...expansions, [row.id]: !row.isExpanded})
+        }
       />
     ) : (
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
@@ -103,7 +111,9 @@ const TaskGroupList = ({
     <>
       <QueryList
         query={query}
-        rows={groups && buildListRows(groups, {isGroupExpanded, addRowGroupKey})}
+        rows={
+          groups && buildListRows(groups, {isGroupExpanded, addRowGroupKey})
+        }
         renderItem={renderRow}
         getItemType={getRowType}
         header={header}
@@ -113,7 +123,11 @@ const TaskGroupList = ({
         renderScrollComponent={ListScrollView}
         onViewableItemsChanged={trackViewablePageRow}
       />
-      {selection.isActive ? <SelectionBar selection={selection} /> : floatingButton}
+      {selection.isActive ? (
+        <SelectionBar selection={selection} />
+      ) : (
+        floatingButton
+      )}
     </>
   );
 };

@@ -47,7 +47,9 @@ export const groupTasks = ({
   applyOverlay,
 }) => {
   const loadedTasks = new Map(
-    definitions.flatMap(({query}) => query.items ?? []).map(task => [task.id, task]),
+    definitions
+      .flatMap(({query}) => query.items ?? [])
+      .map(task => [task.id, task]),
   );
   const shownTasks = [
     ...loadedTasks.values(),
@@ -55,12 +57,16 @@ export const groupTasks = ({
   ];
   return definitions.map(definition => {
     const {key, query} = definition;
-    const tasks = shownTasks.filter(task => getGroupKey(applyOverlay(task)) === key);
+    const tasks = shownTasks.filter(
+      task => getGroupKey(applyOverlay(task)) === key,
+    );
     const isFullyLoaded = query.data?.pages.at(-1).nextOffset === null;
     if (isFullyLoaded || !counts) {
       return {...definition, tasks, count: tasks.length};
     }
-    const loadedCount = (query.items ?? []).filter(task => getGroupKey(task) === key).length;
+    const loadedCount = (query.items ?? []).filter(
+      task => getGroupKey(task) === key,
+    ).length;
     const unloadedCount = Math.max(counts[key] - loadedCount, 0);
     return {...definition, tasks, count: tasks.length + unloadedCount};
   });

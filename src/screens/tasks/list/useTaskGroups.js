@@ -14,10 +14,18 @@ const ASSIGNEE_GROUP_KEYS = ['assignedToMe', 'assignedToOthers'];
 
 // One page of open tasks fills a bulk change, so "Select all" needs no other.
 const useOpenTasks = (params, status) =>
-  usePagedQuery(tasksApi.endpoints.listTasks, {...params, status, limit: MAX_BULK_TASK_COUNT});
+  usePagedQuery(tasksApi.endpoints.listTasks, {
+    ...params,
+    status,
+    limit: MAX_BULK_TASK_COUNT,
+  });
 
 const useDoneTasks = (params, options) =>
-  usePagedQuery(tasksApi.endpoints.listTasks, {...params, status: 'done'}, options);
+  usePagedQuery(
+    tasksApi.endpoints.listTasks,
+    {...params, status: 'done'},
+    options,
+  );
 
 /** Returns `groups`, undefined until they have loaded, and one `query` state. */
 const useGroups = ({params, definitions, getGroupKey, movesQueuedTasks}) => {
@@ -29,7 +37,8 @@ const useGroups = ({params, definitions, getGroupKey, movesQueuedTasks}) => {
   const listQueries = [...new Set(definitions.map(({query}) => query))];
   const query = {
     error: listQueries.find(({error}) => error)?.error,
-    refetch: () => Promise.all([countsQuery, ...listQueries].map(({refetch}) => refetch())),
+    refetch: () =>
+      Promise.all([countsQuery, ...listQueries].map(({refetch}) => refetch())),
   };
   const queuedTasks = [...overlays.values()]
     .map(({preview}) => preview)
@@ -47,7 +56,13 @@ const useGroups = ({params, definitions, getGroupKey, movesQueuedTasks}) => {
   const counts = countsQuery.data;
   return {
     query,
-    groups: groupTasks({definitions, queuedTasks, counts, getGroupKey, applyOverlay}),
+    groups: groupTasks({
+      definitions,
+      queuedTasks,
+      counts,
+      getGroupKey,
+      applyOverlay,
+    }),
   };
 };
 
@@ -78,11 +93,18 @@ export const useSegmentGroups = params => {
 
   const assigneeGrouping = {
     definitions: ASSIGNEE_GROUP_KEYS.map(defineOpenGroup),
-    getGroupKey: task => (task.assigneeId === userId ? 'assignedToMe' : 'assignedToOthers'),
+    getGroupKey: task =>
+      task.assigneeId === userId ? 'assignedToMe' : 'assignedToOthers',
   };
   const dueGrouping = {
-    definitions: [...DUE_GROUP_KEYS.map(defineOpenGroup), {key: 'done', query: doneQuery}],
+    definitions: [
+      ...DUE_GROUP_KEYS.map(defineOpenGroup),
+      {key: 'done', query: doneQuery},
+    ],
     getGroupKey: task => getDueCategory(task, today),
   };
-  return useGroups({params, ...(isOverdueSegment ? assigneeGrouping : dueGrouping)});
+  return useGroups({
+    params,
+    ...(isOverdueSegment ? assigneeGrouping : dueGrouping),
+  });
 };

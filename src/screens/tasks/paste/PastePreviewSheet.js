@@ -15,7 +15,14 @@ import {getListError, getTitleError} from './lineErrors';
 import PastedLineRow from './PastedLineRow';
 
 /** Previews pasted `titles`, and creates all of them in one call or none. */
-const PastePreviewSheet = ({project, titles, assignee, priority, onCreated, onClose}) => {
+const PastePreviewSheet = ({
+  project,
+  titles,
+  assignee,
+  priority,
+  onCreated,
+  onClose,
+}) => {
   const {t} = useTranslation();
   const {showToast} = useToast();
   const [createTasks] = tasksApi.endpoints.createTasks.useMutation();
@@ -30,12 +37,19 @@ const PastePreviewSheet = ({project, titles, assignee, priority, onCreated, onCl
       assigneeId: values.assignee.id,
       dueDate: values.dueDate,
       priority,
-      tasks: values.lines.map(({title}, index) => ({id: taskIds[index], title})),
+      tasks: values.lines.map(({title}, index) => ({
+        id: taskIds[index],
+        title,
+      })),
     }).unwrap();
   };
 
   const form = useForm({
-    initialValues: {assignee, dueDate: null, lines: titles.map((title, key) => ({key, title}))},
+    initialValues: {
+      assignee,
+      dueDate: null,
+      lines: titles.map((title, key) => ({key, title})),
+    },
     onSubmit: saveTasks,
     onSuccess: ({items}) =>
       sheetRef.current.closeSheet(() => {
@@ -45,11 +59,20 @@ const PastePreviewSheet = ({project, titles, assignee, priority, onCreated, onCl
   });
 
   const {lines} = form.values;
-  const listError = getListError(lines.map(({title}) => title), MAX_BULK_TASK_COUNT);
+  const listError = getListError(
+    lines.map(({title}) => title),
+    MAX_BULK_TASK_COUNT,
+  );
   const changeTitle = (key, title) =>
-    form.setValue('lines', lines.map(line => (line.key === key ? {key, title} : line)));
+    form.setValue(
+      'lines',
+      lines.map(line => (line.key === key ? {key, title} : line)),
+    );
   const removeLine = key =>
-    form.setValue('lines', lines.filter(line => line.key !== key));
+    form.setValue(
+      'lines',
+      lines.filter(line => line.key !== key),
+    );
 
   const footer = (
     <>
@@ -70,7 +93,10 @@ const PastePreviewSheet = ({project, titles, assignee, priority, onCreated, onCl
       footer={footer}
       isDismissible={!form.dirty && !form.isSubmitting}
       onClose={onClose}>
-      <AssigneeField people={project.members.filter(({active}) => active)} {...form.bindField('assignee')} />
+      <AssigneeField
+        people={project.members.filter(({active}) => active)}
+        {...form.bindField('assignee')}
+      />
       <DueDateField {...form.bindField('dueDate')} />
       <CardGroup>
         {lines.slice(0, MAX_BULK_TASK_COUNT).map(({key, title}, index) => (

@@ -15,7 +15,11 @@ const PastedLineRow = ({number, title, error, onChange, onRemove}) => {
   const [isEditable] = useState(Boolean(error));
   return (
     <View style={styles.row}>
-      <AppText variant="caption" color={error ? 'red' : 'textMuted'} align="center" style={styles.number}>
+      <AppText
+        variant="caption"
+        color={error ? 'red' : 'textMuted'}
+        align="center"
+        style={styles.number}>
         {number}
       </AppText>
       {isEditable ? (
@@ -32,7 +36,13 @@ const PastedLineRow = ({number, title, error, onChange, onRemove}) => {
       ) : (
         <AppText style={styles.title}>{title}</AppText>
       )}
-      <IconButton icon={X} label={t('tasks.paste.removeLine', {number})} size={18} color="textMuted" onPress={onRemove} />
+      <IconButton
+        icon={X}
+        label={t('tasks.paste.removeLine', {number})}
+        size={18}
+        color="textMuted"
+        onPress={onRemove}
+      />
     </View>
   );
 };

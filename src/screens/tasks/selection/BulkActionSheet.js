@@ -10,11 +10,19 @@ import BulkDeleteSheet from './BulkDeleteSheet';
 import ShiftDatesSheet from './ShiftDatesSheet';
 
 /** The sheet of the bulk action `actionName`, if there is one. */
-const BulkActionSheet = ({actionName, tasks, saveChanges, onSuccess, onClose}) => {
+const BulkActionSheet = ({
+  actionName,
+  tasks,
+  saveChanges,
+  onSuccess,
+  onClose,
+}) => {
   const {t} = useTranslation();
   const runAction = useOnlineAction();
   // The server checks the assignee against any further projects.
-  const {people} = useAssigneeCandidates(tasks.find(({projectId}) => projectId)?.projectId);
+  const {people} = useAssigneeCandidates(
+    tasks.find(({projectId}) => projectId)?.projectId,
+  );
 
   const setValues = async values => {
     if (await runAction(() => saveChanges(tasks, () => values))) {
@@ -54,9 +62,22 @@ const BulkActionSheet = ({actionName, tasks, saveChanges, onSuccess, onClose}) =
         />
       );
     case 'shift':
-      return <ShiftDatesSheet tasks={tasks} saveChanges={saveChanges} onSuccess={onSuccess} onClose={onClose} />;
+      return (
+        <ShiftDatesSheet
+          tasks={tasks}
+          saveChanges={saveChanges}
+          onSuccess={onSuccess}
+          onClose={onClose}
+        />
+      );
     case 'delete':
-      return <BulkDeleteSheet tasks={tasks} onSuccess={onSuccess} onClose={onClose} />;
+      return (
+        <BulkDeleteSheet
+          tasks={tasks}
+          onSuccess={onSuccess}
+          onClose={onClose}
+        />
+      );
     default:
       return null;
   }

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {tasksApi} from '@api/tasksApi';
 import Notice from '@components/feedback/Notice';
@@ -21,7 +21,7 @@ const BulkDeleteSheet = ({tasks, onSuccess, onClose}) => {
   return (
     <ConfirmSheet
       isDestructive
-      icon={Trash2}
+      icon={Trash}
       title={t('tasks.deletion.bulkTitle', {count})}
       message={t('tasks.deletion.message', {count})}
       confirmLabel={t('tasks.deletion.confirm', {count})}
@@ -30,7 +30,10 @@ const BulkDeleteSheet = ({tasks, onSuccess, onClose}) => {
       onSuccess={onSuccess}
       onClose={onClose}>
       {forbiddenTask && (
-        <Notice variant="amber" message={t('tasks.deletion.forbidden', {title: forbiddenTask.title})} />
+        <Notice
+          variant="amber"
+          message={t('tasks.deletion.forbidden', {title: forbiddenTask.title})}
+        />
       )}
     </ConfirmSheet>
   );

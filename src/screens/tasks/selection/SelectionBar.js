@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FolderInput from 'lucide-react-native/icons/folder-input';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -24,7 +24,7 @@ const ACTIONS = [
   {name: 'assign', icon: UserRound},
   {name: 'shift', icon: CalendarClock},
   {name: 'move', icon: FolderInput},
-  {name: 'delete', icon: Trash2, color: 'red'},
+  {name: 'delete', icon: Trash, color: 'red'},
 ];
 
 /** The bulk actions for `selection`, the result of `useTaskSelection`. */
@@ -47,11 +47,20 @@ const SelectionBar = ({selection}) => {
       </View>
       {isOffline && <OfflineNotice />}
       {exceedsLimit && (
-        <Notice variant="amber" message={t('tasks.selection.tooMany', {maxCount: MAX_BULK_TASK_COUNT})} />
+        <Notice
+          variant="amber"
+          message={t('tasks.selection.tooMany', {
+            maxCount: MAX_BULK_TASK_COUNT,
+          })}
+        />
       )}
       <View style={styles.actions}>
         {ACTIONS.map(({name, icon, color}) => (
-          <Touchable key={name} isDisabled={isOffline || exceedsLimit || isSaving} onPress={() => openSheet(name)} style={styles.action}>
+          <Touchable
+            key={name}
+            isDisabled={isOffline || exceedsLimit || isSaving}
+            onPress={() => openSheet(name)}
+            style={styles.action}>
             <Icon icon={icon} size={22} color={color} />
             <AppText variant="badge" color={color} numberOfLines={1}>
               {t(`tasks.selection.actions.${name}`)}
@@ -74,7 +83,17 @@ export default SelectionBar;
 const buildStyles = ({sizes, spacing}) =>
   StyleSheet.create({
     footer: {gap: spacing.xs, paddingTop: 0},
-    summary: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+    summary: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
     actions: {flexDirection: 'row', marginHorizontal: -spacing.md},
-    action: {flex: 1, minHeight: sizes.control, alignItems: 'center', justifyContent: 'center', gap: spacing.xs},
+    action: {
+      flex: 1,
+      minHeight: sizes.control,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+    },
   });

@@ -39,7 +39,9 @@ const ShiftDatesSheet = ({tasks, saveChanges, onSuccess, onClose}) => {
   const undatedCount = tasks.length - datedTasks.length;
 
   const shiftDueDates = values =>
-    saveChanges(datedTasks, task => ({dueDate: shiftDate(task.dueDate, values)}));
+    saveChanges(datedTasks, task => ({
+      dueDate: shiftDate(task.dueDate, values),
+    }));
 
   const describeShift = values =>
     earliestDate &&
@@ -63,7 +65,10 @@ const ShiftDatesSheet = ({tasks, saveChanges, onSuccess, onClose}) => {
         <>
           <SegmentedControl
             label={t('tasks.shift.direction')}
-            options={Object.keys(DIRECTION_SIGNS).map(value => ({value, label: t(`tasks.shift.${value}`)}))}
+            options={Object.keys(DIRECTION_SIGNS).map(value => ({
+              value,
+              label: t(`tasks.shift.${value}`),
+            }))}
             {...form.bindField('direction')}
           />
           <TextField
@@ -73,7 +78,9 @@ const ShiftDatesSheet = ({tasks, saveChanges, onSuccess, onClose}) => {
             inputMode="numeric"
             {...form.bindField('dayCount')}
           />
-          {undatedCount > 0 && <Notice message={t('tasks.shift.undated', {count: undatedCount})} />}
+          {undatedCount > 0 && (
+            <Notice message={t('tasks.shift.undated', {count: undatedCount})} />
+          )}
         </>
       )}
     </FormSheet>

@@ -10,18 +10,28 @@ import {buildEdit} from '@utils/edits';
 export const useBulkUpdate = () => {
   const {t} = useTranslation();
   const {showToast} = useToast();
-  const [updateTasks, {isLoading}] = tasksApi.endpoints.updateTasks.useMutation();
+  const [updateTasks, {isLoading}] =
+    tasksApi.endpoints.updateTasks.useMutation();
 
   const saveChanges = async (tasks, getValues) => {
-    const changes = tasks.map(task => ({id: task.id, ...buildEdit(task, getValues(task))}));
+    const changes = tasks.map(task => ({
+      id: task.id,
+      ...buildEdit(task, getValues(task)),
+    }));
     const {items} = await updateTasks({tasks: changes}).unwrap();
 
-    const savedAssigneeIds = new Map(items.map(({id, assigneeId}) => [id, assigneeId]));
+    const savedAssigneeIds = new Map(
+      items.map(({id, assigneeId}) => [id, assigneeId]),
+    );
     const reassignedCount = tasks.filter(
-      task => savedAssigneeIds.get(task.id) !== (getValues(task).assigneeId ?? task.assigneeId),
+      task =>
+        savedAssigneeIds.get(task.id) !==
+        (getValues(task).assigneeId ?? task.assigneeId),
     ).length;
     if (reassignedCount > 0) {
-      showToast(t('tasks.reassigned.inBulk', {count: reassignedCount}), {tone: 'info'});
+      showToast(t('tasks.reassigned.inBulk', {count: reassignedCount}), {
+        tone: 'info',
+      });
     } else {
       showToast(t('tasks.selection.updated', {count: tasks.length}));
     }

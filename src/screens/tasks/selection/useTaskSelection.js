@@ -23,7 +23,8 @@ export const useTaskSelection = listedTasks => {
   const [selectedIds, setSelectedIds] = useState(() => new Set());
 
   const includesTask = task => selectedIds.has(task.id);
-  const includesAllTasks = tasks => tasks.some(includesTask) && tasks.filter(canEditTask).every(includesTask);
+  const includesAllTasks = tasks =>
+    tasks.some(includesTask) && tasks.filter(canEditTask).every(includesTask);
   const selectedTasks = listedTasks.filter(includesTask).filter(canEditTask);
   const isActive = selectedTasks.length > 0;
 
@@ -33,13 +34,19 @@ export const useTaskSelection = listedTasks => {
       if (canEditTask(task)) {
         setSelectedIds(ids => changeMembership(ids, [task], !ids.has(task.id)));
       } else {
-        showToast(t('tasks.selection.notEditable'), {tone: 'info'});
+        showToast(t('tasks.notEditable'), {tone: 'info'});
       }
     },
     [showToast, t],
   );
   const toggleAllTasks = tasks =>
-    setSelectedIds(changeMembership(selectedIds, tasks.filter(canEditTask), !includesAllTasks(tasks)));
+    setSelectedIds(
+      changeMembership(
+        selectedIds,
+        tasks.filter(canEditTask),
+        !includesAllTasks(tasks),
+      ),
+    );
   const clearSelection = () => setSelectedIds(new Set());
 
   // Tasks that a filter has hidden must not return as selected.

@@ -1,0 +1,48 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import {useTranslation} from 'react-i18next';
+import Notice from '@components/feedback/Notice';
+import Field from '@components/inputs/Field';
+import SegmentedControl from '@components/inputs/SegmentedControl';
+import {STATUS_ICONS, TASK_STATUSES} from '@constants/tasks';
+import {useIsOffline} from '@hooks/useIsOffline';
+import {useTaskStatus} from '@hooks/useTaskStatus';
+import {canEditTask} from '@utils/tasks';
+
+/** @param {{task: import('@api/generated/schema').TaskResponse}} props */
+const TaskStatusControl = ({task}) => {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const {status, writeStatus, changeStatus} = useTaskStatus(task);
+  const lacksRight = !canEditTask(task) && !task.isProjectArchived;
+  return (
+    <Field hint={lacksRight && t('tasks.notEditable')}>
+      <SegmentedControl
+        label={t('tasks.fields.status')}
+        options={TASK_STATUSES.map(value => ({
+          value,
+          label: t(`tasks.statuses.${value}`),
+          icon: STATUS_ICONS[value].icon,
+        }))}
+        value={status}
+        isDisabled={!canEditTask(task)}
+        onChange={changeStatus}
+      />
+      {writeStatus === 'pending' && isOffline && (
+        <Notice
+          variant="amber"
+          icon={CloudUpload}
+          message={t('offline.waitingToSend')}
+        />
+      )}
+      {writeStatus === 'failed' && (
+        <Notice
+          variant="red"
+          icon={CloudAlert}
+          message={t('offline.notSent')}
+        />
+      )}
+    </Field>
+  );
+};
+export default TaskStatusControl;

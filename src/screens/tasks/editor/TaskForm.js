@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {tasksApi} from '@api/tasksApi';
+import AttachmentField from '@components/attachments/AttachmentField';
+import DueDateField from '@components/inputs/DueDateField';
+import Field from '@components/inputs/Field';
+import SegmentedControl from '@components/inputs/SegmentedControl';
+import TextField from '@components/inputs/TextField';
+import FormScreen from '@components/layout/FormScreen';
+import {MAX_NAME_LENGTH} from '@constants/limits';
+import {TASK_PRIORITIES} from '@constants/tasks';
+import {useCurrentUser} from '@hooks/useCurrentUser';
+import {useEditConflicts} from '@hooks/useEditConflicts';
+import {useForm} from '@hooks/useForm';
+import {useToast} from '@hooks/useToast';
+import AssignmentFields from './AssignmentFields';
+import {queueUnsentAttachments, saveNewTask} from './saveNewTask';
+import TaskConflicts from './TaskConflicts';
+import {getApiValues, getFormValues, TASK_SCHEMA} from './taskFormValues';
+
+/** Edits `task`, or without one creates a task from `defaults`. */
+const TaskForm = ({task, defaults, fetchTask}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const {showToast} = useToast();
+  const [updateTask] = tasksApi.endpoints.updateTask.useMutation();
+  const edit = useEditConflicts({
+    record: task,
+    getApiValues,
+    fetchRecord: fetchTask,
+  });
+
+  const saveChanges = async values => {
+    await edit.saveEdit(getApiValues(values), body =>
+      updateTask({id: task.id, ...body}).unwrap(),
+    );
+    await dispatch(queueUnsentAttachments(task.id, values.attachments));
+  };
+
+  const form = useForm({
+    initialValues: getFormValues(
+      task ?? {assigneeId: user.id, assigneeName: user.name, ...defaults},
+    ),
+    schema: TASK_SCHEMA,
+    onSubmit: (values, {recordId}) =>
+      task ? saveChanges(values) : dispatch(saveNewTask(recordId, values)),
+    onSuccess: () => {
+      showToast(task ? t('common.saved') : t('tasks.editor.created'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title={task ? t('tasks.editTask') : t('tasks.newTask')}
+      form={form}
+      needsConnection={Boolean(task)}>
+      <TaskConflicts form={form} edit={edit} />
+      <TextField
+        autoFocus={!task}
+        label={t('tasks.fields.title')}
+        placeholder={t('tasks.editor.titlePlaceholder')}
+        counterLimit={MAX_NAME_LENGTH}
+        {...form.bindField('title')}
+      />
+      <TextField
+        multiline
+        label={t('tasks.fields.description')}
+        placeholder={t('tasks.editor.descriptionPlaceholder')}
+        {...form.bindField('description')}
+      />
+      <AssignmentFields form={form} task={task} />
+      <DueDateField {...form.bindField('dueDate')} />
+      <Field label={t('tasks.fields.priority')}>
+        <SegmentedControl
+          label={t('tasks.fields.priority')}
+          options={TASK_PRIORITIES.map(value => ({
+            value,
+            label: t(`tasks.priorities.${value}`),
+          }))}
+          {...form.bindField('priority')}
+        />
+      </Field>
+      <AttachmentField {...form.bindField('attachments')} />
+    </FormScreen>
+  );
+};
+export default TaskForm;
