@@ -1,3 +1,4 @@
+import attendanceHandler from './attendanceHandler';
 import taskAttachmentHandler from './taskAttachmentHandler';
 
 /**
@@ -13,5 +14,6 @@ import taskAttachmentHandler from './taskAttachmentHandler';
 
 /** @type {Record<string, UploadHandler>} Keyed by `targetType`. */
 export const UPLOAD_HANDLERS = {
+  attendance: attendanceHandler,
   task: taskAttachmentHandler,
 };

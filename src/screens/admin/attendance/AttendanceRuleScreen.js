@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import {useTranslation} from 'react-i18next';
+import {attendanceApi} from '@api/attendanceApi';
+import Card from '@components/cards/Card';
+import Notice from '@components/feedback/Notice';
+import QueryFallback from '@components/feedback/QueryFallback';
+import FormScreen from '@components/layout/FormScreen';
+import Header from '@components/layout/Header';
+import Screen from '@components/layout/Screen';
+import ScrollContent from '@components/layout/ScrollContent';
+import ListRow from '@components/lists/ListRow';
+import SectionHeader from '@components/lists/SectionHeader';
+import IconTile from '@components/primitives/IconTile';
+import {useDateFormatter} from '@hooks/useDateFormatter';
+import {useForm} from '@hooks/useForm';
+import {useToast} from '@hooks/useToast';
+import {ROUTES} from '@navigation/routeNames';
+import {useAttendanceCardQuery} from '@screens/attendance/useAttendanceCardQuery';
+import AreaFields from './rule/AreaFields';
+import {
+  buildRuleBody,
+  buildRuleValues,
+  RULE_SCHEMA,
+} from './rule/ruleFormValues';
+import WorkHoursFields from './rule/WorkHoursFields';
+
+const RuleForm = ({rule}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {showToast} = useToast();
+  const {timezone} = useDateFormatter();
+  const [saveRule] = attendanceApi.useSaveAttendanceRuleMutation();
+  const form = useForm({
+    initialValues: buildRuleValues(rule, timezone),
+    schema: RULE_SCHEMA,
+    onSubmit: values => saveRule(buildRuleBody(values)).unwrap(),
+    onSuccess: () => {
+      showToast(t('attendance.rule.saved'));
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen title={t('attendance.rule.title')} form={form}>
+      <WorkHoursFields form={form} />
+      <Card isPadded={false}>
+        <ListRow
+          leading={<IconTile icon={CalendarCog} />}
+          title={t('attendance.workCalendar.title')}
+          subtitle={!rule && t('attendance.rule.saveFirst')}
+          isDisabled={!rule}
+          onPress={() => navigation.navigate(ROUTES.workCalendar)}
+        />
+      </Card>
+      <SectionHeader title={t('attendance.rule.area')} />
+      <AreaFields form={form} />
+      {rule && <Notice message={t('attendance.rule.appliesFromNow')} />}
+    </FormScreen>
+  );
+};
+
+const AttendanceRuleScreen = () => {
+  const {t} = useTranslation();
+  const query = useAttendanceCardQuery();
+  if (query.data) {
+    return <RuleForm rule={query.data.rule} />;
+  }
+  return (
+    <Screen
+      header={<Header leading="close" title={t('attendance.rule.title')} />}>
+      <ScrollContent>
+        <QueryFallback query={query} skeleton="detail" />
+      </ScrollContent>
+    </Screen>
+  );
+};
+export default AttendanceRuleScreen;
