@@ -80,6 +80,10 @@ class OpenWork(ResponseModel):
     requests: OpenWorkGroup
     templates: OpenWorkGroup
 
+    @property
+    def total_count(self) -> int:
+        return self.tasks.count + self.projects.count + self.requests.count + self.templates.count
+
 
 class InvitationCreate(RequestModel):
     emails: list[Annotated[str, Field(max_length=MAX_ENTRY_LENGTH)]] = Field(
