@@ -22,7 +22,10 @@ async def get_settings(db_session: AsyncSession, user: Actor) -> NotificationSet
 
 
 async def update_setting(
-    db_session: AsyncSession, user: Actor, category: NotificationCategory, body: CategorySettingUpdate
+    db_session: AsyncSession,
+    user: Actor,
+    category: NotificationCategory,
+    body: CategorySettingUpdate,
 ) -> None:
     changes = body.get_changes()
     if not changes:

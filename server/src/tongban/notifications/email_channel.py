@@ -1,6 +1,6 @@
 """E-mail for the notifications of users who had no open connection."""
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import build_actor

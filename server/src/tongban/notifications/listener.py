@@ -32,8 +32,12 @@ async def _listen_until_disconnected(hub: EventHub, database_url: str) -> None:
         hub.dispatch_event(LiveEvent.model_validate_json(str(payload)))
 
     disconnected = asyncio.Event()
-    connection = await asyncpg.connect(build_dsn(database_url), timeout=CONNECT_TIMEOUT_SECONDS,
-        command_timeout=CONNECT_TIMEOUT_SECONDS, server_settings={"application_name": APPLICATION_NAME})
+    connection = await asyncpg.connect(
+        build_dsn(database_url),
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        command_timeout=CONNECT_TIMEOUT_SECONDS,
+        server_settings={"application_name": APPLICATION_NAME},
+    )
     try:
         connection.add_termination_listener(lambda _connection: disconnected.set())
         await connection.add_listener(LIVE_EVENT_CHANNEL, dispatch_payload)

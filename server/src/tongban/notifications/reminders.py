@@ -54,7 +54,9 @@ async def _remind_company(
         .group_by(Task.assignee_id)
     )
     drafts = [
-        NotificationDraft(user_id, target=None, record_count=task_count, overdue_count=overdue_count)
+        NotificationDraft(
+            user_id, target=None, record_count=task_count, overdue_count=overdue_count
+        )
         for user_id, task_count, overdue_count in rows
     ]
     await insert_notifications(

@@ -48,7 +48,11 @@ async def update_staff_member(
 
 
 async def revoke_invitation(
-    db_session: AsyncSession, admin: Actor, user_id: UUID, transfer_to_id: UUID | None, now: datetime
+    db_session: AsyncSession,
+    admin: Actor,
+    user_id: UUID,
+    transfer_to_id: UUID | None,
+    now: datetime,
 ) -> None:
     """Release the invitee's address. The row stays, deactivated, so that history keeps the name."""
     await _lock_company_staff(db_session, admin)
