@@ -130,8 +130,10 @@ async def test_email_resumes_after_the_socket_closes(
     socket = await open_ready_socket(recipient)
     await socket.close()
     async with asyncio.timeout(TIMEOUT_SECONDS):
-        while await db_session.scalar(select(func.count(LiveConnection.id))):
+        connection_count = 1
+        while connection_count > 0:
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
+            connection_count = await db_session.scalar(select(func.count(LiveConnection.id)))
 
     await notify_recipient()
 

@@ -12,14 +12,16 @@ from tongban.idempotency import is_repeated_create
 from tongban.live_events import publish_event
 from tongban.pagination import AnySelect, Page, PageRequest, fetch_page
 from tongban.staff.schemas import DepartmentCreate, DepartmentResponse
+from tongban.text_search import match_substring
 
 
 async def list_departments(
-    db_session: AsyncSession, user: Actor, page_request: PageRequest
+    db_session: AsyncSession, user: Actor, query: str, page_request: PageRequest
 ) -> Page[DepartmentResponse]:
+    statement = _select_departments(user).where(match_substring(Department.name, query))
     return await fetch_page(
         db_session,
-        _select_departments(user).order_by(func.lower(Department.name)),
+        statement.order_by(func.lower(Department.name)),
         page_request,
         id_column=Department.id,
         build_item=DepartmentResponse.model_validate,

@@ -21,6 +21,12 @@ STAFF_STATUS = case(
     else_=StaffStatus.ACTIVE.value,
 ).label("status")
 
+ADMIN_ACTIONS_BY_STATUS = {
+    StaffStatus.INVITED: [StaffAction.RESEND_INVITATION],
+    StaffStatus.ACTIVE: [StaffAction.DEACTIVATE],
+    StaffStatus.DEACTIVATED: [StaffAction.REACTIVATE, StaffAction.TRANSFER_WORK],
+}
+
 
 def build_staff_condition(user: Actor) -> ColumnElement[bool]:
     return and_(User.company_id == user.company_id, User.invitation_revoked_at.is_(None))
@@ -115,12 +121,7 @@ def _build_staff_member(user: Actor, row: RowValues) -> StaffMember:
 
 
 def _get_admin_actions(row: RowValues) -> list[StaffAction]:
-    if row["active"]:
-        actions = [StaffAction.EDIT, StaffAction.DEACTIVATE]
-    else:
-        actions = [StaffAction.EDIT, StaffAction.REACTIVATE, StaffAction.TRANSFER_WORK]
-    if row["status"] == StaffStatus.INVITED:
-        actions.append(StaffAction.RESEND_INVITATION)
+    actions = [StaffAction.EDIT, *ADMIN_ACTIONS_BY_STATUS[row["status"]]]
     if row["first_signed_in_at"] is None:
         actions.append(StaffAction.REVOKE_INVITATION)
     return actions

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 
 from tongban.dependencies import AdminUser, AppSettings, CompanyUser, CurrentTime, DatabaseSession
 from tongban.pagination import Page, Pagination
+from tongban.schemas import SearchText
 from tongban.staff import departments, directory, invitations, open_work, service
 from tongban.staff.schemas import (
     DepartmentCreate,
@@ -110,9 +111,9 @@ async def revoke_invitation(
 
 @router.get("/departments")
 async def list_departments(
-    page_request: Pagination, db_session: DatabaseSession, user: CompanyUser
+    page_request: Pagination, db_session: DatabaseSession, user: CompanyUser, query: SearchText = ""
 ) -> Page[DepartmentResponse]:
-    return await departments.list_departments(db_session, user, page_request)
+    return await departments.list_departments(db_session, user, query, page_request)
 
 
 @router.post("/departments", status_code=HTTPStatus.CREATED)
