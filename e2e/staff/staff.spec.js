@@ -1,0 +1,101 @@
+import {expect, test} from '../support/fixtures';
+import {generateEmail} from '../support/testServer';
+
+const openStaffList = (openApp, account) =>
+  openApp({account, path: '/admin/staff'});
+
+test('a pasted list is previewed, and its invalid entry stays in the form', async ({
+  server,
+  openApp,
+}) => {
+  const admin = await server.createCompany();
+  const [firstEmail, secondEmail] = [generateEmail('li'), generateEmail('wu')];
+  const page = await openStaffList(openApp, admin);
+  await page.getByRole('button', {name: 'Invite staff'}).click();
+  const addressField = page.getByLabel('E-mail addresses');
+
+  await addressField.fill(
+    `李娜 <${firstEmail}>；${secondEmail}，he.tao@\n${secondEmail}`,
+  );
+
+  await expect(page.getByText('Not a valid e-mail address')).toBeVisible();
+  await expect(page.getByText('Repeated in this list')).toBeVisible();
+  await page.getByRole('button', {name: 'Send invitations'}).click();
+  await expect(addressField).toHaveValue('he.tao@');
+  const {items} = await admin.callApi('GET', '/users?status=invited');
+  expect(items.map(member => member.name).sort()).toEqual(['wu', '李娜']);
+});
+
+test('an invitation is resent and then revoked', async ({server, openApp}) => {
+  const admin = await server.createCompany();
+  const email = generateEmail('xu');
+  await admin.callApi('POST', '/invitations', {emails: [email]});
+  const page = await openStaffList(openApp, admin);
+  await page.getByRole('button', {name: email}).click();
+  await page.getByRole('button', {name: 'Resend invitation'}).click();
+  await expect(page.getByText('Invitation sent again')).toBeVisible();
+
+  await page.getByRole('button', {name: 'Revoke invitation'}).click();
+  await expect(page.getByText('Revoke the invitation of xu?')).toBeVisible();
+  await page.getByRole('button', {name: 'Revoke invitation'}).click();
+
+  await expect(page.getByRole('button', {name: 'Lin Mei'})).toBeVisible();
+  await expect(page.getByRole('button', {name: email})).toBeHidden();
+});
+
+test('deactivation transfers open work to a colleague', async ({
+  server,
+  openApp,
+}) => {
+  const admin = await server.createCompany();
+  const leaver = await server.createColleague(admin, {name: 'Gao Lei'});
+  const successor = await server.createColleague(admin, {name: 'Liu Yang'});
+  const task = await admin.callApi('POST', '/tasks', {
+    title: 'Call the vendor',
+    assigneeId: leaver.id,
+  });
+  const page = await openStaffList(openApp, admin);
+  await page.getByRole('button', {name: 'Gao Lei'}).click();
+
+  await page.getByRole('button', {name: 'Deactivate'}).click();
+  await page.getByRole('button', {name: 'Transfer to'}).click();
+  await page.getByRole('radio', {name: 'Liu Yang'}).click();
+  await page.getByRole('button', {name: 'Transfer and deactivate'}).click();
+
+  await expect(
+    page.getByRole('button', {name: /Gao Lei.*Deactivated/}),
+  ).toBeVisible();
+  expect(await admin.callApi('GET', `/tasks/${task.id}`)).toMatchObject({
+    assigneeId: successor.id,
+  });
+});
+
+test('a new department is assigned and then filters the list', async ({
+  server,
+  openApp,
+}) => {
+  const admin = await server.createCompany();
+  await server.createColleague(admin, {name: 'Chen Jie'});
+  const page = await openStaffList(openApp, admin);
+  await page.getByRole('button', {name: 'Departments'}).click();
+  await page.getByRole('button', {name: 'Add a department'}).click();
+  await page.getByLabel('Department name').fill('Finance');
+  await page.getByRole('button', {name: 'Save'}).click();
+  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('button', {name: 'Chen Jie'}).click();
+  await page.getByRole('button', {name: 'Department None'}).click();
+  await page.getByRole('radio', {name: 'Finance'}).click();
+  await expect(
+    page.getByRole('button', {name: 'Department Finance'}),
+  ).toBeVisible();
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await page.getByRole('button', {name: 'Department', exact: true}).click();
+  await page.getByRole('radio', {name: 'Finance'}).click();
+
+  await expect(
+    page.getByRole('button', {name: 'Finance', exact: true}),
+  ).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Chen Jie'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Lin Mei'})).toBeHidden();
+});
