@@ -1,5 +1,5 @@
 import {buildNotification} from '@testing/buildNotification';
-import i18n from '@translations/i18n';
+import {i18n} from '@translations/i18n';
 import openApi from '../../../server/openapi.json';
 import {describeNotification} from './describeNotification';
 import {KIND_ICONS} from './notificationIcons';
