@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLiveUpdates} from '@api/liveUpdates/useLiveUpdates';
 import {notificationsApi} from '@api/notificationsApi';
 import {useAdapters} from '@hooks/useAdapters';
 import {ROUTES} from '@navigation/routeNames';
@@ -44,12 +45,13 @@ const useAlerts = () => {
   }, [latestPage, notifier, t]);
 };
 
-/** Connects the `Notifier` to the signed-in user's notifications. */
+/** Starts live updates, and connects the `Notifier` to the user's notifications. */
 export const useNotificationServices = () => {
   const {t} = useTranslation();
   const {notifier} = useAdapters();
   const navigation = useNavigation();
   const openNotification = useOpenNotification();
+  useLiveUpdates();
   useAlerts();
 
   const registerNotifier = useEffectEvent(() =>

@@ -4,6 +4,7 @@ import {notificationsApi} from '@api/notificationsApi';
 import {ROUTES} from '@navigation/routeNames';
 import {buildNotification} from '@testing/buildNotification';
 import {buildPage, startFakeServer} from '@testing/fakeServer';
+import {FakeWebSocket} from '@testing/FakeWebSocket';
 import {renderScreen} from '@testing/renderWithProviders';
 import {useNotificationServices} from './useNotificationServices';
 
@@ -14,15 +15,15 @@ const ServicesScreen = () => {
   return <Text>{`Loaded ${data?.items.length}`}</Text>;
 };
 
+const TaskScreen = ({route}) => <Text>{route.params.taskId}</Text>;
+const InboxScreen = () => <Text>Inbox</Text>;
 const SCREENS = [
-  {
-    name: ROUTES.taskDetail,
-    component: ({route}) => <Text>{route.params.taskId}</Text>,
-  },
-  {name: ROUTES.notifications, component: () => <Text>Inbox</Text>},
+  {name: ROUTES.taskDetail, component: TaskScreen},
+  {name: ROUTES.notifications, component: InboxScreen},
 ];
 
 const renderServices = async () => {
+  global.WebSocket = FakeWebSocket;
   const items = [buildNotification({id: 'existing'})];
   startFakeServer({'GET /notifications': buildPage(items)});
   const {adapters, store} = renderScreen(ServicesScreen, {screens: SCREENS});
