@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {cleanup, configure} from '@testing-library/react-native';
 import {resetTestStores} from './createTestStore';
 import {startFakeServer} from './fakeServer';
+import {FakeWebSocket} from './FakeWebSocket';
 
 // With a cold transform cache, a render can compile modules for many seconds.
 configure({asyncUtilTimeout: 20000});
@@ -10,6 +11,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   // No test reaches the network.
   startFakeServer({});
+  FakeWebSocket.instances = [];
+  global.WebSocket = FakeWebSocket;
 });
 
 afterEach(() => {

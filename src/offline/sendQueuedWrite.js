@@ -1,9 +1,17 @@
 import {api} from '@api/api';
 import {isNetworkError, isSessionError} from '@api/apiErrors';
+import {commentsApi} from '@api/commentsApi';
+import {tasksApi} from '@api/tasksApi';
 import {selectAccountKey} from './durableList';
 import {writeQueue} from './writeQueue';
 
 const MAX_SERVER_ERROR_COUNT = 5;
+
+const ENDPOINTS = {
+  createComment: commentsApi.endpoints.createComment,
+  createTask: tasksApi.endpoints.createTask,
+  updateTask: tasksApi.endpoints.updateTask,
+};
 
 const getChangesAfterError = (write, error) => {
   if (isNetworkError(error) || isSessionError(error) || error.status === 429) {
@@ -41,7 +49,7 @@ export const removeSentWrites = () => async (dispatch, getState) => {
 /** Sends `write` once. The thunk resolves to the write's new status. */
 export const sendQueuedWrite = write => async (dispatch, getState) => {
   const accountKey = selectAccountKey(getState());
-  const call = dispatch(api.endpoints[write.endpointName].initiate(write.args));
+  const call = dispatch(ENDPOINTS[write.endpointName].initiate(write.args));
   const {error} = await call;
   call.reset();
   const changes = error ? getChangesAfterError(write, error) : {status: 'sent'};
