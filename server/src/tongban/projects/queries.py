@@ -6,9 +6,10 @@ depend on the offset or on the number of projects.
 
 from collections.abc import Sequence
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, Date, Select, any_, bindparam, func, select, true
+from sqlalchemy import JSON, ColumnElement, Date, Select, any_, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -37,7 +38,7 @@ from tongban.text_search import match_substring
 
 MEMBER_PREVIEW_COUNT = 3
 
-SORT_KEYS = {
+SORT_KEYS: dict[ProjectSort, ColumnElement[Any]] = {
     ProjectSort.RECENT: Project.last_activity_at.desc(),
     ProjectSort.DUE_DATE: Project.due_date.asc().nulls_last(),
     ProjectSort.NAME: func.lower(Project.name).asc(),
