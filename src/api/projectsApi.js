@@ -75,7 +75,7 @@ export const projectsApi = api.injectEndpoints({
         url: `/projects/${projectId}`,
         method: 'DELETE',
       }),
-      // A refetch of the project itself would unmount its confirmation sheet.
+      // Omits the project itself, whose screen is about to close.
       invalidatesTags: [getListTag('Project'), 'Notification', 'Task'],
     }),
     addProjectMembers: build.mutation({

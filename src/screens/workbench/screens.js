@@ -1,1 +1,6 @@
-export const workbenchScreens = [];
+import {ROUTES} from '@navigation/routeNames';
+import SearchScreen from './search/SearchScreen';
+
+export const workbenchScreens = [
+  {name: ROUTES.search, component: SearchScreen},
+];
