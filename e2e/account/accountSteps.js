@@ -2,11 +2,13 @@ import {FIXED_CODE} from '../support/testServer';
 
 /** The steps of the account screens on `page`, in the language of `t`. */
 export const createAccountSteps = (page, t) => {
-  const getButton = key => page.getByRole('button', {name: t(key), exact: true});
+  const getButton = key =>
+    page.getByRole('button', {name: t(key), exact: true});
   // The last match is the one in a sheet, when a sheet repeats a label.
   const pressButton = key => getButton(key).last().click();
   const pressRow = name => page.getByRole('button', {name}).last().click();
-  const getField = key => page.getByRole('textbox', {name: t(key), exact: true});
+  const getField = key =>
+    page.getByRole('textbox', {name: t(key), exact: true});
 
   const submitPassword = async (email, password) => {
     await getField('signIn.email').fill(email);

@@ -33,7 +33,9 @@ test('a changed name appears on Me', async ({server, openApp, t}) => {
   await steps.pressButton('common.save');
   await steps.pressButton('common.back');
 
-  await expect(page.getByRole('button', {name: 'Test Co'})).toContainText('林梅');
+  await expect(page.getByRole('button', {name: 'Test Co'})).toContainText(
+    '林梅',
+  );
 });
 
 test('a password change needs the current one and signs out the other device', async ({
@@ -43,7 +45,9 @@ test('a password change needs the current one and signs out the other device', a
 }) => {
   const account = await server.createCompany();
   await account.callApi('PATCH', '/me', {password: 'old password'});
-  const otherPage = await openApp({account: await server.signIn(account.email)});
+  const otherPage = await openApp({
+    account: await server.signIn(account.email),
+  });
   const page = await openApp({account, path: '/me'});
   const steps = createAccountSteps(page, t);
   await steps.pressRow('Test Co');

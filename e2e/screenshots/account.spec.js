@@ -75,7 +75,10 @@ test('first sign-in', async ({server, openFlow}) => {
   const email = generateEmail('Song Jia');
   const flow = await openFlow({account: await server.signIn(email)});
   await flow.captureState('await-invitation', 'awaitInvitation.title');
-  await admin.callApi('POST', '/invitations', {emails: [email], role: 'employee'});
+  await admin.callApi('POST', '/invitations', {
+    emails: [email],
+    role: 'employee',
+  });
   await flow.captureState('complete-profile', 'completeProfile.title');
 });
 
@@ -127,7 +130,10 @@ test('me, offline with a long name and an unsent change', async ({
   await expect(flow.page.getByText(title)).toBeVisible();
   await disconnectNetwork(flow.page);
   await flow.page.getByRole('button', {name: title}).first().click();
-  await flow.page.getByRole('tab', {name: t('tabs.me'), exact: true}).last().click();
+  await flow.page
+    .getByRole('tab', {name: t('tabs.me'), exact: true})
+    .last()
+    .click();
   await flow.captureState('me-offline', 'me.appearance');
   await flow.pressButton('signOut.action');
   await flow.captureState('sign-out-unsent', 'signOut.anyway');

@@ -138,13 +138,16 @@ test.each([
     {'GET /health': () => new Response('<html></html>')},
     /isn’t a Tongban server/,
   ],
-])('keeps the old address when the new one is %s', async (_, routes, message) => {
-  startFakeServer(routes);
-  const {store} = renderScreen(SignInScreen, {user: null});
+])(
+  'keeps the old address when the new one is %s',
+  async (_, routes, message) => {
+    startFakeServer(routes);
+    const {store} = renderScreen(SignInScreen, {user: null});
 
-  pressButton(/Change the server address/);
-  await submitServerAddress('other.example.com');
+    pressButton(/Change the server address/);
+    await submitServerAddress('other.example.com');
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(selectServerUrl(store.getState())).toBe(TEST_SERVER_URL);
-});
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(selectServerUrl(store.getState())).toBe(TEST_SERVER_URL);
+  },
+);

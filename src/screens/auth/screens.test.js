@@ -11,7 +11,10 @@ test('starts at Sign in without a session', () => {
 
 test.each([
   [{role: 'admin', company: null, needsProfile: true}, ROUTES.createCompany],
-  [{role: 'employee', company: null, needsProfile: true}, ROUTES.awaitInvitation],
+  [
+    {role: 'employee', company: null, needsProfile: true},
+    ROUTES.awaitInvitation,
+  ],
   [{role: 'admin', needsProfile: true}, ROUTES.completeProfile],
 ])('a user with %j starts at %s', (overrides, expectedRoute) => {
   expect(getFirstRoute(buildUser(overrides))).toBe(expectedRoute);
