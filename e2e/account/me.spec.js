@@ -9,7 +9,7 @@ test('acceptance check 12: switching to English relabels all tabs without a rest
   const page = await openApp({account, path: '/me', locale: 'zh'});
   const tabs = page.getByRole('tab');
   await expect(tabs).toHaveText(['工作台', '审批', '任务', '我的']);
-  const getLoadTime = () => page.evaluate(() => performance.timeOrigin);
+  const getLoadTime = () => page.evaluate('performance.timeOrigin');
   const loadTime = await getLoadTime();
 
   await page.getByRole('button', {name: '语言'}).click();

@@ -129,7 +129,7 @@ test('me, offline with a long name and an unsent change', async ({
   const flow = await openFlow({account, path: '/tasks'});
   await expect(flow.page.getByText(title)).toBeVisible();
   await disconnectNetwork(flow.page);
-  await flow.page.getByRole('button', {name: title}).first().click();
+  await flow.pressRow(t('tasks.advanceFrom.todo', {title}));
   await flow.page
     .getByRole('tab', {name: t('tabs.me'), exact: true})
     .last()

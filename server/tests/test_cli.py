@@ -1,11 +1,13 @@
 import asyncio
 import json
+from datetime import UTC, date, datetime
 
 import pytest
 from sqlalchemy import select
 from typer.testing import CliRunner
 
 from tongban.accounts.models import User
+from tongban.attendance.models import InactivePeriod
 from tongban.cli import cli
 
 
@@ -37,6 +39,17 @@ async def test_create_admin_promotes_and_reactivates_an_existing_user(
 
     user = await db_session.get_one(User, employee.id)
     assert (user.role, user.active, user.company_id) == ("admin", True, employee.company_id)
+
+
+async def test_create_admin_exempts_the_deactivated_days_from_absence(
+    run_cli, create_user, db_session
+):
+    user = await create_user(active=False, deactivated_at=datetime(2020, 6, 1, tzinfo=UTC))
+
+    await run_cli("create-admin", user.email)
+
+    period = (await db_session.scalars(select(InactivePeriod))).one()
+    assert (period.user_id, period.start_date) == (user.id, date(2020, 6, 2))
 
 
 async def test_create_admin_explains_an_invalid_address(run_cli):

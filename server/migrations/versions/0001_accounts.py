@@ -132,6 +132,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_users_company_id_name_id"), "users", ["company_id", "name", "id"], unique=False
     )
+    op.create_index(op.f("ix_users_company_id_role"), "users", ["company_id", "role"], unique=False)
     op.create_index(op.f("ix_users_department_id"), "users", ["department_id"], unique=False)
     op.create_table(
         "user_sessions",

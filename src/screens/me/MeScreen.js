@@ -5,7 +5,10 @@ import Screen from '@components/layout/Screen';
 import ScrollContent from '@components/layout/ScrollContent';
 import Section from '@components/lists/Section';
 import {useCurrentUser} from '@hooks/useCurrentUser';
+import AttendanceRecordsMenuRow from '@screens/admin/attendance/AttendanceRecordsMenuRow';
+import AttendanceRuleMenuRow from '@screens/admin/attendance/AttendanceRuleMenuRow';
 import StaffMenuRow from '@screens/admin/staff/StaffMenuRow';
+import MyAttendanceMenuRow from '@screens/attendance/MyAttendanceMenuRow';
 import NotificationSettingsMenuRow from '@screens/notifications/NotificationSettingsMenuRow';
 import {AppearanceMenuRow, LanguageMenuRow} from './PreferenceMenuRows';
 import ProfileCard from './ProfileCard';
@@ -19,6 +22,7 @@ const MeScreen = () => {
       <ScrollContent>
         <ProfileCard user={user} />
         <CardGroup>
+          <MyAttendanceMenuRow />
           <LanguageMenuRow />
           <NotificationSettingsMenuRow />
           <AppearanceMenuRow />
@@ -27,6 +31,8 @@ const MeScreen = () => {
           <Section title={t('me.admin')}>
             <CardGroup>
               <StaffMenuRow />
+              <AttendanceRuleMenuRow />
+              <AttendanceRecordsMenuRow />
             </CardGroup>
           </Section>
         )}

@@ -21,6 +21,7 @@ class User(Base):
         CheckConstraint("email = lower(email)", name="email_is_lower_case"),
         CheckConstraint("active = (deactivated_at IS NULL)", name="active_matches_deactivated_at"),
         Index(None, "company_id", "name", "id"),
+        Index(None, "company_id", "role"),
     )
 
     id: Mapped[PrimaryKey]

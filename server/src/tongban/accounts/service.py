@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.models import Role, User, UserSession
+from tongban.accounts.models import User, UserSession
 from tongban.accounts.passwords import hash_password, verify_password
 from tongban.accounts.rate_limits import AttemptKind, RateLimiter
 from tongban.accounts.schemas import ProfileResponse, ProfileUpdate
@@ -31,16 +31,6 @@ async def get_or_create_user(db_session: AsyncSession, email: str) -> User:
     )
     statement = select(User).where(User.email == email).with_for_update(key_share=True)
     return (await db_session.scalars(statement)).one()
-
-
-async def create_admin(db_session: AsyncSession, email: str) -> User:
-    """Create an admin with no company, or promote and reactivate the user of `email`."""
-    user = await get_or_create_user(db_session, email)
-    user.role = Role.ADMIN
-    user.active = True
-    user.deactivated_at = None
-    await publish_account_change(db_session, user.id)
-    return user
 
 
 async def publish_account_change(db_session: AsyncSession, user_id: UUID) -> None:
