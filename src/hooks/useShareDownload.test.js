@@ -6,10 +6,18 @@ import {useShareDownload} from './useShareDownload';
 
 const ExportButton = () => {
   const {shareDownload} = useShareDownload();
-  return <Button title="Export" onPress={() => shareDownload({path: '/export?month=2027-01', name: '考勤.xlsx'})} />;
+  return (
+    <Button
+      title="Export"
+      onPress={() =>
+        shareDownload({path: '/export?month=2027-01', name: '考勤.xlsx'})
+      }
+    />
+  );
 };
 
-const pressExport = () => act(async () => fireEvent.press(screen.getByText('Export')));
+const pressExport = () =>
+  act(async () => fireEvent.press(screen.getByText('Export')));
 
 test('downloads with the token and opens the share sheet', async () => {
   const {files} = renderWithProviders(<ExportButton />).adapters;
@@ -25,7 +33,11 @@ test('downloads with the token and opens the share sheet', async () => {
 
 test("shows the server's error and shares nothing", async () => {
   const {files} = renderWithProviders(<ExportButton />).adapters;
-  files.downloadFile.mockResolvedValue({status: 404, uri: null, body: {code: 'not_found'}});
+  files.downloadFile.mockResolvedValue({
+    status: 404,
+    uri: null,
+    body: {code: 'not_found'},
+  });
 
   await pressExport();
 

@@ -1,6 +1,12 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import BackgroundServices from '@providers/BackgroundServices';
 import {connectionChanged} from '@redux/slices/connectivitySlice';
-import {buildErrorResponse, buildPage, startFakeServer} from '@testing/fakeServer';
+import {buildUser} from '@testing/createTestStore';
+import {
+  buildErrorResponse,
+  buildPage,
+  startFakeServer,
+} from '@testing/fakeServer';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import CommentComposer from './CommentComposer';
 import CommentList from './CommentList';
@@ -18,37 +24,46 @@ const buildComment = text => ({
 
 const renderComments = async (parentType, routes) => {
   const calls = startFakeServer({
+    'GET /me': buildUser(),
     [`GET /${parentType}s/1/comments`]: buildPage([buildComment('Latest')]),
     [`GET /${parentType}s/1/mentionable-users`]: buildPage([COLLEAGUE]),
     ...routes,
   });
   const {store} = renderWithProviders(
     <>
+      <BackgroundServices />
       <CommentList parentType={parentType} parentId="1" />
       <CommentComposer parentType={parentType} parentId="1" />
     </>,
   );
   await screen.findByText('Latest');
-  const getPostedBodies = () => calls.filter(({route}) => route.startsWith('POST')).map(({body}) => body);
+  const getPostedBodies = () =>
+    calls.filter(({route}) => route.startsWith('POST')).map(({body}) => body);
   return {store, getPostedBodies};
 };
 
 const getInput = () => screen.getByLabelText('Write a comment');
 
-const typeComment = text => act(async () => fireEvent.changeText(getInput(), text));
+const typeComment = text =>
+  act(async () => fireEvent.changeText(getInput(), text));
 
-const pressSend = () => act(async () => fireEvent.press(screen.getByLabelText('Send comment')));
+const pressSend = () =>
+  act(async () => fireEvent.press(screen.getByLabelText('Send comment')));
 
 test('loads earlier comments above the latest ones', async () => {
   await renderComments('task', {
     'GET /tasks/1/comments': ({params}) =>
-      params.offset === '0' ? buildPage([buildComment('Latest')], 1) : buildPage([buildComment('Earliest')]),
+      params.offset === '0'
+        ? buildPage([buildComment('Latest')], 1)
+        : buildPage([buildComment('Earliest')]),
   });
 
   fireEvent.press(screen.getByText('Show earlier comments'));
 
   await screen.findByText('Earliest');
-  expect(screen.getAllByText(/Earliest|Latest/)[0]).toHaveTextContent('Earliest');
+  expect(screen.getAllByText(/Earliest|Latest/)[0]).toHaveTextContent(
+    'Earliest',
+  );
 });
 
 test('keeps a comment over 2,000 characters and states the limit', async () => {
@@ -74,7 +89,9 @@ test('restores unsent text after a restart', async () => {
 test('a task comment with a rejected mention can be sent without it', async () => {
   const {getPostedBodies} = await renderComments('task', {
     'POST /tasks/1/comments': ({body}) =>
-      body.mentionedUserIds.length > 0 ? buildErrorResponse(422, 'invalid_mention') : body,
+      body.mentionedUserIds.length > 0
+        ? buildErrorResponse(422, 'invalid_mention')
+        : body,
   });
   await typeComment('@');
   fireEvent.press(await screen.findByRole('button', {name: /Zhou Wen/}));
