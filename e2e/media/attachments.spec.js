@@ -87,7 +87,9 @@ test('an upload that fails in the editor stays with the task until a retry succe
   await expect(page.getByText('Upload failed — retry')).toBeVisible();
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', {name: 'Comments'})).toBeVisible();
-  await expect(page.getByText('1 attachment wasn’t uploaded')).toBeVisible();
+  await expect(
+    page.getByRole('alert').getByText('1 attachment wasn’t uploaded'),
+  ).toBeVisible();
 
   await page.unrouteAll();
   await getButton(page, 'Retry uploading plan.pdf').click();

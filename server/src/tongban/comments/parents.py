@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -37,15 +37,17 @@ class CommentParent:
         return ParentType.TASK if isinstance(self.record, Task) else ParentType.REQUEST
 
     @property
-    def comment_column(self) -> InstrumentedAttribute[UUID | None]:
-        return Comment.task_id if isinstance(self.record, Task) else Comment.request_id
-
-    @property
     def responsible_user_ids(self) -> set[UUID]:
         record = self.record
         if isinstance(record, Task):
             return {record.assignee_id, record.assigner_id, record.creator_id}
         return {user_id for user_id in (record.submitter_id, record.current_approver_id) if user_id}
+
+    def get_comment_column(self) -> InstrumentedAttribute[UUID | None]:
+        return Comment.task_id if isinstance(self.record, Task) else Comment.request_id
+
+    def build_comment_filter(self) -> ColumnElement[bool]:
+        return self.get_comment_column() == self.id
 
     async def get_viewer_ids(self, db_session: AsyncSession) -> set[UUID]:
         if isinstance(self.record, Task):

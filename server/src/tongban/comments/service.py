@@ -49,9 +49,7 @@ async def delete_comment(
 ) -> None:
     parent = await lock_writable_parent(db_session, user, parent_type, parent_id)
     author_id = await db_session.scalar(
-        select(Comment.author_id).where(
-            Comment.id == comment_id, parent.comment_column == parent.id
-        )
+        select(Comment.author_id).where(Comment.id == comment_id, parent.build_comment_filter())
     )
     if author_id is None:
         raise NotFoundError(f"comment_id={comment_id} was not found")
@@ -87,7 +85,7 @@ async def _insert_comment(
             text=body.text,
             mentions=await _build_mentions(db_session, mentioned_ids),
             at=now,
-            **{parent.comment_column.key: parent.id},
+            **{parent.get_comment_column().key: parent.id},
         )
     )
     subscriber_ids = await _get_subscriber_ids(db_session, parent)
@@ -119,7 +117,7 @@ async def _build_mentions(db_session: AsyncSession, user_ids: set[UUID]) -> list
 async def _get_subscriber_ids(db_session: AsyncSession, parent: CommentParent) -> set[UUID]:
     """Return the users responsible for `parent`, and everyone who has commented on it."""
     author_ids = await db_session.scalars(
-        select(Comment.author_id).where(parent.comment_column == parent.id).distinct()
+        select(Comment.author_id).where(parent.build_comment_filter()).distinct()
     )
     return {*parent.responsible_user_ids, *author_ids}
 
