@@ -7,6 +7,7 @@ export const buildNotification = overrides => ({
   targetType: 'task',
   targetId: 'task-1',
   targetTitle: 'Order chairs',
+  submitterName: null,
   recordCount: 1,
   overdueCount: 0,
   excerpt: null,

@@ -88,6 +88,20 @@ test('pressing an alert opens its task from a cold start', async ({
     .toEqual({count: 0});
 });
 
+test('opening a task marks its notification as read', async ({
+  server,
+  openApp,
+}) => {
+  const {colleague, assignTask} = await createTeam(server);
+  const task = await assignTask();
+
+  await openApp({account: colleague, path: `/tasks/${task.id}`});
+
+  await expect
+    .poll(() => colleague.callApi('GET', '/notifications/unread-count'))
+    .toEqual({count: 0});
+});
+
 test('marking all as read clears the badge', async ({server, openApp}) => {
   const {colleague, assignTask} = await createTeam(server);
   await assignTask();

@@ -1,8 +1,40 @@
+import {createAccountSteps} from '../account/accountSteps';
 import {expect, test} from '../support/fixtures';
 import {generateEmail} from '../support/testServer';
 
 const openStaffList = (openApp, account) =>
   openApp({account, path: '/admin/staff'});
+
+test('acceptance check 2: an invited employee signs in and sees the Workbench of the company', async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const admin = await server.createCompany({name: 'Harbour Works'});
+  const email = generateEmail();
+  const adminPage = await openApp({account: admin, path: '/me'});
+  await adminPage.getByRole('button', {name: 'Staff'}).click();
+  await adminPage.getByRole('button', {name: 'Invite staff'}).click();
+  await adminPage.getByLabel('E-mail addresses').fill(email);
+  await adminPage.getByRole('button', {name: 'Send invitations'}).click();
+  await expect(adminPage.getByRole('button', {name: email})).toContainText(
+    'Invited',
+  );
+
+  const page = await openApp();
+  const steps = createAccountSteps(page, t);
+  await steps.requestCode(email);
+  await steps.enterCode();
+  await steps.getField('profile.yourName').fill('Xu Jing');
+  await steps.pressButton('signIn.continue');
+
+  await expect(
+    page.getByRole('tab', {name: 'Workbench', selected: true}),
+  ).toBeVisible();
+  await expect(page.getByText('Nothing due today')).toBeVisible();
+  await page.getByRole('tab', {name: 'Me', exact: true}).click();
+  await expect(page.getByRole('button', {name: 'Harbour Works'})).toBeVisible();
+});
 
 test('a pasted list is previewed, and its invalid entry stays in the form', async ({
   server,

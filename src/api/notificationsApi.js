@@ -27,6 +27,14 @@ export const notificationsApi = api.injectEndpoints({
       query: id => ({method: 'POST', url: `/notifications/${id}/read`}),
       invalidatesTags: ['Notification'],
     }),
+    // Usually nothing is unread, so this leaves invalidation to the live event.
+    markRecordNotificationsRead: build.mutation({
+      query: targetId => ({
+        method: 'POST',
+        url: '/notifications/read',
+        params: {targetId},
+      }),
+    }),
     markAllNotificationsRead: build.mutation({
       query: () => ({method: 'POST', url: '/notifications/read'}),
       invalidatesTags: ['Notification'],

@@ -1,10 +1,13 @@
 import asyncio
-from datetime import UTC, datetime
 
 import pytest
+from sqlalchemy import select
 
+from tests.support.factory_fixtures import DISTANT_PAST
+from tongban.notifications.event_hub import EventHub
 from tongban.notifications.kinds import NotificationKind
 from tongban.notifications.models import LiveConnection
+from tongban.notifications.presence import renew_presence
 
 ACTION_KINDS = [kind for kind in NotificationKind if kind != NotificationKind.DAILY_REMINDER]
 
@@ -100,13 +103,27 @@ async def test_user_with_an_open_socket_gets_no_email(
 async def test_expired_connection_of_a_crashed_worker_is_ignored(
     notify_recipient, recipient, save_records, run_email_job
 ):
-    await save_records(
-        LiveConnection(user_id=recipient.id, expires_at=datetime(2020, 1, 1, tzinfo=UTC))
-    )
+    await save_records(LiveConnection(user_id=recipient.id, expires_at=DISTANT_PAST))
 
     await notify_recipient()
 
     assert len(await run_email_job()) == 1
+
+
+async def test_renewal_keeps_only_the_connections_that_are_open(
+    session_factory, db_session, recipient, save_records
+):
+    hub = EventHub()
+    hub.is_listening.set()
+    with hub.open_subscription(recipient.id) as subscription:
+        await save_records(
+            LiveConnection(id=subscription.id, user_id=recipient.id, expires_at=DISTANT_PAST),
+            LiveConnection(user_id=recipient.id, expires_at=DISTANT_PAST),
+        )
+
+        await renew_presence(session_factory, hub)
+
+    assert list(await db_session.scalars(select(LiveConnection.id))) == [subscription.id]
 
 
 async def test_concurrent_jobs_queue_one_email(notify_recipient, run_email_job):

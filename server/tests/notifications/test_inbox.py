@@ -56,6 +56,29 @@ async def test_mark_all_read_affects_only_the_caller(
     assert await get_unread_count(await create_client(admin)) == 1
 
 
+async def test_marking_one_record_read_leaves_the_others(
+    notify_recipient, recipient_client, project, task
+):
+    await notify_recipient("taskAssigned")
+    await notify_recipient(
+        "projectMemberAdded",
+        target=NotificationTarget(TargetType.PROJECT, project.id, project.name),
+    )
+
+    await recipient_client.post("/notifications/read", params={"targetId": str(task.id)})
+
+    [item] = await list_notifications(recipient_client, unreadOnly=True)
+    assert item["kind"] == "projectMemberAdded"
+
+
+async def test_next_approver_sees_who_submitted_the_request(approval_team, pending_request):
+    await approval_team.first_approver.send_action(pending_request, "approve", 1)
+
+    [item] = await list_notifications(approval_team.second_approver.client)
+
+    assert (item["kind"], item["submitterName"]) == ("approvalRequired", "Chen Jie")
+
+
 async def test_notification_of_another_company_is_not_found(
     notify_recipient, recipient_client, create_user, create_company, create_client
 ):

@@ -31,6 +31,15 @@ async def test_name_must_be_unique_without_case(admin_client, create_department)
     assert (response.status_code, response.json()["code"]) == (409, "department_name_taken")
 
 
+async def test_query_matches_part_of_a_name(admin_client, create_department):
+    await create_department(name="财务部")
+    await create_department(name="销售部")
+
+    response = await admin_client.get("/departments", params={"query": "财务"})
+
+    assert [item["name"] for item in response.json()["items"]] == ["财务部"]
+
+
 async def test_admin_renames_department(admin_client, create_department):
     department = await create_department(name="Design")
 

@@ -60,8 +60,6 @@ const emitStaleEvents = async (
 
 beforeEach(() => {
   jest.useFakeTimers();
-  FakeWebSocket.instances = [];
-  global.WebSocket = FakeWebSocket;
   AppState.currentState = 'active';
 });
 

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {notificationsApi} from '@api/notificationsApi';
 import CardGroup from '@components/cards/CardGroup';
 import Notice from '@components/feedback/Notice';
+import Field from '@components/inputs/Field';
 import SwitchRow from '@components/inputs/SwitchRow';
 import Header from '@components/layout/Header';
 import QueryContent from '@components/layout/QueryContent';
 import Screen from '@components/layout/Screen';
 import Section from '@components/lists/Section';
-import AppText from '@components/primitives/AppText';
 import IconTile from '@components/primitives/IconTile';
 import {useAdapters} from '@hooks/useAdapters';
 import {useCachedQuery} from '@hooks/useCachedQuery';
@@ -49,10 +49,9 @@ const ChannelSection = ({channel, settings}) => {
 
   return (
     <Section title={channelTitle}>
-      <AppText variant="caption" color="textMuted">
-        {t(`notifications.channels.${channel}.description`, {email})}
-      </AppText>
-      <CardGroup>{settings.map(renderSetting)}</CardGroup>
+      <Field hint={t(`notifications.channels.${channel}.description`, {email})}>
+        <CardGroup>{settings.map(renderSetting)}</CardGroup>
+      </Field>
     </Section>
   );
 };

@@ -7,14 +7,18 @@ const summarizeReminder = (t, {recordCount, overdueCount}) =>
     .map(([key, count]) => t(key, {count}))
     .join(' · ');
 
-const summarizeTarget = (t, {targetTitle, recordCount}) =>
-  recordCount === 1
-    ? targetTitle
+const summarizeTarget = (t, {targetTitle, submitterName, recordCount}) => {
+  const title = submitterName
+    ? `${targetTitle} · ${submitterName}`
+    : targetTitle;
+  return recordCount === 1
+    ? title
     : t('notifications.titleAndMore', {
-        title: targetTitle,
+        title,
         totalCount: recordCount,
         otherCount: recordCount - 1,
       });
+};
 
 /**
  * Returns what happened (`headline`) and what it concerns (`summary`).

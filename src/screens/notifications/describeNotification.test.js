@@ -16,6 +16,17 @@ test.each(openApi.components.schemas.NotificationKind.enum)(
   },
 );
 
+test('a request names its submitter', () => {
+  const notification = buildNotification({
+    targetTitle: 'Leave',
+    submitterName: 'Chen Jie',
+  });
+
+  expect(describeNotification(t, notification).summary).toBe(
+    'Leave · Chen Jie',
+  );
+});
+
 test('a bulk change names its count and its first record', () => {
   expect(describeNotification(t, buildNotification({recordCount: 60}))).toEqual(
     {

@@ -1,16 +1,20 @@
 import {ROUTES} from '@navigation/routeNames';
 
+const RECORD_ROUTES = {
+  task: {name: ROUTES.taskDetail, idParam: 'taskId'},
+  project: {name: ROUTES.projectDetail, idParam: 'projectId'},
+  request: {name: ROUTES.requestDetail, idParam: 'requestId'},
+};
+
 const getTabDestination = (screen, segment) => ({
   name: ROUTES.tabs,
   params: {screen, params: {segment}},
 });
 
-const getRecordDestination = ({targetType, targetId}) =>
-  ({
-    task: {name: ROUTES.taskDetail, params: {taskId: targetId}},
-    project: {name: ROUTES.projectDetail, params: {projectId: targetId}},
-    request: {name: ROUTES.requestDetail, params: {requestId: targetId}},
-  })[targetType];
+const getRecordDestination = ({targetType, targetId}) => {
+  const {name, idParam} = RECORD_ROUTES[targetType];
+  return {name, params: {[idParam]: targetId}};
+};
 
 const getListDestination = ({kind, targetType}) => {
   if (targetType === 'project') {
@@ -34,3 +38,11 @@ export const getDestination = notification =>
   notification.targetId && notification.recordCount === 1
     ? getRecordDestination(notification)
     : getListDestination(notification);
+
+/** Returns the id of the record that `route` shows, if it is a detail screen. */
+export const getRecordId = route => {
+  const recordRoute = Object.values(RECORD_ROUTES).find(
+    ({name}) => name === route.name,
+  );
+  return recordRoute && route.params[recordRoute.idParam];
+};

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useNavigationState} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLiveUpdates} from '@api/liveUpdates/useLiveUpdates';
@@ -6,7 +6,7 @@ import {notificationsApi} from '@api/notificationsApi';
 import {useAdapters} from '@hooks/useAdapters';
 import {ROUTES} from '@navigation/routeNames';
 import {describeNotification} from './describeNotification';
-import {getDestination} from './getDestination';
+import {getDestination, getRecordId} from './getDestination';
 import {useOpenNotification} from './useOpenNotification';
 
 /** @returns {import('@adapters/contract').Message} */
@@ -45,6 +45,21 @@ const useAlerts = () => {
   }, [latestPage, notifier, t]);
 };
 
+/** Opening a record by any path marks the notifications about it as read. */
+const useMarkOpenRecordRead = () => {
+  const recordId = useNavigationState(({routes, index}) =>
+    getRecordId(routes[index]),
+  );
+  const [markRead] =
+    notificationsApi.endpoints.markRecordNotificationsRead.useMutation();
+
+  useEffect(() => {
+    if (recordId) {
+      markRead(recordId);
+    }
+  }, [markRead, recordId]);
+};
+
 /** Starts live updates, and connects the `Notifier` to the user's notifications. */
 export const useNotificationServices = () => {
   const {t} = useTranslation();
@@ -53,6 +68,7 @@ export const useNotificationServices = () => {
   const openNotification = useOpenNotification();
   useLiveUpdates();
   useAlerts();
+  useMarkOpenRecordRead();
 
   const registerNotifier = useEffectEvent(() =>
     notifier.register({channelName: t('notifications.channelName')}),

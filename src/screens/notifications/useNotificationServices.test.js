@@ -4,7 +4,6 @@ import {notificationsApi} from '@api/notificationsApi';
 import {ROUTES} from '@navigation/routeNames';
 import {buildNotification} from '@testing/buildNotification';
 import {buildPage, startFakeServer} from '@testing/fakeServer';
-import {FakeWebSocket} from '@testing/FakeWebSocket';
 import {renderScreen} from '@testing/renderWithProviders';
 import {useNotificationServices} from './useNotificationServices';
 
@@ -23,7 +22,6 @@ const SCREENS = [
 ];
 
 const renderServices = async () => {
-  global.WebSocket = FakeWebSocket;
   const items = [buildNotification({id: 'existing'})];
   startFakeServer({'GET /notifications': buildPage(items)});
   const {adapters, store} = renderScreen(ServicesScreen, {screens: SCREENS});

@@ -41,6 +41,12 @@ def build_target_visibility(user: Actor) -> ColumnElement[bool]:
 
 def select_notifications() -> AnySelect:
     """Select the fields of `NotificationResponse`."""
+    submitter_name = (
+        select(User.name)
+        .join(ApprovalRequest, ApprovalRequest.submitter_id == User.id)
+        .where(ApprovalRequest.id == Notification.target_id)
+        .correlate(Notification)
+    )
     return select(
         Notification.id,
         Notification.kind,
@@ -49,6 +55,7 @@ def select_notifications() -> AnySelect:
         Notification.target_type,
         Notification.target_id,
         Notification.target_title,
+        submitter_name.label("submitter_name"),
         Notification.record_count,
         Notification.overdue_count,
         Notification.excerpt,
@@ -97,11 +104,16 @@ async def mark_notification_read(
     await publish_event(db_session, tags=["Notification"], user_ids=[user.id])
 
 
-async def mark_all_notifications_read(db_session: AsyncSession, user: Actor, now: datetime) -> None:
-    await db_session.execute(
-        update(Notification).where(Notification.user_id == user.id, IS_UNREAD).values(read_at=now)
+async def mark_all_notifications_read(
+    db_session: AsyncSession, user: Actor, target_id: UUID | None, now: datetime
+) -> None:
+    statement = update(Notification).where(Notification.user_id == user.id, IS_UNREAD)
+    if target_id is not None:
+        statement = statement.where(Notification.target_id == target_id)
+    user_ids = await db_session.scalars(
+        statement.values(read_at=now).returning(Notification.user_id)
     )
-    await publish_event(db_session, tags=["Notification"], user_ids=[user.id])
+    await publish_event(db_session, tags=["Notification"], user_ids=user_ids)
 
 
 def _build_inbox_condition(user: Actor) -> ColumnElement[bool]:

@@ -17,6 +17,7 @@ class NotificationResponse(ResponseModel):
     target_type: TargetType | None
     target_id: UUID | None
     target_title: str | None
+    submitter_name: str | None = Field(description="Set when the target is a request.")
     record_count: int = Field(
         description="The records of a bulk change, or the tasks of a daily reminder."
     )
