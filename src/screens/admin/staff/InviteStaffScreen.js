@@ -17,10 +17,7 @@ import {buildRoleOptions} from './roles';
 import {useInvitationForm} from './useInvitationForm';
 
 const PREVIEW_DELAY_MS = 500;
-const LOCALE_OPTIONS = [
-  {value: 'zh', label: '中文'},
-  {value: 'en', label: 'English'},
-];
+const LOCALES = ['zh', 'en'];
 
 const useInvitationPreview = text => {
   const debouncedText = useDebouncedValue(text, PREVIEW_DELAY_MS);
@@ -91,7 +88,10 @@ const InviteStaffScreen = () => {
       <Field label={t('invitations.language')}>
         <SegmentedControl
           label={t('invitations.language')}
-          options={LOCALE_OPTIONS}
+          options={LOCALES.map(value => ({
+            value,
+            label: t(`languages.${value}`),
+          }))}
           {...form.bindField('locale')}
         />
       </Field>
