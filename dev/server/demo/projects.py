@@ -1,7 +1,9 @@
 """Demo projects. Each id is recorded as "project:<key>" for the modules that follow."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, time, timedelta
+from uuid import NAMESPACE_URL, uuid5
+from zoneinfo import ZoneInfo
 
 from dev.server.demo.context import DemoContext
 from tongban.projects import service
@@ -75,6 +77,8 @@ DEMO_PROJECTS = {
 async def seed_projects(context: DemoContext) -> None:
     for key, project in DEMO_PROJECTS.items():
         body = ProjectCreate(
+            # The app derives a project's colour from its id, so a fixed id keeps it stable.
+            id=uuid5(NAMESPACE_URL, f"tongban://project/{key}"),
             name=project.name,
             description=project.description,
             member_ids=[context.users[member_key].id for member_key in project.member_keys],
@@ -82,7 +86,8 @@ async def seed_projects(context: DemoContext) -> None:
         if project.days_until_due is not None:
             body.due_date = context.today + timedelta(days=project.days_until_due)
         manager = context.get_actor(project.manager_key)
-        created_at = context.now - timedelta(days=project.age_days)
+        creation_date = context.today - timedelta(days=project.age_days)
+        created_at = datetime.combine(creation_date, time(9), ZoneInfo(manager.timezone))
         project_id = await service.create_project(context.db_session, manager, body, created_at)
         context.record_ids[f"project:{key}"] = project_id
         if project.days_since_archive is not None:

@@ -5,11 +5,17 @@ from dataclasses import dataclass
 from datetime import date, datetime, time
 from http import HTTPStatus
 from io import BytesIO
+from typing import Any
 from urllib.parse import quote
 
 from fastapi import Response
 from xlsxwriter import Workbook
 from xlsxwriter.worksheet import Worksheet
+
+XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+OPENAPI_SPREADSHEET_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {XLSX_MEDIA_TYPE: {}}}
+}
 
 NUMBER_FORMATS = {date: "yyyy-mm-dd", time: "hh:mm", datetime: "yyyy-mm-dd hh:mm"}
 HEADER_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#006EC2"}
@@ -31,7 +37,10 @@ class Sheet:
 
 
 class SpreadsheetResponse(Response):
-    media_type = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+    """An XLSX download. Its route also declares `OPENAPI_SPREADSHEET_RESPONSES`.
+
+    A `media_type` class attribute would make FastAPI document the route's errors as XLSX too.
+    """
 
     # FastAPI reads the default of `status_code` for the OpenAPI document.
     def __init__(self, content: bytes, file_name: str, status_code: int = HTTPStatus.OK) -> None:
@@ -39,7 +48,7 @@ class SpreadsheetResponse(Response):
             "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file_name, safe='')}",
             "X-Content-Type-Options": "nosniff",
         }
-        super().__init__(content, status_code, headers)
+        super().__init__(content, status_code, headers, XLSX_MEDIA_TYPE)
 
 
 def build_workbook(sheets: Iterable[Sheet]) -> bytes:

@@ -3,11 +3,12 @@ import {getColorVariant, useTheme} from '@theme';
 import AppText from './AppText';
 
 const FIRST_LETTER_PATTERN = /[\p{L}\p{N}]/u;
+// An amber or red progress bar would read as a warning.
+const COLOR_REPLACEMENTS = {amber: 'green', red: 'blue'};
 
-/** Excludes red, because a red progress bar would read as a warning. */
 export const getProjectColor = project => {
   const variant = getColorVariant(project.id);
-  return variant === 'red' ? 'blue' : variant;
+  return COLOR_REPLACEMENTS[variant] ?? variant;
 };
 
 /**

@@ -64,5 +64,5 @@ const buildStyles = ({spacing}) =>
       padding: spacing.md,
       paddingRight: spacing.xs,
     },
-    texts: {flex: 1},
+    texts: {flex: 1, alignSelf: 'flex-start'},
   });

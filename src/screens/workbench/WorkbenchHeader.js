@@ -41,7 +41,7 @@ const Greeting = () => {
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
           {formatLongDate(today)}
         </AppText>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
+        <AppText role="heading" variant="heading" numberOfLines={2}>
           {t(`workbench.greetings.${dayPeriod}`, {name: user.name})}
         </AppText>
       </View>

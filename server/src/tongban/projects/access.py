@@ -5,9 +5,18 @@ inside it takes FOR KEY SHARE, so task writes wait for the former but not for ea
 """
 
 from collections.abc import Collection, Iterable
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpression, select, true
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    SQLColumnExpression,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -18,7 +27,7 @@ from tongban.projects.models import Project, ProjectMember, ProjectStatus
 
 
 def build_project_membership(
-    user_id: UUID, project_id_column: SQLColumnExpression[UUID | None]
+    user_id: UUID | BindParameter[UUID], project_id_column: SQLColumnExpression[UUID | None]
 ) -> ColumnElement[bool]:
     return project_id_column.in_(
         select(ProjectMember.project_id).where(ProjectMember.user_id == user_id)
@@ -83,7 +92,7 @@ async def get_active_member_ids(db_session: AsyncSession, project_id: UUID) -> s
 
 
 def select_project_viewer_ids(
-    company_id: UUID, project_ids: Collection[UUID]
+    company_id: UUID | BindParameter[UUID], project_ids: Collection[UUID] | BindParameter[Any]
 ) -> CompoundSelect[UUID]:
     """Select the members of `project_ids` and the admins of `company_id`."""
     member_ids = select(ProjectMember.user_id).where(ProjectMember.project_id.in_(project_ids))

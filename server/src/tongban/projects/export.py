@@ -36,7 +36,7 @@ STATUS_LABELS = {
 }
 PRIORITY_LABELS = {
     "low": Label("Low", "低"),
-    "normal": Label("Normal", "普通"),
+    "normal": Label("Normal", "中"),
     "high": Label("High", "高"),
 }
 COLUMN_WIDTHS = {

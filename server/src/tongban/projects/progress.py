@@ -53,7 +53,7 @@ def calculate_forecast(
     if not created_counts:
         return Forecast(status=ForecastStatus.INSUFFICIENT_HISTORY)
     open_count = sum(created_counts.values()) - sum(completed_counts.values())
-    if open_count == 0:
+    if open_count <= 0:
         return Forecast(status=ForecastStatus.COMPLETE)
 
     window_days = min((today - min(created_counts)).days + 1, FORECAST_WINDOW_DAYS)

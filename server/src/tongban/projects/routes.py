@@ -20,7 +20,7 @@ from tongban.projects.schemas import (
     ProjectSummary,
     ProjectUpdate,
 )
-from tongban.spreadsheets import SpreadsheetResponse, build_workbook
+from tongban.spreadsheets import OPENAPI_SPREADSHEET_RESPONSES, SpreadsheetResponse, build_workbook
 from tongban.tasks.service import copy_project_tasks, reassign_open_tasks
 
 router = APIRouter(tags=["projects"])
@@ -163,7 +163,11 @@ async def get_project_overview(
     return await overview.get_project_overview(db_session, user, project_id, user.get_today(now))
 
 
-@router.get("/projects/{project_id}/export", response_class=SpreadsheetResponse)
+@router.get(
+    "/projects/{project_id}/export",
+    response_class=SpreadsheetResponse,
+    responses=OPENAPI_SPREADSHEET_RESPONSES,
+)
 async def export_project_tasks(
     project_id: UUID, db_session: DatabaseSession, user: CompanyUser, now: CurrentTime
 ) -> SpreadsheetResponse:

@@ -18,13 +18,16 @@ const ProjectProgress = ({project, onShowMembers}) => {
     <View style={styles.container}>
       <View style={styles.summary}>
         <AppText variant="display">{`${project.progressPercent}%`}</AppText>
-        <AppText
-          variant="caption"
-          color="textMuted"
-          numberOfLines={2}
-          style={styles.caption}>
-          {showsDueDate ? `${progressLabel} · ${dueDateLabel}` : progressLabel}
-        </AppText>
+        <View style={styles.captions}>
+          <AppText variant="caption" color="textMuted">
+            {showsDueDate ? `${progressLabel} · ` : progressLabel}
+          </AppText>
+          {showsDueDate && (
+            <AppText variant="caption" color="textMuted">
+              {dueDateLabel}
+            </AppText>
+          )}
+        </View>
         <Touchable
           aria-label={t('projects.members.count', {count: project.memberCount})}
           onPress={onShowMembers}
@@ -50,7 +53,7 @@ const buildStyles = ({sizes, spacing}) =>
   StyleSheet.create({
     container: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
     summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-    caption: {flex: 1},
+    captions: {flex: 1, flexDirection: 'row', flexWrap: 'wrap'},
     members: {
       minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget,

@@ -3,6 +3,8 @@ import DueDateField from '@components/inputs/DueDateField';
 import TextField from '@components/inputs/TextField';
 import ProjectNameField from './ProjectNameField';
 
+const PRESET_DAY_COUNTS = [30, 90];
+
 /** The fields that creating and editing a project have in common. */
 const ProjectFields = ({form, autoFocus}) => {
   const {t} = useTranslation();
@@ -15,7 +17,13 @@ const ProjectFields = ({form, autoFocus}) => {
         placeholder={t('projects.editor.descriptionPlaceholder')}
         {...form.bindField('description')}
       />
-      <DueDateField {...form.bindField('dueDate')} />
+      <DueDateField
+        presets={PRESET_DAY_COUNTS.map(dayCount => ({
+          dayCount,
+          label: t('projects.editor.inDays', {count: dayCount}),
+        }))}
+        {...form.bindField('dueDate')}
+      />
     </>
   );
 };

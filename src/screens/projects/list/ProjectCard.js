@@ -67,9 +67,8 @@ const buildStyles = ({spacing}) =>
     titles: {flex: 1},
     footer: {
       flexDirection: 'row',
-      flexWrap: 'wrap',
       alignItems: 'center',
       gap: spacing.sm,
     },
-    progressLabel: {flexGrow: 1},
+    progressLabel: {flex: 1},
   });

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildProject} from '@testing/buildProject';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
 import {renderWithProviders} from '@testing/renderWithProviders';
@@ -20,6 +20,15 @@ test('offers no member changes without the manageMembers action', async () => {
 
   expect(screen.getByText('Show tasks')).toBeOnTheScreen();
   expect(screen.queryByText(/Add members|Make manager|Remove/)).toBeNull();
+});
+
+test('filters the members of a large project by name', async () => {
+  renderTab({memberCount: 12});
+
+  fireEvent.changeText(await screen.findByLabelText('Search people'), 'tao');
+
+  await waitFor(() => expect(screen.queryByText('Chen Jie')).toBeNull());
+  expect(screen.getByText('He Tao')).toBeOnTheScreen();
 });
 
 test('does not offer to remove the manager', async () => {

@@ -24,27 +24,30 @@ const BurnUpLines = ({points, width}) => {
   const maxValue =
     Math.ceil(points[lastIndex].taskCount / SECTION_COUNT) * SECTION_COUNT;
 
+  const doneSeries = {
+    ...strokes.done,
+    data: points.map((point, index) => ({
+      value: point.doneCount,
+      hideDataPoint: index < lastIndex,
+    })),
+    areaChart: true,
+    startFillColor: strokes.done.color,
+    endFillColor: strokes.done.color,
+    startOpacity: 0.18,
+    endOpacity: 0.06,
+    dataPointsColor: strokes.done.color,
+    dataPointsRadius: MARKER_RADIUS,
+  };
+  const allSeries = {
+    ...strokes.all,
+    data: points.map(point => ({value: point.taskCount})),
+    stepChart: true,
+    hideDataPoints: true,
+  };
+
   return (
     <LineChart
-      data={points.map((point, index) => ({
-        value: point.doneCount,
-        hideDataPoint: index < lastIndex,
-      }))}
-      areaChart1
-      color1={strokes.done.color}
-      thickness1={strokes.done.width}
-      startFillColor1={strokes.done.color}
-      endFillColor1={strokes.done.color}
-      startOpacity1={0.18}
-      endOpacity1={0.06}
-      dataPointsColor1={strokes.done.color}
-      dataPointsRadius1={MARKER_RADIUS}
-      data2={points.map(point => ({value: point.taskCount}))}
-      stepChart2
-      hideDataPoints2
-      color2={strokes.all.color}
-      thickness2={strokes.all.width}
-      strokeDashArray2={strokes.all.dashArray}
+      dataSet={[doneSeries, allSeries]}
       width={plotWidth}
       height={PLOT_HEIGHT}
       spacing={(plotWidth - 2 * MARKER_RADIUS) / lastIndex}

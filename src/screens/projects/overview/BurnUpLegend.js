@@ -17,8 +17,8 @@ const BurnUpLegend = () => {
             <Path
               d="M0 2h12"
               stroke={stroke.color}
-              strokeWidth={stroke.width}
-              strokeDasharray={stroke.dashArray}
+              strokeWidth={stroke.thickness}
+              strokeDasharray={stroke.strokeDashArray}
             />
           </Svg>
           <AppText variant="caption" color="textMuted">

@@ -4,7 +4,7 @@ import {useTheme} from '@theme';
 export const useBurnUpStrokes = () => {
   const {chartColors, colors} = useTheme();
   return {
-    done: {color: colors.accent, width: 2.5},
-    all: {color: chartColors.grey, width: 2, dashArray: [4, 4]},
+    done: {color: colors.accent, thickness: 2.5},
+    all: {color: chartColors.grey, thickness: 2, strokeDashArray: [4, 4]},
   };
 };
