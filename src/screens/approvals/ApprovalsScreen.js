@@ -1,11 +1,54 @@
 import {useTranslation} from 'react-i18next';
+import {requestsApi} from '@api/requestsApi';
+import FloatingButton from '@components/buttons/FloatingButton';
 import Header from '@components/layout/Header';
-import Screen from '@components/layout/Screen';
+import TabbedScreen from '@components/layout/TabbedScreen';
+import {useCachedQuery} from '@hooks/useCachedQuery';
+import {useSearch} from '@hooks/useSearch';
+import {ROUTES} from '@navigation/routeNames';
+import RequestList from './RequestList';
 
-const ApprovalsScreen = () => {
+const SEGMENTS = ['toMe', 'submitted', 'cc', 'done'];
+
+const ApprovalsScreen = ({navigation, route}) => {
   const {t} = useTranslation();
+  const search = useSearch();
+  const {data: counts} = useCachedQuery(requestsApi.endpoints.getRequestCounts);
+  const requestedSegment = route.params?.segment;
+  const tabs = SEGMENTS.map(key => ({
+    key,
+    label: t(`approvals.segments.${key}`),
+    badgeCount: key === 'toMe' ? counts?.pendingCount : undefined,
+  }));
+
   return (
-    <Screen header={<Header title={t('tabs.approvals')} leading="none" />} />
+    <TabbedScreen
+      header={
+        <Header
+          title={t('tabs.approvals')}
+          leading="none"
+          hasBorder={false}
+          search={search}
+          searchPlaceholder={t('approvals.searchPlaceholder')}
+        />
+      }
+      tabs={tabs}
+      activeKey={
+        SEGMENTS.includes(requestedSegment) ? requestedSegment : SEGMENTS[0]
+      }
+      onChange={segment => navigation.setParams({segment})}
+      renderTab={segment => (
+        <RequestList
+          hasFloatingButton
+          segment={segment}
+          searchQuery={search.query}
+        />
+      )}>
+      <FloatingButton
+        label={t('approvals.newRequest')}
+        onPress={() => navigation.navigate(ROUTES.templatePicker)}
+      />
+    </TabbedScreen>
   );
 };
 export default ApprovalsScreen;

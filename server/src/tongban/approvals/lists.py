@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -67,12 +67,7 @@ async def list_requests(
         .where(ApprovalRequest.company_id == user.company_id)
     )
     if search_text:
-        statement = statement.where(
-            or_(
-                match_substring(ApprovalRequest.search_text, search_text),
-                match_substring(Submitter.name, search_text),
-            )
-        )
+        statement = statement.where(_build_search_condition(search_text))
     return await fetch_page(
         db_session, statement, page_request, id_column=ApprovalRequest.id, build_item=_build_summary
     )
@@ -90,6 +85,16 @@ def select_blocked_request_ids(company_id: UUID) -> Select[UUID]:
         .join(User, User.id == RequestStep.approver_id)
         .where(User.company_id == company_id, ~User.active, RequestStep.is_pending)
         .distinct()
+    )
+
+
+def _build_search_condition(search_text: str) -> ColumnElement[bool]:
+    # With the joined `Submitter.name` in place of this subquery, PostgreSQL searches every request
+    # of the company before it applies the segment.
+    submitter_name = select(User.name).where(User.id == ApprovalRequest.submitter_id)
+    return or_(
+        match_substring(ApprovalRequest.search_text, search_text),
+        match_substring(submitter_name.scalar_subquery(), search_text),
     )
 
 

@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import SelectField from '@components/inputs/SelectField';
+import AvatarStack from '@components/primitives/AvatarStack';
+import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
+
+const CcField = ({value, error, onChange}) => {
+  const {t} = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const label = t('templates.editor.cc');
+  return (
+    <>
+      <SelectField
+        label={label}
+        labelDetail={t('common.optional')}
+        hint={t('templates.editor.ccHint')}
+        error={error}
+        placeholder={t('templates.editor.ccPlaceholder')}
+        leading={value.length > 0 && <AvatarStack users={value} />}
+        text={value.map(({name}) => name).join(t('common.listSeparator'))}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <PeoplePickerSheet
+          isMultiple
+          title={label}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+export default CcField;

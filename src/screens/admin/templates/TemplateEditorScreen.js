@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import Header from '@components/layout/Header';
+import QueryContent from '@components/layout/QueryContent';
+import Screen from '@components/layout/Screen';
+import {useTemplate} from '@screens/approvals/useTemplate';
+import {buildPresetValues} from './presets';
+import TemplateForm from './TemplateForm';
+import {buildTemplateValues} from './templateValues';
+
+/** Edits the template `templateId`, or starts a new one from `presetName`. */
+const TemplateEditorScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {templateId, presetName} = route.params;
+  const query = useTemplate(templateId, {});
+
+  if (!templateId) {
+    return (
+      <TemplateForm
+        title={t('templates.newTemplate')}
+        initialValues={buildPresetValues(presetName)}
+      />
+    );
+  }
+  const title = t('templates.editTemplate');
+  return query.data ? (
+    <TemplateForm
+      title={title}
+      templateId={templateId}
+      initialValues={buildTemplateValues(query.data)}
+    />
+  ) : (
+    <Screen header={<Header title={title} leading="close" />}>
+      <QueryContent query={query} />
+    </Screen>
+  );
+};
+export default TemplateEditorScreen;

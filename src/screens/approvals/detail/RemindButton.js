@@ -1,0 +1,44 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import {useTranslation} from 'react-i18next';
+import {useRemindApproverMutation} from '@api/requestsApi';
+import Button from '@components/buttons/Button';
+import {useDateFormatter} from '@hooks/useDateFormatter';
+import {useIsOffline} from '@hooks/useIsOffline';
+import {useOnlineAction} from '@hooks/useOnlineAction';
+import {useCurrentTime} from './useCurrentTime';
+
+const RemindButton = ({request, style}) => {
+  const {t} = useTranslation();
+  const {formatTime} = useDateFormatter();
+  const currentTime = useCurrentTime();
+  const isOffline = useIsOffline();
+  const runAction = useOnlineAction();
+  const [remindApprover, {isLoading}] = useRemindApproverMutation();
+  const {currentApprover, nextReminderAt} = request;
+  const isRateLimited =
+    nextReminderAt !== null && currentTime < Date.parse(nextReminderAt);
+
+  const sendReminder = () =>
+    runAction(
+      () => remindApprover({requestId: request.id}).unwrap(),
+      t('approvals.remind.success', {name: currentApprover.name}),
+    );
+
+  return (
+    <Button
+      icon={isRateLimited ? undefined : BellRing}
+      label={
+        isRateLimited
+          ? t('approvals.remind.availableAt', {
+              time: formatTime(nextReminderAt),
+            })
+          : t('approvals.remind.label')
+      }
+      isBusy={isLoading}
+      isDisabled={isOffline || isRateLimited || !currentApprover.active}
+      onPress={sendReminder}
+      style={style}
+    />
+  );
+};
+export default RemindButton;
