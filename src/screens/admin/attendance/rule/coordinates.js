@@ -30,12 +30,11 @@ export const isCoordinatePair = text => PAIR_PATTERN.test(normalizeText(text));
  * so it is accepted only when exactly one of its numbers can be a latitude.
  */
 export const parseCoordinate = (texts, axis) => {
-  const text = normalizeText(texts[axis]);
-  const otherText = normalizeText(texts[axis === 'lat' ? 'lng' : 'lat']);
-  const pair = (text || otherText).match(PAIR_PATTERN)?.slice(1);
-  if (!pair) {
-    return parseDegrees(text, axis);
+  const pairText = [texts.lat, texts.lng].find(isCoordinatePair);
+  if (!pairText) {
+    return parseDegrees(normalizeText(texts[axis]), axis);
   }
+  const [, ...pair] = normalizeText(pairText).match(PAIR_PATTERN);
   const [lat, lng] = pair.sort(
     (first, second) => Math.abs(first) - Math.abs(second),
   );
