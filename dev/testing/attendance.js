@@ -4,13 +4,18 @@ export const MONDAY = '2027-03-08';
 export const TUESDAY = '2027-03-09';
 
 /** Converts "2027-03-08 08:55" in Asia/Shanghai to an ISO timestamp. */
-export const buildTimestamp = localTime => `${localTime.replace(' ', 'T')}+08:00`;
+export const buildTimestamp = localTime =>
+  `${localTime.replace(' ', 'T')}+08:00`;
 
 /** Starts fake timers at `localTime`. The test file restores the real ones. */
-export const setLocalTime = localTime => jest.useFakeTimers({now: new Date(buildTimestamp(localTime))});
+export const setLocalTime = localTime =>
+  jest.useFakeTimers({now: new Date(buildTimestamp(localTime))});
 
 /** `name` is a key of `FAKE_POSITIONS`. */
-export const buildPosition = name => ({...FAKE_POSITIONS[name], timestamp: Date.now()});
+export const buildPosition = name => ({
+  ...FAKE_POSITIONS[name],
+  timestamp: Date.now(),
+});
 
 export const buildRule = overrides => ({
   workStart: '09:00',
@@ -23,7 +28,13 @@ export const buildRule = overrides => ({
   ...overrides,
 });
 
-export const buildCard = overrides => ({rule: buildRule(), records: [], restDates: [], leaveDates: [], ...overrides});
+export const buildCard = overrides => ({
+  rule: buildRule(),
+  records: [],
+  restDates: [],
+  leaveDates: [],
+  ...overrides,
+});
 
 export const buildRecord = (kind, localTime, overrides) => ({
   id: `${kind} ${localTime}`,
@@ -47,7 +58,12 @@ export const buildRecordUpload = (kind, localTime, overrides) => ({
   localUri: 'persisted://check-in.jpg',
   targetType: 'attendance',
   targetId: 'record-1',
-  payload: {id: 'record-1', kind, capturedAt: buildTimestamp(localTime), ...FAKE_POSITIONS.near},
+  payload: {
+    id: 'record-1',
+    kind,
+    capturedAt: buildTimestamp(localTime),
+    ...FAKE_POSITIONS.near,
+  },
   key: null,
   tries: 0,
   status: 'uploading',

@@ -5,7 +5,12 @@ import attendanceHandler from './attendanceHandler';
 
 const upload = buildRecordUpload('in', `${MONDAY} 08:55`);
 
-const submitUpload = () => attendanceHandler.submit({upload, key: 'photo-key', dispatch: createTestStore().dispatch});
+const submitUpload = () =>
+  attendanceHandler.submit({
+    upload,
+    key: 'photo-key',
+    dispatch: createTestStore().dispatch,
+  });
 
 beforeEach(() => setLocalTime(`${MONDAY} 10:30`));
 afterEach(() => jest.useRealTimers());
@@ -15,17 +20,25 @@ test('sends the capture time with the time of this attempt', async () => {
 
   await submitUpload();
 
-  expect(calls[0].body).toEqual({...upload.payload, photoKey: 'photo-key', sentAt: `${MONDAY}T02:30:00.000Z`});
+  expect(calls[0].body).toEqual({
+    ...upload.payload,
+    photoKey: 'photo-key',
+    sentAt: `${MONDAY}T02:30:00.000Z`,
+  });
 });
 
 test('finishes when the server has an earlier check-in', async () => {
-  startFakeServer({'POST /attendance': buildErrorResponse(409, 'already_checked_in')});
+  startFakeServer({
+    'POST /attendance': buildErrorResponse(409, 'already_checked_in'),
+  });
 
   await expect(submitUpload()).resolves.toBeUndefined();
 });
 
 test('rejects with any other error, so that the record is kept', async () => {
-  startFakeServer({'POST /attendance': buildErrorResponse(422, 'remark_required')});
+  startFakeServer({
+    'POST /attendance': buildErrorResponse(422, 'remark_required'),
+  });
 
   await expect(submitUpload()).rejects.toMatchObject({code: 'remark_required'});
 });

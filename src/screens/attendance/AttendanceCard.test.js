@@ -1,6 +1,13 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {pendingUploads} from '@offline/uploads/pendingUploads';
-import {buildCard, buildRecord, buildRecordUpload, MONDAY, setLocalTime, TUESDAY} from '@testing/attendance';
+import {
+  buildCard,
+  buildRecord,
+  buildRecordUpload,
+  MONDAY,
+  setLocalTime,
+  TUESDAY,
+} from '@testing/attendance';
 import {buildUser} from '@testing/createTestStore';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import AttendanceCard from './AttendanceCard';
@@ -9,7 +16,10 @@ const MONDAY_CHECK_IN = buildRecord('in', `${MONDAY} 08:55`);
 
 const renderCard = (localTime, cardOverrides, options) => {
   setLocalTime(localTime);
-  return renderWithProviders(<AttendanceCard attendance={buildCard(cardOverrides)} />, options);
+  return renderWithProviders(
+    <AttendanceCard attendance={buildCard(cardOverrides)} />,
+    options,
+  );
 };
 
 const renderCardWithUpload = async (localTime, uploadOverrides) => {
@@ -29,7 +39,11 @@ test('without a rule, leads an admin to set it', () => {
 });
 
 test('without a rule, offers an employee no action', () => {
-  renderCard(`${MONDAY} 08:00`, {rule: null}, {user: buildUser({role: 'employee'})});
+  renderCard(
+    `${MONDAY} 08:00`,
+    {rule: null},
+    {user: buildUser({role: 'employee'})},
+  );
 
   expect(screen.getByText('Attendance isn’t set up yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button')).toBeNull();
@@ -45,11 +59,14 @@ test.each([
   [`${MONDAY} 12:00`, 'Check out'],
   [`${TUESDAY} 03:59`, 'Check out'],
   [`${TUESDAY} 08:00`, 'Check in'],
-])('after Monday’s check-in, the button at %s is "%s"', (localTime, expectedLabel) => {
-  renderCard(localTime, {records: [MONDAY_CHECK_IN]});
+])(
+  'after Monday’s check-in, the button at %s is "%s"',
+  (localTime, expectedLabel) => {
+    renderCard(localTime, {records: [MONDAY_CHECK_IN]});
 
-  expect(getButton(expectedLabel)).toBeOnTheScreen();
-});
+    expect(getButton(expectedLabel)).toBeOnTheScreen();
+  },
+);
 
 test('Monday’s card becomes Tuesday’s without a new response', () => {
   renderCard(`${TUESDAY} 03:59`, {records: [MONDAY_CHECK_IN]});
@@ -87,7 +104,10 @@ test('a pending check-in counts as checked in and shows "Uploading"', async () =
 });
 
 test('a failed upload of an earlier day can be retried', async () => {
-  await renderCardWithUpload(`${TUESDAY} 08:00`, {status: 'failed', error: {status: 500}});
+  await renderCardWithUpload(`${TUESDAY} 08:00`, {
+    status: 'failed',
+    error: {status: 500},
+  });
 
   fireEvent.press(getButton('Upload failed — retry'));
 

@@ -1,6 +1,15 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {pendingUploads} from '@offline/uploads/pendingUploads';
-import {buildCard, buildRecord, buildRecordUpload, buildTimestamp, buildTotals, MONDAY, setLocalTime, TUESDAY} from '@testing/attendance';
+import {
+  buildCard,
+  buildRecord,
+  buildRecordUpload,
+  buildTimestamp,
+  buildTotals,
+  MONDAY,
+  setLocalTime,
+  TUESDAY,
+} from '@testing/attendance';
 import {buildUser} from '@testing/createTestStore';
 import {startFakeServer} from '@testing/fakeServer';
 import {renderScreen} from '@testing/renderWithProviders';
@@ -30,13 +39,21 @@ const renderHistory = async ({items = [], upload, ...options} = {}) => {
   return {calls, store};
 };
 
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', {name})));
+const pressButton = name =>
+  act(async () => fireEvent.press(screen.getByRole('button', {name})));
 
 afterEach(() => jest.useRealTimers());
 
 test('tapping a day shows its outside record with the late minutes and remark', async () => {
-  const overrides = {status: 'outside', lateMinutes: 10, distanceM: 2000, remark: 'Site visit'};
-  await renderHistory({items: [buildRecord('in', `${MONDAY} 09:10`, overrides)]});
+  const overrides = {
+    status: 'outside',
+    lateMinutes: 10,
+    distanceM: 2000,
+    remark: 'Site visit',
+  };
+  await renderHistory({
+    items: [buildRecord('in', `${MONDAY} 09:10`, overrides)],
+  });
 
   await pressButton('Monday, 8 March, Outside');
 
@@ -65,18 +82,27 @@ test('the arrow loads the previous month', async () => {
 test('an admin sees both times of a delayed upload', async () => {
   await renderHistory({items: [DELAYED_RECORD]});
 
-  expect(screen.getByText(/reports 08:55.*received it at 10:30/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/reports 08:55.*received it at 10:30/),
+  ).toBeOnTheScreen();
 });
 
 test('an employee sees no flags', async () => {
-  await renderHistory({items: [DELAYED_RECORD], user: buildUser({role: 'employee'})});
+  await renderHistory({
+    items: [DELAYED_RECORD],
+    user: buildUser({role: 'employee'}),
+  });
 
   expect(screen.queryByText(/Delayed upload/)).toBeNull();
 });
 
 describe('a pending record', () => {
   const upload = buildRecordUpload('in', `${TUESDAY} 08:55`);
-  const rejectedUpload = {...upload, status: 'failed', error: {status: 422, code: 'remark_required'}};
+  const rejectedUpload = {
+    ...upload,
+    status: 'failed',
+    error: {status: 422, code: 'remark_required'},
+  };
 
   test('is listed with its distance from the cached rule', async () => {
     await renderHistory({upload});
@@ -86,7 +112,10 @@ describe('a pending record', () => {
   });
 
   test('is not repeated once the server lists it', async () => {
-    await renderHistory({upload, items: [{...DELAYED_RECORD, id: upload.targetId}]});
+    await renderHistory({
+      upload,
+      items: [{...DELAYED_RECORD, id: upload.targetId}],
+    });
 
     expect(screen.getAllByText('08:55')).toHaveLength(1);
   });

@@ -3,7 +3,12 @@ import {AppState} from 'react-native';
 import {DEVICE_ERRORS} from '@constants/deviceErrors';
 import {pendingUploads} from '@offline/uploads/pendingUploads';
 import {settingsChanged} from '@redux/slices/settingsSlice';
-import {buildCard, buildPosition, MONDAY, setLocalTime} from '@testing/attendance';
+import {
+  buildCard,
+  buildPosition,
+  MONDAY,
+  setLocalTime,
+} from '@testing/attendance';
 import {createFakeAdapters} from '@testing/createFakeAdapters';
 import {buildUser, createTestStore} from '@testing/createTestStore';
 import {startFakeServer} from '@testing/fakeServer';
@@ -26,7 +31,11 @@ const pressButton = async name => {
 const openCheckIn = async (buttonName = 'Check in', cardOverrides = {}) => {
   const attendance = buildCard(cardOverrides);
   startFakeServer({'GET /workbench': {attendance}});
-  renderWithProviders(<AttendanceCard attendance={attendance} />, {adapters, store, screens: attendanceScreens});
+  renderWithProviders(<AttendanceCard attendance={attendance} />, {
+    adapters,
+    store,
+    screens: attendanceScreens,
+  });
   await pressButton(buttonName);
 };
 
@@ -35,18 +44,26 @@ const takePhoto = async (...openArguments) => {
   await pressButton('Take photo');
 };
 
-const setPosition = name => adapters.location.getCurrentPosition.mockImplementation(async () => buildPosition(name));
+const setPosition = name =>
+  adapters.location.getCurrentPosition.mockImplementation(async () =>
+    buildPosition(name),
+  );
 
 const setPermissionStatus = (permissionName, status) =>
-  adapters.permissions.check.mockImplementation(async name => (name === permissionName ? status : 'granted'));
+  adapters.permissions.check.mockImplementation(async name =>
+    name === permissionName ? status : 'granted',
+  );
 
 const changeAppState = appState => act(async () => appStates.emit(appState));
 
-const listPayloads = () => pendingUploads.selectEntries(store.getState()).map(upload => upload.payload);
+const listPayloads = () =>
+  pendingUploads.selectEntries(store.getState()).map(upload => upload.payload);
 
 beforeEach(() => {
   setLocalTime(`${MONDAY} 08:55`);
-  AppState.addEventListener.mockImplementation((type, listener) => ({remove: appStates.subscribe(listener)}));
+  AppState.addEventListener.mockImplementation((type, listener) => ({
+    remove: appStates.subscribe(listener),
+  }));
   adapters = createFakeAdapters();
   store = createTestStore({adapters});
   store.dispatch(settingsChanged({checkInNoticeUserIds: [buildUser().id]}));
@@ -62,17 +79,27 @@ describe('submitting', () => {
     await pressButton('Check in');
 
     expect(listPayloads()).toMatchObject([
-      {kind: 'in', accuracyM: 12, isLocationMocked: true, capturedAt: expect.stringContaining(`${MONDAY}T00:55`)},
+      {
+        kind: 'in',
+        accuracyM: 12,
+        isLocationMocked: true,
+        capturedAt: expect.stringContaining(`${MONDAY}T00:55`),
+      },
     ]);
   });
 
   test('stores the compressed photo', async () => {
-    adapters.images.encodeJpeg.mockResolvedValue({uri: 'file:///small.jpg', size: 1000});
+    adapters.images.encodeJpeg.mockResolvedValue({
+      uri: 'file:///small.jpg',
+      size: 1000,
+    });
     await takePhoto();
 
     await pressButton('Check in');
 
-    expect(adapters.files.persistFile).toHaveBeenCalledWith('file:///small.jpg');
+    expect(adapters.files.persistFile).toHaveBeenCalledWith(
+      'file:///small.jpg',
+    );
   });
 
   test('a position older than 60 s is read again, and may require a remark', async () => {
@@ -110,7 +137,10 @@ describe('submitting', () => {
 describe('camera', () => {
   test('starts with the front camera and switches to the back', async () => {
     await openCheckIn();
-    expect(await screen.findByTestId('camera-view')).toHaveProp('facing', 'front');
+    expect(await screen.findByTestId('camera-view')).toHaveProp(
+      'facing',
+      'front',
+    );
 
     await pressButton('Switch camera');
 
@@ -146,7 +176,9 @@ describe('camera', () => {
 
 describe('location', () => {
   test('a retry after a timeout keeps the photo', async () => {
-    adapters.location.getCurrentPosition.mockRejectedValue(new DeviceError(DEVICE_ERRORS.locationTimeout));
+    adapters.location.getCurrentPosition.mockRejectedValue(
+      new DeviceError(DEVICE_ERRORS.locationTimeout),
+    );
     await takePhoto();
     setPosition('near');
 
@@ -165,7 +197,9 @@ describe('location', () => {
   });
 
   test('with location services off, opens the location settings', async () => {
-    adapters.location.getCurrentPosition.mockRejectedValue(new DeviceError(DEVICE_ERRORS.locationServicesOff));
+    adapters.location.getCurrentPosition.mockRejectedValue(
+      new DeviceError(DEVICE_ERRORS.locationServicesOff),
+    );
     await openCheckIn();
 
     await pressButton('Open settings');

@@ -12,7 +12,8 @@ const pressButton = async name => {
   await act(async () => fireEvent.press(button));
 };
 
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const typeText = (label, text) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
 
 const openRuleForm = async () => {
   const saveRule = jest.fn();
@@ -20,7 +21,9 @@ const openRuleForm = async () => {
     'GET /workbench': {attendance: buildCard()},
     'PUT /attendance/rule': call => saveRule(call.body),
   });
-  const {adapters} = renderScreen(AttendanceRuleMenuRow, {screens: attendanceAdminScreens});
+  const {adapters} = renderScreen(AttendanceRuleMenuRow, {
+    screens: attendanceAdminScreens,
+  });
   await pressButton(/09:00–18:00/);
   return {adapters, saveRule};
 };
@@ -48,7 +51,12 @@ test('saves coordinates from Amap as WGS-84', async () => {
 
   await submitRuleForm();
 
-  expect(saveRule).toHaveBeenCalledWith(buildRule({lat: expect.closeTo(31.2304, 4), lng: expect.closeTo(121.4737, 4)}));
+  expect(saveRule).toHaveBeenCalledWith(
+    buildRule({
+      lat: expect.closeTo(31.2304, 4),
+      lng: expect.closeTo(121.4737, 4),
+    }),
+  );
 });
 
 test('a pasted pair replaces both stored coordinates', async () => {
@@ -57,7 +65,9 @@ test('a pasted pair replaces both stored coordinates', async () => {
 
   await submitRuleForm();
 
-  expect(saveRule).toHaveBeenCalledWith(buildRule({lat: 39.9075, lng: 116.3913}));
+  expect(saveRule).toHaveBeenCalledWith(
+    buildRule({lat: 39.9075, lng: 116.3913}),
+  );
 });
 
 test('reads a radius with full-width digits and a unit', async () => {
@@ -74,19 +84,24 @@ test.each([
   ['Longitude', '', 'Enter a number from −180 to 180'],
   ['Latitude', '51.5072, -0.1276', /Which number is the latitude/],
   ['Radius in metres', '5', 'Enter a whole number from 10 to 50000'],
-])('%s "%s" shows its error and saves nothing', async (label, text, expectedError) => {
-  const {saveRule} = await openRuleForm();
-  typeText(label, text);
+])(
+  '%s "%s" shows its error and saves nothing',
+  async (label, text, expectedError) => {
+    const {saveRule} = await openRuleForm();
+    typeText(label, text);
 
-  await pressButton('Save');
+    await pressButton('Save');
 
-  expect(screen.getByText(expectedError)).toBeOnTheScreen();
-  expect(saveRule).not.toHaveBeenCalled();
-});
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(saveRule).not.toHaveBeenCalled();
+  },
+);
 
 test('a denied location permission leads to system settings', async () => {
   const {adapters} = await openRuleForm();
-  adapters.location.getCurrentPosition.mockRejectedValue(new DeviceError(DEVICE_ERRORS.locationDenied));
+  adapters.location.getCurrentPosition.mockRejectedValue(
+    new DeviceError(DEVICE_ERRORS.locationDenied),
+  );
   await pressButton('Use my current location');
 
   await pressButton('Open settings');

@@ -11,7 +11,10 @@ test('a timeout retries once with forceLocationManager', async () => {
 
   await expect(readCurrentPosition(location)).rejects.toBe(timeoutError);
 
-  expect(location.getCurrentPosition.mock.calls).toEqual([[{forceLocationManager: false}], [{forceLocationManager: true}]]);
+  expect(location.getCurrentPosition.mock.calls).toEqual([
+    [{forceLocationManager: false}],
+    [{forceLocationManager: true}],
+  ]);
 });
 
 test('an error other than a timeout is not retried', async () => {
@@ -24,7 +27,10 @@ test('an error other than a timeout is not retried', async () => {
 
 test('a position older than 60 s is discarded', async () => {
   const {location} = createFakeAdapters();
-  location.getCurrentPosition.mockResolvedValueOnce({...buildPosition('far'), timestamp: Date.now() - 60001});
+  location.getCurrentPosition.mockResolvedValueOnce({
+    ...buildPosition('far'),
+    timestamp: Date.now() - 60001,
+  });
 
   const position = await readCurrentPosition(location);
 

@@ -4,13 +4,12 @@ import Chip from '@components/buttons/Chip';
 import ChipGroup from '@components/buttons/ChipGroup';
 import Field from '@components/inputs/Field';
 import SelectField from '@components/inputs/SelectField';
+import TimezoneField from '@components/inputs/TimezoneField';
 import TimeSheet from '@components/sheets/TimeSheet';
 import {useSheet} from '@hooks/useSheet';
 import {ISO_WEEKDAYS} from '@screens/attendance/months';
 import {isOvernight} from '@screens/attendance/rules/shifts';
 import FieldRow from './FieldRow';
-import {formatTimezone} from './timezones';
-import TimezoneSheet from './TimezoneSheet';
 
 const TIME_FIELD_NAMES = ['workStart', 'workEnd'];
 
@@ -60,23 +59,15 @@ const WorkHoursFields = ({form}) => {
   return (
     <>
       <FieldRow names={TIME_FIELD_NAMES} renderField={renderTimeField} />
-      <SelectField
-        label={t('attendance.rule.timezone')}
-        text={formatTimezone(values.timezone)}
-        error={errors.timezone}
-        onPress={() => openSheet('timezone')}
-      />
+      <TimezoneField {...form.bindField('timezone')} />
       <WorkdaysField {...form.bindField('workdays')} />
-      {TIME_FIELD_NAMES.includes(sheetName) && (
+      {sheetName && (
         <TimeSheet
           title={t(`attendance.rule.${sheetName}`)}
           value={values[sheetName]}
           onChange={time => form.setValue(sheetName, time)}
           onClose={closeSheet}
         />
-      )}
-      {sheetName === 'timezone' && (
-        <TimezoneSheet {...form.bindField('timezone')} onClose={closeSheet} />
       )}
     </>
   );

@@ -26,7 +26,10 @@ test.each([
 });
 
 test('reads southern and western coordinates', () => {
-  expect(parseCoordinates('33.45 S', '−70.66')).toEqual({lat: -33.45, lng: -70.66});
+  expect(parseCoordinates('33.45 S', '−70.66')).toEqual({
+    lat: -33.45,
+    lng: -70.66,
+  });
 });
 
 test.each([
