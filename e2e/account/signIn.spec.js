@@ -65,7 +65,7 @@ test('a forgotten password is replaced after a code sign-in', async ({
   t,
 }) => {
   const {email, callApi} = await server.createCompany();
-  await callApi('PATCH', '/me', {password: 'old password'});
+  await callApi('PATCH', '/me', {password: 'old password', locale: 'en'});
   const page = await openApp();
   const steps = createAccountSteps(page, t);
   await steps.submitPassword(email, 'wrong password');

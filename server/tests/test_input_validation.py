@@ -29,6 +29,7 @@ async def client(create_user, create_client):
         ({"values": {"reason": ["a\x00"]}}, "invalid_character"),
         ({"values": {"\ud800": 1}}, "invalid_character"),
         ({"values": {"amount": float("nan")}}, "finite_number"),
+        ({"values": {"amounts": [0] * 200_000}}, "too_long"),
         ({"number": "Infinity"}, "finite_number"),
         ({"dueDate": "9999-12-31"}, "date_out_of_range"),
         ({"sentAt": "0001-01-01T00:00:00+08:00"}, "date_out_of_range"),

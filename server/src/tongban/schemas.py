@@ -24,6 +24,8 @@ MAX_DESCRIPTION_LENGTH = 10_000
 MAX_COMMENT_LENGTH = 2_000
 MIN_YEAR = 1970
 MAX_YEAR = 2199
+# Far above any valid request; it bounds the time that validation blocks the event loop.
+MAX_JSON_VALUE_COUNT = 100_000
 
 NUL_OR_SURROGATE_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
@@ -33,7 +35,7 @@ DateT = TypeVar("DateT", bound=date)
 def reject_unstorable_values(json_value: object) -> None:
     """Reject NUL, lone surrogates, NaN and infinity at any depth of `json_value`."""
     stack = [json_value]
-    while stack:
+    for _ in range(MAX_JSON_VALUE_COUNT):
         value = stack.pop()
         if isinstance(value, str) and NUL_OR_SURROGATE_PATTERN.search(value):
             raise PydanticCustomError("invalid_character", "Text contains NUL or a lone surrogate")
@@ -43,6 +45,9 @@ def reject_unstorable_values(json_value: object) -> None:
             stack.extend([*value.keys(), *value.values()])
         elif isinstance(value, list):
             stack.extend(value)
+        if not stack:
+            return
+    raise PydanticCustomError("too_long", "Input has too many nested values")
 
 
 class CamelCaseModel(BaseModel):
