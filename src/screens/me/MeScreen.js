@@ -8,6 +8,7 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import AttendanceRecordsMenuRow from '@screens/admin/attendance/AttendanceRecordsMenuRow';
 import AttendanceRuleMenuRow from '@screens/admin/attendance/AttendanceRuleMenuRow';
 import StaffMenuRow from '@screens/admin/staff/StaffMenuRow';
+import TemplatesMenuRow from '@screens/admin/templates/TemplatesMenuRow';
 import MyAttendanceMenuRow from '@screens/attendance/MyAttendanceMenuRow';
 import NotificationSettingsMenuRow from '@screens/notifications/NotificationSettingsMenuRow';
 import {AppearanceMenuRow, LanguageMenuRow} from './PreferenceMenuRows';
@@ -31,6 +32,7 @@ const MeScreen = () => {
           <Section title={t('me.admin')}>
             <CardGroup>
               <StaffMenuRow />
+              <TemplatesMenuRow />
               <AttendanceRuleMenuRow />
               <AttendanceRecordsMenuRow />
             </CardGroup>
