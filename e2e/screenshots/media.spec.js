@@ -14,11 +14,16 @@ const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh 欧阳娜娜';
 const LONG_FILE_NAME =
   '2027 年第一季度办公室装修费用明细 final revision (signed).xlsx';
 
-const scrollToText = (page, text) =>
+/** Scrolls to `text`, and again after each change of the viewport's size. */
+const keepTextInView = (page, text) =>
   page
     .getByText(text)
     .last()
-    .evaluate(element => element.scrollIntoView({block: 'center'}));
+    .evaluate(element => {
+      window.onresize = () =>
+        setTimeout(() => element.scrollIntoView({block: 'center'}), 100);
+      window.onresize();
+    });
 
 test('attachments', async ({server, openApp, captureScreen, t}) => {
   const {admin, path} = await createAssignedTask(server);
@@ -36,7 +41,7 @@ test('attachments', async ({server, openApp, captureScreen, t}) => {
   await expect(
     getButton(page, t('attachments.openFile', {name: 'sketch.png'})),
   ).toBeVisible();
-  await scrollToText(page, t('attachments.add'));
+  await keepTextInView(page, t('attachments.add'));
   await captureScreen(page, 'media/attachments');
 
   await getButton(page, t('attachments.openFile', {name: 'photo.jpg'})).click();
@@ -58,11 +63,11 @@ test('attachments', async ({server, openApp, captureScreen, t}) => {
     buildDocument('Kick-off.pptx'),
     buildDocument('Site survey.pdf', 21 * MEGABYTE),
   ]);
-  await scrollToText(page, 'Kick-off.pptx');
+  await keepTextInView(page, 'Kick-off.pptx');
   await captureScreen(page, 'media/pending-uploads');
 
   await getButton(page, t('common.edit')).click();
-  await scrollToText(page, t('attachments.count', {current: 4, max: 9}));
+  await keepTextInView(page, t('attachments.count', {current: 4, max: 9}));
   await captureScreen(page, 'media/field');
 
   await failApiPath(page, '/media');
@@ -72,7 +77,7 @@ test('attachments', async ({server, openApp, captureScreen, t}) => {
   ).toBeVisible();
   await stallApiPath(page, '/media');
   await attachFiles(page, t, [buildDocument('Minutes.docx')]);
-  await scrollToText(page, 'Minutes.docx');
+  await keepTextInView(page, 'Minutes.docx');
   await captureScreen(page, 'media/field-uploads');
 });
 
@@ -93,7 +98,7 @@ test('comments', async ({server, openApp, captureScreen, t}) => {
   await captureScreen(page, 'media/mention-picker');
   await page.getByRole('dialog').getByText(LONG_NAME).click();
   await expect(getButton(page, t('comments.send'))).toBeEnabled();
-  await scrollToText(page, 'Good, go ahead.');
+  await keepTextInView(page, 'Good, go ahead.');
   await captureScreen(page, 'media/comments');
 
   await failApiPath(page, `${path}/comments`, {
@@ -106,6 +111,6 @@ test('comments', async ({server, openApp, captureScreen, t}) => {
   ).toBeVisible();
   await disconnectNetwork(page);
   await sendComment(page, t, 'I will sign it tomorrow.');
-  await scrollToText(page, t('offline.waitingToSend'));
+  await keepTextInView(page, t('offline.waitingToSend'));
   await captureScreen(page, 'media/comments-unsent');
 });

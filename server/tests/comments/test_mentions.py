@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_error
+
 
 @pytest.fixture
 def get_notification_kinds(get_notifications):
@@ -66,7 +68,7 @@ async def test_mention_of_a_user_who_cannot_see_the_task_gets_422(
 
     response = await task_thread.post_comment(mentioned_users=[await create_user(**columns)])
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_mention")
+    assert get_error(response) == (422, "invalid_mention")
     assert await task_thread.list_texts() == []
 
 

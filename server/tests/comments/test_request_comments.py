@@ -1,3 +1,6 @@
+from tests.support.responses import get_error
+
+
 async def post_comment(user, request, **body):
     path = f"/requests/{request['id']}/comments"
     return await user.client.post(path, json={"text": "Which client?", **body})
@@ -32,7 +35,7 @@ async def test_mention_of_a_colleague_who_takes_no_part_gets_422(approval_team, 
         approval_team.submitter, pending_request, mentionedUserIds=[approval_team.colleague.id]
     )
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_mention")
+    assert get_error(response) == (422, "invalid_mention")
 
 
 async def test_comment_notifies_the_submitter_and_current_approver(approval_team, pending_request):
@@ -56,4 +59,4 @@ async def test_comment_on_a_finished_request_gets_409(approval_team, pending_req
 
     response = await post_comment(approval_team.submitter, pending_request)
 
-    assert (response.status_code, response.json()["code"]) == (409, "request_finished")
+    assert get_error(response) == (409, "request_finished")

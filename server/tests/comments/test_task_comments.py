@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from tests.support.responses import get_error
 from tongban.comments.models import Comment
 
 
@@ -59,7 +60,7 @@ async def test_id_of_a_comment_on_another_task_gets_409(task_thread, comment, cr
         f"/tasks/{other_task.id}/comments", json={"id": comment["id"], "text": "Other"}
     )
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_error(response) == (409, "id_conflict")
 
 
 async def test_author_can_delete_a_comment(task_thread, comment):
@@ -76,13 +77,13 @@ async def test_admin_cannot_delete_a_colleagues_comment(
 
     response = await admin_client.delete(f"{task_thread.path}/{comment['id']}")
 
-    assert (response.status_code, response.json()["code"]) == (403, "not_comment_author")
+    assert get_error(response) == (403, "not_comment_author")
 
 
 async def test_comment_in_an_archived_project_gets_409(task_thread, archived_comment):
     response = await task_thread.post_comment()
 
-    assert (response.status_code, response.json()["code"]) == (409, "project_archived")
+    assert get_error(response) == (409, "project_archived")
 
 
 async def test_comment_in_an_archived_project_cannot_be_deleted(task_thread, archived_comment):

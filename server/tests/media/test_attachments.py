@@ -2,10 +2,7 @@ import asyncio
 from datetime import timedelta
 
 from tests.media.uploads import upload_file
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
+from tests.support.responses import get_error
 
 
 async def test_nine_attachments_keep_their_order(uploader_client, post_task_with_keys):

@@ -5,6 +5,7 @@ import tracemalloc
 import pytest
 
 from tests.media.uploads import post_file, upload_file
+from tests.support.responses import get_error
 from tongban.media.storage import CHUNK_SIZE, DiskMediaStorage
 
 KEY = "0123456789abcdef"
@@ -40,7 +41,7 @@ async def test_unwritable_directory_gets_503(uploader_client, media_storage):
 
     response = await post_file(uploader_client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "media_storage_unavailable")
+    assert get_error(response) == (503, "media_storage_unavailable")
 
 
 async def test_download_of_a_file_missing_from_disk_gets_503(uploader_client, media_storage):

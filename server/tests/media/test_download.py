@@ -6,6 +6,14 @@ from PIL import ExifTags, Image
 from tests.media.uploads import PDF_CONTENT, encode_image, upload_file, upload_photo
 
 
+def encode_image_with_corrupt_exif():
+    """Return a rotated JPEG whose rational XResolution tag (0x011A) holds text."""
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    return encode_image(exif=exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a"))
+
+
 async def test_colleague_downloads_the_uploaded_content(
     uploader_client, create_user, create_client
 ):
@@ -45,6 +53,7 @@ async def test_raster_image_is_served_inline(uploader_client, image_format):
         pytest.param(b"<p>Hello</p>", "text/html", id="html"),
         pytest.param(b"<p>Hello</p>", "image/png", id="mislabelled"),
         pytest.param(encode_image()[:2000], "image/jpeg", id="truncated"),
+        pytest.param(encode_image_with_corrupt_exif(), "image/jpeg", id="corrupt_exif"),
         pytest.param(encode_image(4000, 4000), "image/jpeg", id="too_many_pixels"),
     ],
 )

@@ -3,6 +3,7 @@ import re
 import pytest
 
 from tests.media.uploads import PDF_CONTENT, encode_image, post_file, upload_file
+from tests.support.responses import get_error
 
 MEBIBYTE = 2**20
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
@@ -52,7 +53,7 @@ async def test_larger_file_gets_413(uploader_client, media_storage, size):
 async def test_empty_file_gets_422(uploader_client):
     response = await post_file(uploader_client, content=b"")
 
-    assert (response.status_code, response.json()["code"]) == (422, "empty_file")
+    assert get_error(response) == (422, "empty_file")
 
 
 @pytest.mark.parametrize(

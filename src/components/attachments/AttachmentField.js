@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import Touchable from '@components/buttons/Touchable';
@@ -29,6 +29,7 @@ const AttachmentField = ({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useThemedStyles(buildTileStyles);
+  const [rejection, setRejection] = useState(null);
 
   // An upload can end while a picker is open, so changes apply to the latest props.
   const latestProps = useRef({value, onChange});
@@ -47,14 +48,18 @@ const AttachmentField = ({
   );
   const picker = useAttachmentPicker({
     remainingCount: maxCount - value.length,
-    onPicked: attachments => updateValue(items => [...items, ...attachments]),
+    onPicked: attachments => {
+      setRejection(null);
+      updateValue(items => [...items, ...attachments]);
+    },
+    onRejected: setRejection,
   });
   const {openPhoto, viewer} = usePhotoViewer(
     value.filter(({isImage, key}) => isImage && key),
   );
 
   const removeAttachment = index => {
-    picker.clearRejection();
+    setRejection(null);
     updateValue(items =>
       items.filter((item, itemIndex) => itemIndex !== index),
     );
@@ -75,8 +80,7 @@ const AttachmentField = ({
       }
       hint={isWaiting && t('attachments.waitingForConnection')}
       error={
-        picker.rejection ||
-        (uploadError ? getUploadErrorMessage(uploadError) : error)
+        rejection || (uploadError ? getUploadErrorMessage(uploadError) : error)
       }>
       <View style={styles.grid}>
         {value.map((attachment, index) => (

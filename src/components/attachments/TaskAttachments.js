@@ -1,9 +1,9 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import Notice from '@components/feedback/Notice';
 import ListRow from '@components/lists/ListRow';
 import IconTile from '@components/primitives/IconTile';
+import {useToast} from '@hooks/useToast';
 import {queueTaskAttachments, usePendingUploads} from '@offline/uploads';
 import {getAttachmentKeys, MAX_ATTACHMENT_COUNT} from '@utils/attachments';
 import AttachmentList from './AttachmentList';
@@ -17,6 +17,7 @@ import {useAttachmentPicker} from './useAttachmentPicker';
 const TaskAttachments = ({taskId, attachments, canAdd}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const {showToast} = useToast();
   const attachedKeys = getAttachmentKeys(attachments);
   const uploads = usePendingUploads('task', taskId).filter(
     upload => !attachedKeys.includes(upload.key),
@@ -25,6 +26,7 @@ const TaskAttachments = ({taskId, attachments, canAdd}) => {
   const picker = useAttachmentPicker({
     remainingCount: MAX_ATTACHMENT_COUNT - count,
     onPicked: picked => dispatch(queueTaskAttachments(taskId, picked)),
+    onRejected: message => showToast(message, {tone: 'error'}),
   });
   const countText = t('attachments.count', {
     current: count,
@@ -48,11 +50,6 @@ const TaskAttachments = ({taskId, attachments, canAdd}) => {
           />
         )}
       </AttachmentList>
-      <Notice
-        variant="red"
-        message={picker.rejection}
-        action={{label: t('common.close'), onPress: picker.clearRejection}}
-      />
       {picker.sheet}
     </>
   );

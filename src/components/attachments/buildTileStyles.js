@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 const TILE_SIZE = 80;
 
 /** The square tiles of attachments, and the grid that holds them. */
-export const buildTileStyles = ({colors, radii, spacing}) =>
+export const buildTileStyles = ({chartColors, colors, radii, spacing}) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
     tile: {
@@ -18,6 +18,6 @@ export const buildTileStyles = ({colors, radii, spacing}) =>
     addTile: {
       borderWidth: 1,
       borderStyle: 'dashed',
-      borderColor: colors.textMuted,
+      borderColor: chartColors.grey,
     },
   });

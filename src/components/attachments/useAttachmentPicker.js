@@ -27,28 +27,25 @@ const getRejectionReason = attachment => {
 };
 
 /**
- * Picks up to `remainingCount` files and passes the valid ones to `onPicked`.
- * Render the returned `sheet`; `rejection` explains each file that was left out.
+ * Picks up to `remainingCount` files. `onPicked` gets the valid ones, and
+ * `onRejected` a message about the others. Render the returned `sheet`.
  */
-export const useAttachmentPicker = ({remainingCount, onPicked}) => {
+export const useAttachmentPicker = ({remainingCount, onPicked, onRejected}) => {
   const {t} = useTranslation();
   const {files, images, permissions} = useAdapters();
   const {showToast, showErrorToast} = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
-  const [rejections, setRejections] = useState([]);
   const limitMessage = t('attachments.limitReached', {
     max: MAX_ATTACHMENT_COUNT,
   });
 
-  const addRejection = message =>
-    setRejections(messages => [...messages, message]);
-
-  const prepareValidFiles = async (pickedFiles, options) => {
+  const prepareFiles = async (pickedFiles, options) => {
     const attachments = [];
+    const rejections = [];
     for (const file of pickedFiles) {
       if (attachments.length === remainingCount) {
-        addRejection(limitMessage);
+        rejections.push(limitMessage);
         break;
       }
       const attachment = await prepareAttachment(images, file, options).catch(
@@ -56,12 +53,14 @@ export const useAttachmentPicker = ({remainingCount, onPicked}) => {
       );
       const reason = getRejectionReason(attachment);
       if (reason) {
-        addRejection(t(`attachments.rejections.${reason}`, {name: file.name}));
+        rejections.push(
+          t(`attachments.rejections.${reason}`, {name: file.name}),
+        );
       } else {
         attachments.push(attachment);
       }
     }
-    return attachments;
+    return {attachments, rejections};
   };
 
   const showPickerError = error => {
@@ -86,11 +85,14 @@ export const useAttachmentPicker = ({remainingCount, onPicked}) => {
       const pickedFiles = await files[PICKER_NAMES[source]]({
         limit: remainingCount,
       });
-      const attachments = await prepareValidFiles(pickedFiles, {
+      const {attachments, rejections} = await prepareFiles(pickedFiles, {
         isPhoto: source !== 'documents',
       });
       if (attachments.length > 0) {
         await onPicked(attachments);
+      }
+      if (rejections.length > 0) {
+        onRejected(rejections.join('\n'));
       }
     } catch (error) {
       showPickerError(error);
@@ -98,16 +100,12 @@ export const useAttachmentPicker = ({remainingCount, onPicked}) => {
     setIsPicking(false);
   };
 
-  const openPicker = () => {
-    setRejections(remainingCount > 0 ? [] : [limitMessage]);
-    setIsSheetOpen(remainingCount > 0);
-  };
+  const openPicker = () =>
+    remainingCount > 0 ? setIsSheetOpen(true) : onRejected(limitMessage);
 
   return {
     openPicker,
     isPicking,
-    rejection: rejections.join('\n'),
-    clearRejection: () => setRejections([]),
     sheet: isSheetOpen && (
       <AttachmentSourceSheet
         onSelect={pickFromSource}

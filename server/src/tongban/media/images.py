@@ -39,7 +39,8 @@ def _decode_image(file: BinaryIO) -> DecodedImage | None:
             image_format = "JPEG" if image.format == "MPO" else str(image.format)
             long_edge = max(image.size)
             return DecodedImage(Image.MIME[image_format], long_edge, _encode_thumbnail(image))
-    except (OSError, ValueError, SyntaxError, Image.DecompressionBombError):
+    except Exception:
+        # Pillow has no common error type: corrupt EXIF alone raises TypeError, KeyError and more.
         return None
 
 
