@@ -103,7 +103,7 @@
  *   app updates, and only the methods of `Files` can resolve it.
  * @property {(uri: string) => Promise<void>} deleteFile Ignores a missing file.
  * @property {(uri: string) => Promise<import('react-native').ImageURISource>} getLocalSource
- * @property {(request: {url: string, headers: Record<string, string>}) => Promise<import('react-native').ImageURISource>} getMediaSource
+ * @property {(request: {url: string, headers: Record<string, string>}) => Promise<import('react-native').ImageSourcePropType>} getMediaSource
  * @property {(options: TransferOptions & {file: LocalFile}) => Promise<TransferResult>} uploadFile
  *   Posts the multipart part `file`. Also rejects with `fileUnreadable`.
  * @property {(options: TransferOptions & {name: string}) => Promise<TransferResult & {uri: string | null}>} downloadFile

@@ -8,7 +8,8 @@ const resolveFileUri = uri => buildFileUri(resolvePath(uri));
 
 export const getLocalSource = async uri => ({uri: resolveFileUri(uri)});
 
-export const getMediaSource = async ({url, headers}) => ({uri: url, headers});
+/** On Android, `Image` sends a source's headers only if it is in an array. */
+export const getMediaSource = async ({url, headers}) => [{uri: url, headers}];
 
 export const openFile = async ({uri, name, type}) => {
   try {

@@ -23,10 +23,12 @@ test('getMediaSource keeps the token in a header', async () => {
   const url = 'https://server.example/media/abc';
   const headers = {Authorization: 'Bearer token'};
 
-  await expect(getMediaSource({url, headers})).resolves.toEqual({
-    uri: url,
-    headers,
-  });
+  await expect(getMediaSource({url, headers})).resolves.toEqual([
+    {
+      uri: url,
+      headers,
+    },
+  ]);
 });
 
 test('openFile passes the URI, title and type to the system viewer', async () => {
