@@ -1,4 +1,5 @@
 import asyncio
+import errno
 import random
 import tracemalloc
 
@@ -53,9 +54,20 @@ async def test_download_of_a_file_missing_from_disk_gets_503(uploader_client, me
     assert response.status_code == 503
 
 
+async def test_storage_failure_is_logged_without_the_key(uploader_client, media_storage, caplog):
+    key = await upload_file(uploader_client)
+    await media_storage.delete_file(key)
+
+    with caplog.at_level("ERROR"):
+        await uploader_client.get(f"/media/{key}")
+
+    assert "FileNotFoundError" in caplog.text
+    assert key not in caplog.text
+
+
 async def test_failed_write_leaves_no_file(media_storage):
     with pytest.raises(OSError, match="disk full"):
-        await media_storage.write_file(KEY, stream_then_raise(OSError("disk full")))
+        await media_storage.write_file(KEY, stream_then_raise(OSError(errno.ENOSPC, "disk full")))
 
     assert list_files(media_storage) == []
 

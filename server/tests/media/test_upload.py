@@ -72,6 +72,15 @@ async def test_invalid_multipart_body_gets_422(uploader_client, media_storage, b
     assert media_storage.files == {}
 
 
+async def test_unusable_charset_gets_422(uploader_client):
+    headers = {"Content-Type": f"{MULTIPART_HEADERS['Content-Type']}; charset=undefined"}
+    body = build_part_header() + PDF_CONTENT + CLOSING_BOUNDARY
+
+    response = await uploader_client.post("/media", content=body, headers=headers)
+
+    assert response.status_code == 422
+
+
 async def test_body_without_file_part_names_the_field(uploader_client):
     response = await uploader_client.post("/media", json={})
 

@@ -49,7 +49,7 @@ async def receive_upload(request: Request) -> AsyncIterator[Upload]:
     """Yield the part `file`. Starlette keeps at most 1 MiB of it in memory."""
     try:
         form = await request.form(max_files=1, max_fields=MAX_TEXT_PART_COUNT)
-    except (FormParserError, ClientDisconnect) as error:
+    except (FormParserError, ClientDisconnect, UnicodeError) as error:
         raise InvalidInputError("invalid_input", "The multipart body is malformed") from error
     try:
         yield await _validate_part(form.get(FILE_PART_NAME))
