@@ -42,7 +42,8 @@ export default defineConfig({
     },
     {
       ...serverOptions,
-      command: 'npx vite build dev/preview && npx vite preview dev/preview',
+      command:
+        'npx vite build --logLevel error dev/preview && npx vite preview dev/preview',
       url: PREVIEW_URL,
       // The development build of React reports errors that the release one omits.
       env: {API_PORT, PREVIEW_PORT, NODE_ENV: 'development'},
