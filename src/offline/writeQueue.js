@@ -40,6 +40,10 @@ export const enqueueWrite = ({endpointName, args, recordId, text, preview}) =>
 
 export const retryWrite = id => writeQueue.changeEntry(id, UNTRIED_STATE);
 
+/** Sends a stale edit again, this time replacing the colleague's value. */
+export const forceWrite = ({id, args: {expectedValues, ...args}}) =>
+  writeQueue.changeEntry(id, {...UNTRIED_STATE, args});
+
 /** Discarding a new task also discards the writes that depend on it. */
 export const discardWrite = ({id, endpointName, recordId}) =>
   endpointName === 'createTask'

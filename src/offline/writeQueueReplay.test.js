@@ -8,6 +8,7 @@ import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
 import {
   discardWrite,
   enqueueWrite,
+  forceWrite,
   retryWrite,
   selectQueuedWrites,
 } from './writeQueue';
@@ -153,6 +154,20 @@ test('retrying a rejected write sends it again', async () => {
   await advanceReplay();
 
   expect(listWrites(store)).toEqual([]);
+});
+
+test('forcing a stale write sends it without its expected values', async () => {
+  const store = createTestStore();
+  const args = {id: 'a', status: 'done', expectedValues: {status: 'todo'}};
+  await store.dispatch(
+    enqueueWrite({endpointName: 'updateTask', args, recordId: 'a', text: 'a'}),
+  );
+  const calls = startFakeServer({'PATCH /tasks/a': {}});
+
+  await store.dispatch(forceWrite(listWrites(store)[0]));
+  await runReplay(store);
+
+  expect(calls.map(call => call.body)).toEqual([{status: 'done'}]);
 });
 
 test('discarding a new task discards the writes that depend on it', async () => {
