@@ -1,0 +1,117 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildErrorResponse, buildPage} from '@testing/fakeServer';
+import {
+  buildTask,
+  startFakeTaskServer,
+  TASK_PROJECT,
+} from '@testing/fakeTaskServer';
+import {renderScreen} from '@testing/renderWithProviders';
+import TaskDetailScreen from './TaskDetailScreen';
+
+const renderDetail = (taskValues, routes) => {
+  const getCalls = startFakeTaskServer([buildTask(taskValues)], routes);
+  renderScreen(TaskDetailScreen, {params: {taskId: 'task-1'}});
+  return getCalls;
+};
+
+test('a viewer without the edit right is told who can change the task', async () => {
+  renderDetail({allowedActions: ['comment']});
+
+  expect(await screen.findByText(/Only the assignee/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', {name: 'Done'})).toBeDisabled();
+});
+
+test('a task of an archived project is read-only', async () => {
+  renderDetail({isProjectArchived: true, allowedActions: []});
+
+  expect(await screen.findByText(/this task is read-only/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Edit')).not.toBeOnTheScreen();
+});
+
+test('a deleted task is no longer available', async () => {
+  renderDetail({}, {'GET /tasks/task-1': buildErrorResponse(404, 'not_found')});
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('the menu has no Delete item without the delete right', async () => {
+  renderDetail({allowedActions: ['edit', 'comment']});
+
+  fireEvent.press(await screen.findByLabelText('More actions'));
+
+  expect(screen.getByText('Move to another project')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete task')).not.toBeOnTheScreen();
+});
+
+test('a tap on the priority edits that field only', async () => {
+  const getCalls = renderDetail();
+
+  fireEvent.press(await screen.findByText('Priority'));
+  fireEvent.press(screen.getByText('High'));
+
+  await screen.findByText('Saved');
+  expect(getCalls('PATCH /tasks/task-1')[0].body).toEqual({
+    priority: 'high',
+    expectedValues: {priority: 'normal'},
+  });
+});
+
+test('a move that changes the assignee says so', async () => {
+  renderDetail(
+    {},
+    {
+      'GET /projects': buildPage([
+        {...TASK_PROJECT, id: 'project-2', name: 'Spring launch'},
+      ]),
+      'PATCH /tasks/task-1': buildTask({
+        assigneeId: 'user-3',
+        assigneeName: 'Zhou Wen',
+      }),
+    },
+  );
+  fireEvent.press(await screen.findByLabelText('More actions'));
+
+  fireEvent.press(screen.getByText('Move to another project'));
+  fireEvent.press(await screen.findByText('Spring launch'));
+
+  expect(
+    await screen.findByText(/Moved and assigned to Zhou Wen/),
+  ).toBeOnTheScreen();
+});
+
+test('a checklist item is checked at once, and unchecked if the server rejects it', async () => {
+  renderDetail(
+    {checklist: [{id: 'item-1', text: 'Count the desks', isDone: false}]},
+    {
+      'PATCH /tasks/task-1/checklist-items/item-1': buildErrorResponse(
+        403,
+        'task_action_forbidden',
+      ),
+    },
+  );
+  const checkbox = await screen.findByRole('checkbox');
+
+  fireEvent.press(checkbox);
+
+  expect(checkbox).toBeChecked();
+  await screen.findByText(/You don’t have permission/);
+  expect(checkbox).not.toBeChecked();
+});
+
+test('pasted lines become checklist items in order', async () => {
+  const route = 'POST /tasks/task-1/checklist-items';
+  const getCalls = renderDetail({}, {[route]: buildTask()});
+  fireEvent.press(await screen.findByText('Add a checklist item'));
+
+  fireEvent.changeText(
+    screen.getByLabelText('Add a checklist item'),
+    '1. Count\n2. Order',
+  );
+
+  await waitFor(() =>
+    expect(getCalls(route).map(({body}) => body.text)).toEqual([
+      'Count',
+      'Order',
+    ]),
+  );
+});
