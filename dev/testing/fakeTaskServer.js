@@ -1,19 +1,8 @@
 import {addDays, getDateInTimezone} from '@utils/dates';
+import {buildProject} from './buildProject';
 import {buildPage, startFakeServer} from './fakeServer';
 
-const MEMBERS = [
-  {id: 'user-1', name: 'Lin Mei', active: true},
-  {id: 'user-2', name: 'Chen Jie', active: true},
-];
-
-export const TASK_PROJECT = {
-  id: 'project-1',
-  name: 'Office fit-out',
-  manager: MEMBERS[0],
-  members: MEMBERS,
-  overdueCount: 0,
-  allowedActions: ['createTask'],
-};
+export const TASK_PROJECT = buildProject();
 
 export const getRelativeDate = dayOffset =>
   addDays(getDateInTimezone(Date.now(), 'Asia/Shanghai'), dayOffset);

@@ -1,9 +1,11 @@
 """Demo tasks from `tasks.csv`, whose `*_day` columns are offsets in days from today."""
 
 import csv
-from datetime import timedelta
+from datetime import datetime, time, timedelta
 from pathlib import Path
+from random import Random
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from dev.server.demo.context import DemoContext
 from tongban.projects.models import Project, ProjectStatus
@@ -33,6 +35,13 @@ CHECKLISTS = {
 }
 
 
+def get_event_time(context: DemoContext, row: dict[str, str], day_column: str) -> datetime:
+    """Return a reproducible time between 09:30 and 17:00 on the day in `day_column`."""
+    event_date = context.today + timedelta(days=int(row[day_column]))
+    earliest_time = datetime.combine(event_date, time(9, 30), ZoneInfo(context.company.timezone))
+    return earliest_time + timedelta(minutes=Random(row["title"] + day_column).randrange(450))
+
+
 async def seed_tasks(context: DemoContext) -> None:
     # An archived project rejects writes, so it is active while its tasks are created.
     archived_project = await context.db_session.get_one(Project, context.record_ids["project:fair"])
@@ -57,12 +66,12 @@ async def seed_task(context: DemoContext, row: dict[str, str]) -> UUID:
         due_date=None if due_day is None else context.today + timedelta(days=due_day),
         priority=row["priority"],
     )
-    created_at = context.now + timedelta(days=int(row["created_day"]))
+    created_at = get_event_time(context, row, "created_day")
     await create_task(context.db_session, creator, body, created_at)
     if row["status_day"] or (due_day is not None and due_day <= READ_TASK_MAX_DUE_DAY):
         await mark_task_read(context.db_session, assignee, body.id, created_at + timedelta(hours=1))
     if row["status_day"]:
-        changed_at = context.now + timedelta(days=int(row["status_day"]))
+        changed_at = get_event_time(context, row, "status_day")
         change = TaskUpdate(status=row["status"])
         await update_task(context.db_session, assignee, body.id, change, changed_at)
     return body.id
@@ -70,7 +79,7 @@ async def seed_task(context: DemoContext, row: dict[str, str]) -> UUID:
 
 async def seed_checklist(context: DemoContext, task_id: UUID, row: dict[str, str]) -> None:
     user = context.get_actor(row["assignee"])
-    changed_at = context.now + timedelta(days=int(row["status_day"]))
+    changed_at = get_event_time(context, row, "status_day")
     for text, is_done in CHECKLISTS[row["key"]].items():
         item = ChecklistItemCreate(text=text)
         await add_checklist_item(context.db_session, user, task_id, item, changed_at)

@@ -8,21 +8,27 @@ import {useSheet} from '@hooks/useSheet';
 import {addDays} from '@utils/dates';
 import Field from './Field';
 
-/** Presets and a date picker for a `value` that is YYYY-MM-DD or null. */
-const DueDateField = ({value, onChange, error}) => {
+/**
+ * Presets and a date picker for a `value` that is YYYY-MM-DD or null.
+ * @param {{presets?: {label: string, dayCount: number}[]}} props
+ */
+const DueDateField = ({presets, value, onChange, error}) => {
   const {t} = useTranslation();
   const {today, formatDate} = useDateFormatter();
   const {sheetName, openSheet, closeSheet} = useSheet();
-  const presets = [
-    {date: null, label: t('common.none')},
-    {date: today, label: t('dates.today')},
-    {date: addDays(today, 1), label: t('dates.tomorrow')},
+  const defaultPresets = [
+    {label: t('dates.today'), dayCount: 0},
+    {label: t('dates.tomorrow'), dayCount: 1},
   ];
-  const isCustomDate = presets.every(({date}) => date !== value);
+  const options = [
+    {label: t('common.none'), date: null},
+    ...(presets ?? defaultPresets).map(({label, dayCount}) => ({label, date: addDays(today, dayCount)})),
+  ];
+  const isCustomDate = options.every(({date}) => date !== value);
   return (
     <Field label={t('tasks.fields.dueDate')} error={error}>
       <ChipGroup>
-        {presets.map(({date, label}) => (
+        {options.map(({date, label}) => (
           <Chip
             key={label}
             label={label}

@@ -79,23 +79,22 @@ test('a move that changes the assignee says so', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a checklist item is checked at once, and unchecked if the server rejects it', async () => {
+test('a checklist item is checked until the server rejects the change', async () => {
+  let sendResponse;
+  const response = new Promise(resolve => {
+    sendResponse = resolve;
+  });
   renderDetail(
     {checklist: [{id: 'item-1', text: 'Count the desks', isDone: false}]},
-    {
-      'PATCH /tasks/task-1/checklist-items/item-1': buildErrorResponse(
-        403,
-        'task_action_forbidden',
-      ),
-    },
+    {'PATCH /tasks/task-1/checklist-items/item-1': () => response},
   );
-  const checkbox = await screen.findByRole('checkbox');
+  fireEvent.press(await screen.findByRole('checkbox'));
+  await screen.findByRole('checkbox', {checked: true});
 
-  fireEvent.press(checkbox);
+  sendResponse(buildErrorResponse(403, 'task_action_forbidden'));
 
-  expect(checkbox).toBeChecked();
   await screen.findByText(/You don’t have permission/);
-  expect(checkbox).not.toBeChecked();
+  await waitFor(() => expect(screen.getByRole('checkbox')).not.toBeChecked());
 });
 
 test('pasted lines become checklist items in order', async () => {

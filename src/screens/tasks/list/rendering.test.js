@@ -1,3 +1,4 @@
+import '@shopify/flash-list/jestSetup';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import TaskRowMetadata from '@components/cards/TaskRowMetadata';
 import {selectQueuedWrites} from '@offline/writeQueue';

@@ -1,5 +1,5 @@
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const ZERO_WIDTH_PATTERN = /[\u200b\u200e\u200f\u2060\ufeff]/g;
+const INVISIBLE_CHARACTER_PATTERN = /[\0\u200b\u200e\u200f\u2060\ufeff]/g;
 
 // A marker that can also start a title, as in "-5°C" or "1.5x", needs a
 // following space or non-digit.
@@ -20,7 +20,7 @@ const LIST_MARKER_PATTERNS = [
 const SEPARATOR_LINE_PATTERN = /^[-–—_=*,;，； ]*$/;
 
 const normalizeWhitespace = line =>
-  line.replace(ZERO_WIDTH_PATTERN, '').replace(/\s+/g, ' ').trim();
+  line.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim();
 
 const removeListMarkers = line =>
   LIST_MARKER_PATTERNS.reduce(

@@ -9,6 +9,7 @@ test.each([
   ['Unicode line separators', 'Order chairs\u2028确认布线方案'],
   ['blank lines', '\n\nOrder chairs\n \t\n\u3000\n确认布线方案\n\n'],
   ['a byte order mark', '\ufeffOrder chairs\n确认布线方案\u200b'],
+  ['a NUL', 'Order chairs\0\n确认布线方案'],
   ['a non-breaking space', 'Order\u00a0chairs\n确认布线方案'],
   ['empty spreadsheet cells', 'Order chairs\t\t\n\t\t\n确认布线方案\t\t'],
   ['a horizontal rule', 'Order chairs\n-----\n确认布线方案'],
