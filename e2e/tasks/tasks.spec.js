@@ -84,7 +84,7 @@ test('the assigner sees when the assignee has opened the task', async ({
   const team = await createProjectTeam(server);
   const path = `/tasks/${(await team.createTask({title: 'Order chairs'})).id}`;
   const page = await openApp({account: team.manager, path});
-  await expect(page.getByText('Unread', {exact: true})).toBeVisible();
+  await expect(page.getByText('Not yet', {exact: true})).toBeVisible();
 
   await openApp({account: team.member, path});
 

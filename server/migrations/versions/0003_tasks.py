@@ -7,8 +7,19 @@ from sqlalchemy.dialects import postgresql
 revision = "0003"
 down_revision = "0002"
 
+# Returns each lower-case substring of one or two characters.
+CREATE_NGRAM_FUNCTION = """
+CREATE FUNCTION extract_short_ngrams(value text) RETURNS text[]
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
+    SELECT array_agg(lower(substr(value, start_index, ngram_length)))
+    FROM generate_series(1, char_length(value)) AS start_index,
+        generate_series(1, 2) AS ngram_length
+$$
+"""
+
 
 def upgrade() -> None:
+    op.execute(CREATE_NGRAM_FUNCTION)
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -131,9 +142,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        "ix_tasks_title_characters",
+        "ix_tasks_title_short_ngrams",
         "tasks",
-        [sa.literal_column("string_to_array(lower(title), NULL::text)")],
+        [sa.literal_column("extract_short_ngrams(title)")],
         unique=False,
         postgresql_using="gin",
     )
@@ -149,3 +160,4 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("tasks")
+    op.execute("DROP FUNCTION extract_short_ngrams")

@@ -125,13 +125,15 @@ async def test_project_and_assignee_filters_combine(
         ("_", []),
     ],
 )
+@pytest.mark.parametrize("role", ["employee", "admin"])
 async def test_search_matches_literal_substrings_without_case(
-    add_task, member_client, query, expected_titles
+    create_user, create_client, create_task, role, query, expected_titles
 ):
+    user = await create_user(role=role)
     for title in ("提交年度预算报告", "Collect Q4 invoices", "Cut costs by 8%"):
-        await add_task(title=title)
+        await create_task(assignee=user, title=title)
 
-    assert await list_titles(member_client, query=query) == expected_titles
+    assert await list_titles(await create_client(user), query=query) == expected_titles
 
 
 async def test_next_offset_continues_the_list(add_task, member_client):

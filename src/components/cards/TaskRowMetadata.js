@@ -41,12 +41,6 @@ const TaskRowMetadata = ({
         icon: Calendar,
         ...describeDueDate(task, dateFormatter),
       },
-    showProject &&
-      task.projectName && {
-        key: 'project',
-        icon: Folder,
-        text: task.projectName,
-      },
     isOpen &&
       task.priority === 'high' && {
         key: 'priority',
@@ -76,6 +70,12 @@ const TaskRowMetadata = ({
         icon: EyeOff,
         text: t('tasks.unread'),
       },
+    showProject &&
+      task.projectName && {
+        key: 'project',
+        icon: Folder,
+        text: task.projectName,
+      },
   ].filter(Boolean);
   const items = mark ? [{...mark, text: t(mark.key)}] : taskItems;
 
@@ -85,7 +85,7 @@ const TaskRowMetadata = ({
   return (
     <View style={styles.line}>
       {items.map(({key, icon, color = 'textMuted', text}) => (
-        <View key={key} style={styles.item}>
+        <View key={key} style={[styles.item, key === 'project' && styles.flexibleItem]}>
           <Icon icon={icon} size={13} color={color} />
           <AppText
             aria-label={
@@ -113,5 +113,7 @@ const buildStyles = ({spacing}) =>
       alignItems: 'center',
       gap: spacing.xs,
     },
+    // Truncates in the remaining width, and wraps only if that is too narrow.
+    flexibleItem: {flexBasis: 56, flexGrow: 1, minWidth: 0},
     text: {flexShrink: 1},
   });

@@ -22,7 +22,10 @@ const DueDateField = ({presets, value, onChange, error}) => {
   ];
   const options = [
     {label: t('common.none'), date: null},
-    ...(presets ?? defaultPresets).map(({label, dayCount}) => ({label, date: addDays(today, dayCount)})),
+    ...(presets ?? defaultPresets).map(({label, dayCount}) => ({
+      label,
+      date: addDays(today, dayCount),
+    })),
   ];
   const isCustomDate = options.every(({date}) => date !== value);
   return (

@@ -68,7 +68,7 @@ const ProjectTasksTab = ({project, searchQuery, filters, onChangeFilters}) => {
       }
     />
   );
-  const floatingButton = canCreate && !isAdding && (
+  const floatingButton = canCreate && !(hasAddRow && isAdding) && (
     <FloatingButton
       label={t('tasks.newTask')}
       onPress={() =>

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -19,18 +19,46 @@ from tongban.projects.access import (
 from tongban.projects.models import Project
 from tongban.tasks.models import Task, TaskAction
 
+IdValue = UUID | BindParameter[UUID]
+
 OWNER_ACTIONS = [TaskAction.EDIT, TaskAction.DELETE, TaskAction.COMMENT]
 ASSIGNEE_ACTIONS = [TaskAction.EDIT, TaskAction.COMMENT]
 VIEWER_ACTIONS = [TaskAction.COMMENT]
 
 
 def build_visibility_condition(user: Actor) -> ColumnElement[bool]:
-    is_in_company = Task.company_id == user.company_id
-    if user.is_admin:
+    return _build_visibility(user.company_id, user.id, user.is_admin)
+
+
+def _build_visibility(company_id: IdValue, user_id: IdValue, is_admin: bool) -> ColumnElement[bool]:
+    is_in_company = Task.company_id == company_id
+    if is_admin:
         return is_in_company
-    is_own_task = or_(Task.assignee_id == user.id, Task.creator_id == user.id)
-    is_project_member = build_project_membership(user.id, Task.project_id)
+    is_own_task = or_(Task.assignee_id == user_id, Task.creator_id == user_id)
+    is_project_member = build_project_membership(user_id, Task.project_id)
     return and_(is_in_company, or_(is_project_member, and_(Task.project_id.is_(None), is_own_task)))
+
+
+# Every write runs these statements, so they are built once.
+IS_REQUESTED_TASK = Task.id.in_(bindparam("task_ids"))
+
+PROJECT_LOCK_STATEMENT = (
+    select(Project)
+    .where(Project.id.in_(select(Task.project_id).where(IS_REQUESTED_TASK)))
+    .where(Project.company_id == bindparam("company_id"))
+    .order_by(Project.id)
+    .with_for_update(read=True, key_share=True)
+)
+
+TASK_LOCK_STATEMENTS = {
+    is_admin: select(Task)
+    .where(IS_REQUESTED_TASK)
+    .where(_build_visibility(bindparam("company_id"), bindparam("user_id"), is_admin))
+    # A fixed lock order prevents deadlocks between bulk calls.
+    .order_by(Task.id)
+    .with_for_update(key_share=True)
+    for is_admin in (False, True)
+}
 
 
 def get_allowed_actions(
@@ -59,15 +87,11 @@ async def lock_tasks(
     Raises 404, 409 or 403 for the first task that is not visible, is in an archived project,
     or does not allow `action`.
     """
-    projects = await _lock_projects_of_tasks(db_session, user, task_ids)
-    statement = (
-        select(Task)
-        .where(Task.id.in_(task_ids), build_visibility_condition(user))
-        # A fixed lock order prevents deadlocks between bulk calls.
-        .order_by(Task.id)
-        .with_for_update(key_share=True)
-    )
-    tasks = {task.id: task for task in await db_session.scalars(statement)}
+    parameters = {"task_ids": list(task_ids), "company_id": user.company_id, "user_id": user.id}
+    locked_projects = await db_session.scalars(PROJECT_LOCK_STATEMENT, parameters)
+    projects: dict[UUID | None, Project] = {project.id: project for project in locked_projects}
+    locked_tasks = await db_session.scalars(TASK_LOCK_STATEMENTS[user.is_admin], parameters)
+    tasks = {task.id: task for task in locked_tasks}
     for task_id in task_ids:
         task = tasks.get(task_id)
         if task is None:
@@ -99,19 +123,6 @@ async def get_task_viewer_ids(db_session: AsyncSession, task: Task) -> set[UUID]
     viewer_ids = await db_session.scalars(select_project_viewer_ids(task.company_id, project_ids))
     statement = select(User.id).where(User.id.in_([*viewer_ids, *participant_ids]), User.active)
     return set(await db_session.scalars(statement))
-
-
-async def _lock_projects_of_tasks(
-    db_session: AsyncSession, user: Actor, task_ids: Collection[UUID]
-) -> dict[UUID | None, Project]:
-    project_ids = select(Task.project_id).where(Task.id.in_(task_ids))
-    statement = (
-        select(Project)
-        .where(Project.id.in_(project_ids), Project.company_id == user.company_id)
-        .order_by(Project.id)
-        .with_for_update(read=True, key_share=True)
-    )
-    return {project.id: project for project in await db_session.scalars(statement)}
 
 
 def _check_action_is_allowed(

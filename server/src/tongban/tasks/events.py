@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -14,6 +15,8 @@ from tongban.notifications.kinds import NotificationKind, NotificationTarget, Ta
 from tongban.notifications.service import notify_users_in_bulk
 from tongban.projects.access import select_project_viewer_ids
 from tongban.tasks.models import Task
+
+VIEWER_IDS_STATEMENT = select_project_viewer_ids(bindparam("company_id"), bindparam("project_ids"))
 
 
 class TaskEvent:
@@ -43,11 +46,12 @@ class TaskEvent:
         is_bulk = len(self.task_ids) > 1
         task_tags = ["Task"] if is_bulk else [f"Task:{task_id}" for task_id in self.task_ids]
         project_tags = [f"Project:{project_id}" for project_id in self.project_ids]
-        statement = select_project_viewer_ids(company_id, self.project_ids)
+        parameters = {"company_id": company_id, "project_ids": list(self.project_ids)}
+        viewer_ids = await db_session.scalars(VIEWER_IDS_STATEMENT, parameters)
         await publish_event(
             db_session,
             tags=[*task_tags, *project_tags, "Activity"],
-            user_ids=[*await db_session.scalars(statement), *self.participant_ids],
+            user_ids=[*viewer_ids, *self.participant_ids],
         )
 
 

@@ -6,7 +6,8 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, null, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, or_
+from sqlalchemy.dialects.postgresql import array
 
 from tongban.accounts.actor import Actor
 from tongban.projects.models import Project, ProjectStatus
@@ -92,7 +93,7 @@ def build_conditions(user: Actor, filters: TaskFilters, today: date) -> list[Col
     if filters.due:
         conditions.append(_build_due_condition(filters.due, today))
     if filters.query:
-        conditions.append(_build_search_condition(filters.query))
+        conditions.append(_build_search_condition(user, filters))
     return conditions
 
 
@@ -118,11 +119,11 @@ def _build_due_condition(due: DueFilter, today: date) -> ColumnElement[bool]:
             return Task.due_date.is_(None)
 
 
-def _build_search_condition(query: str) -> ColumnElement[bool]:
-    has_substring = match_substring(Task.title, query)
-    if len(query) >= TRIGRAM_LENGTH:
+def _build_search_condition(user: Actor, filters: TaskFilters) -> ColumnElement[bool]:
+    has_substring = match_substring(Task.title, filters.query)
+    is_company_wide = user.is_admin and not (filters.project_id or filters.segment)
+    if len(filters.query) >= TRIGRAM_LENGTH or not is_company_wide:
         return has_substring
-    # Implied by `has_substring`, but can use the index `ix_tasks_title_characters`.
-    title_characters = func.string_to_array(func.lower(Task.title), null())
-    query_characters = func.string_to_array(func.lower(query), null())
-    return and_(has_substring, title_characters.bool_op("@>")(query_characters))
+    # Implied by `has_substring`, but can use the index `ix_tasks_title_short_ngrams`.
+    title_ngrams = func.extract_short_ngrams(Task.title)
+    return and_(has_substring, title_ngrams.bool_op("@>")(array([func.lower(filters.query)])))

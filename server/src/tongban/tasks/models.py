@@ -80,8 +80,8 @@ class Task(Base):
         ),
         # Serves search terms that are shorter than a trigram, as most Chinese words are.
         Index(
-            "ix_tasks_title_characters",
-            text("string_to_array(lower(title), NULL::text)"),
+            "ix_tasks_title_short_ngrams",
+            text("extract_short_ngrams(title)"),
             postgresql_using="gin",
         ),
     )

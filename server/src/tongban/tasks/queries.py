@@ -5,7 +5,16 @@ from datetime import date
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, SQLColumnExpression, and_, func, outerjoin, select
+from sqlalchemy import (
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    func,
+    outerjoin,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -59,14 +68,15 @@ SUMMARY_STATEMENT = select(
     build_attachment_count(Media.task_id, Task.id).label("attachment_count"),
 ).select_from(TASKS_WITH_PROJECTS)
 
-DETAIL_COLUMNS = (
+DETAIL_STATEMENT = SUMMARY_STATEMENT.add_columns(
+    build_overdue_condition(bindparam("today")).label("is_overdue"),
     Task.description,
     Task.assigner_id,
     Task.checklist,
     Task.created_at,
     Task.completed_at,
     _select_user_name(Task.creator_id).label("creator_name"),
-)
+).where(Task.id == bindparam("task_id"))
 
 
 async def list_tasks(
@@ -114,15 +124,15 @@ def select_overdue_count(user: Actor, today: date) -> Select[int]:
 async def get_task_response(
     db_session: AsyncSession, user: Actor, task_id: UUID, today: date
 ) -> TaskResponse:
-    statement = _select_summaries(today).where(build_visibility_condition(user))
-    return await _fetch_task_response(db_session, user, task_id, statement)
+    statement = DETAIL_STATEMENT.where(build_visibility_condition(user))
+    return await _fetch_task_response(db_session, user, statement, task_id, today)
 
 
 async def get_written_task(
     db_session: AsyncSession, user: Actor, task_id: UUID, today: date
 ) -> TaskResponse:
     """Return a task that `user` has just written, even if that write ended its visibility."""
-    return await _fetch_task_response(db_session, user, task_id, _select_summaries(today))
+    return await _fetch_task_response(db_session, user, DETAIL_STATEMENT, task_id, today)
 
 
 async def list_written_tasks(
@@ -151,14 +161,13 @@ def _build_summary(user: Actor, row: RowValues) -> TaskSummary:
 
 
 async def _fetch_task_response(
-    db_session: AsyncSession, user: Actor, task_id: UUID, statement: AnySelect
+    db_session: AsyncSession, user: Actor, statement: AnySelect, task_id: UUID, today: date
 ) -> TaskResponse:
-    rows = await fetch_rows(
-        db_session, statement.add_columns(*DETAIL_COLUMNS).where(Task.id == task_id)
-    )
-    if not rows:
+    result = await db_session.execute(statement, {"task_id": task_id, "today": today})
+    columns = result.mappings().one_or_none()
+    if columns is None:
         raise NotFoundError(f"task_id={task_id} was not found")
-    row = _add_allowed_actions(user, rows[0])
+    row = _add_allowed_actions(user, dict(columns))
     row["attachments"] = []
     if row["attachment_count"]:
         row["attachments"] = await list_attachments(db_session, Media.task_id, task_id)

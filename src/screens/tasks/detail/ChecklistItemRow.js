@@ -57,7 +57,7 @@ const buildStyles = ({sizes, spacing}) =>
       alignItems: 'center',
       gap: 14,
       paddingLeft: spacing.lg,
-      paddingVertical: spacing.xs,
+      paddingVertical: 10,
     },
     text: {flex: 1},
     doneText: {textDecorationLine: 'line-through'},

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {tasksApi} from '@api/tasksApi';
@@ -36,9 +37,10 @@ const useTaskQuery = taskId => {
 const useReadReceipt = ({data: task, isLocal}) => {
   const userId = useCurrentUser().id;
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
   const [markTaskRead] = tasksApi.endpoints.markTaskRead.useMutation();
   const isUnread = task?.assigneeId === userId && !task.assigneeReadAt;
-  const unreadTaskId = isUnread && !isLocal && !isOffline ? task.id : null;
+  const unreadTaskId = isUnread && isFocused && !isLocal && !isOffline ? task.id : null;
 
   useEffect(() => {
     if (unreadTaskId) {
@@ -81,7 +83,7 @@ const TaskDetailScreen = ({route}) => {
         {() => (
           <>
             <TaskHeading task={task} />
-            <TaskStatusControl task={task} />
+            {canEditTask(task) && <TaskStatusControl task={task} />}
             <TaskProperties
               task={task}
               isEditable={canEditTask(task) && !isLocal}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Folder from 'lucide-react-native/icons/folder';
+import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import LinkButton from '@components/buttons/LinkButton';
@@ -8,6 +9,7 @@ import Notice from '@components/feedback/Notice';
 import AppText from '@components/primitives/AppText';
 import {ROUTES} from '@navigation/routeNames';
 import {useThemedStyles} from '@theme';
+import {canEditTask} from '@utils/tasks';
 
 /** @param {{task: import('@api/generated/schema').TaskResponse}} props */
 const TaskHeading = ({task}) => {
@@ -19,6 +21,9 @@ const TaskHeading = ({task}) => {
     <>
       {task.isProjectArchived && (
         <Notice variant="grey" icon={Archive} message={t('tasks.archived')} />
+      )}
+      {!task.isProjectArchived && !canEditTask(task) && (
+        <Notice variant="grey" icon={Lock} message={t('tasks.notEditable')} />
       )}
       <View>
         {projectId && (

@@ -13,16 +13,17 @@ import Icon from '@components/primitives/Icon';
 import DateSheet from '@components/sheets/DateSheet';
 import OptionSheet from '@components/sheets/OptionSheet';
 import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
-import {TASK_PRIORITIES} from '@constants/tasks';
+import {STATUS_ICONS, TASK_PRIORITIES} from '@constants/tasks';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {useOnlineAction} from '@hooks/useOnlineAction';
 import {useSheet} from '@hooks/useSheet';
 import {useThemedStyles} from '@theme';
-import {describeDueDate, getAssignee} from '@utils/tasks';
+import {canEditTask, describeDueDate, getAssignee} from '@utils/tasks';
 import {useAssigneeCandidates} from '../useAssigneeCandidates';
 import {useTaskUpdate} from './useTaskUpdate';
 
+const STATUS_VARIANTS = {todo: 'grey', doing: 'blue', done: 'green'};
 const PRIORITY_VARIANTS = {low: 'grey', normal: 'blue', high: 'red'};
 
 const PropertyRow = ({icon, label, onPress, children}) => {
@@ -81,11 +82,21 @@ const TaskProperties = ({task, isEditable}) => {
         }),
         color: 'green',
       }
-    : {text: t('tasks.unread'), color: 'textMuted'};
+    : {text: t('tasks.notOpened'), color: 'textMuted'};
 
   return (
     <>
       <CardGroup>
+        {!canEditTask(task) && (
+          <PropertyRow
+            icon={STATUS_ICONS[task.status].icon}
+            label={t('tasks.fields.status')}>
+            <Badge
+              label={t(`tasks.statuses.${task.status}`)}
+              variant={STATUS_VARIANTS[task.status]}
+            />
+          </PropertyRow>
+        )}
         <PropertyRow icon={UserRound} {...getRowProps('assignee')}>
           <Avatar user={getAssignee(task)} size={24} />
           <PropertyText text={task.assigneeName} />

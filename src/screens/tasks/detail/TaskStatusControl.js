@@ -2,21 +2,18 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useTranslation} from 'react-i18next';
 import Notice from '@components/feedback/Notice';
-import Field from '@components/inputs/Field';
 import SegmentedControl from '@components/inputs/SegmentedControl';
 import {STATUS_ICONS, TASK_STATUSES} from '@constants/tasks';
 import {useIsOffline} from '@hooks/useIsOffline';
 import {useTaskStatus} from '@hooks/useTaskStatus';
-import {canEditTask} from '@utils/tasks';
 
 /** @param {{task: import('@api/generated/schema').TaskResponse}} props */
 const TaskStatusControl = ({task}) => {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const {status, writeStatus, changeStatus} = useTaskStatus(task);
-  const lacksRight = !canEditTask(task) && !task.isProjectArchived;
   return (
-    <Field hint={lacksRight && t('tasks.notEditable')}>
+    <>
       <SegmentedControl
         label={t('tasks.fields.status')}
         options={TASK_STATUSES.map(value => ({
@@ -25,7 +22,6 @@ const TaskStatusControl = ({task}) => {
           icon: STATUS_ICONS[value].icon,
         }))}
         value={status}
-        isDisabled={!canEditTask(task)}
         onChange={changeStatus}
       />
       {writeStatus === 'pending' && isOffline && (
@@ -42,7 +38,7 @@ const TaskStatusControl = ({task}) => {
           message={t('offline.notSent')}
         />
       )}
-    </Field>
+    </>
   );
 };
 export default TaskStatusControl;
