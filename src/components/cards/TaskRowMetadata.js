@@ -85,7 +85,9 @@ const TaskRowMetadata = ({
   return (
     <View style={styles.line}>
       {items.map(({key, icon, color = 'textMuted', text}) => (
-        <View key={key} style={[styles.item, key === 'project' && styles.flexibleItem]}>
+        <View
+          key={key}
+          style={[styles.item, key === 'project' && styles.flexibleItem]}>
           <Icon icon={icon} size={13} color={color} />
           <AppText
             aria-label={

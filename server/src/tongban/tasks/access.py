@@ -3,20 +3,19 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, or_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, any_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
 from tongban.accounts.models import User
 from tongban.errors import ForbiddenError, NotFoundError
 from tongban.projects.access import (
-    build_project_membership,
     can_manage_project,
     check_project_is_active,
     get_writable_project,
     select_project_viewer_ids,
 )
-from tongban.projects.models import Project
+from tongban.projects.models import Project, ProjectMember
 from tongban.tasks.models import Task, TaskAction
 
 IdValue = UUID | BindParameter[UUID]
@@ -35,7 +34,9 @@ def _build_visibility(company_id: IdValue, user_id: IdValue, is_admin: bool) -> 
     if is_admin:
         return is_in_company
     is_own_task = or_(Task.assignee_id == user_id, Task.creator_id == user_id)
-    is_project_member = build_project_membership(user_id, Task.project_id)
+    project_ids = select(ProjectMember.project_id).where(ProjectMember.user_id == user_id)
+    # Inside an OR, `= ANY(ARRAY(...))` can use an index, whereas `IN (...)` scans every task.
+    is_project_member = Task.project_id == any_(func.array(project_ids.scalar_subquery()))
     return and_(is_in_company, or_(is_project_member, and_(Task.project_id.is_(None), is_own_task)))
 
 

@@ -40,7 +40,8 @@ const useReadReceipt = ({data: task, isLocal}) => {
   const isFocused = useIsFocused();
   const [markTaskRead] = tasksApi.endpoints.markTaskRead.useMutation();
   const isUnread = task?.assigneeId === userId && !task.assigneeReadAt;
-  const unreadTaskId = isUnread && isFocused && !isLocal && !isOffline ? task.id : null;
+  const unreadTaskId =
+    isUnread && isFocused && !isLocal && !isOffline ? task.id : null;
 
   useEffect(() => {
     if (unreadTaskId) {

@@ -47,9 +47,12 @@ const TaskGroupList = ({
   const [viewablePageRowId, setViewablePageRowId] = useState();
 
   const isFiltered = countFilters(filters) > 0;
-  const hasOpenRows = Boolean(addRow) || groups?.some(({key, count}) => key !== 'done' && count > 0);
+  const hasOpenRows =
+    Boolean(addRow) ||
+    groups?.some(({key, count}) => key !== 'done' && count > 0);
   const collapsesDone = hasOpenRows && !isFiltered && !searchQuery;
-  const isGroupExpanded = key => expansions[key] ?? !(key === 'done' && collapsesDone);
+  const isGroupExpanded = key =>
+    expansions[key] ?? !(key === 'done' && collapsesDone);
   const addRowGroupKey = addRow ? 'todo' : undefined;
 
   const trackViewablePageRow = useCallback(({viewableItems}) => {
