@@ -1,10 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {
-  createProjectTeam,
-  getButton,
-  getDate,
-  getTaskRow,
-} from '../tasks/support';
+import {getButton} from '../support/locators';
+import {createProjectTeam, getDate, getTaskRow} from '../tasks/support';
 import {test} from './fixtures';
 
 const LONG_TITLE =

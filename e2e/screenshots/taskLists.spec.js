@@ -1,3 +1,4 @@
+import {getButton, getHeading} from '../support/locators';
 import {
   disconnectNetwork,
   failApiPath,
@@ -7,7 +8,6 @@ import {
 import {
   createProjectTeam,
   dragTaskRow,
-  getButton,
   getDate,
   getTaskRow,
   openInlineAdd,
@@ -19,9 +19,6 @@ const DEMO_EMAIL = 'lin.mei@harbour.example';
 
 const openSegment = (page, t, segment) =>
   page.getByRole('tab', {name: t(`tasks.segments.${segment}`)}).click();
-
-const waitForHeading = (page, name) =>
-  page.getByRole('heading', {name}).waitFor();
 
 test('segments, swipe and search', async ({
   server,
@@ -45,7 +42,7 @@ test('segments, swipe and search', async ({
   await openSegment(page, t, 'mine');
   await getButton(page, t('common.search')).click();
   await page.getByRole('searchbox').fill('piano');
-  await waitForHeading(page, t('states.noResults.title'));
+  await getHeading(page, t('states.noResults.title')).waitFor();
   await captureScreen(page, 'tasks/list-no-results');
   await getButton(page, t('common.cancel')).click();
 
@@ -69,7 +66,7 @@ test('empty, loading and failed lists', async ({
   const page = await openApp(options);
   for (const segment of ['mine', 'assignedByMe', 'overdue']) {
     await openSegment(page, t, segment);
-    await waitForHeading(page, t(`tasks.empty.${segment}.title`));
+    await getHeading(page, t(`tasks.empty.${segment}.title`)).waitFor();
     await captureScreen(page, `tasks/list-empty-${segment}`);
   }
 
@@ -77,14 +74,14 @@ test('empty, loading and failed lists', async ({
     ...options,
     beforeLoad: newPage => stallApiPath(newPage, '/tasks'),
   });
-  await waitForHeading(loadingPage, t('tabs.tasks'));
+  await getHeading(loadingPage, t('tabs.tasks')).waitFor();
   await captureScreen(loadingPage, 'tasks/list-loading');
 
   const failedPage = await openApp({
     ...options,
     beforeLoad: newPage => failApiPath(newPage, '/tasks'),
   });
-  await waitForHeading(failedPage, t('states.loadFailed'));
+  await getHeading(failedPage, t('states.loadFailed')).waitFor();
   await captureScreen(failedPage, 'tasks/list-error');
 });
 
@@ -100,7 +97,7 @@ test('a rejected status change', async ({
     dueDate: getDate(2),
   });
   const page = await openApp({account: team.member, path: `/tasks/${id}`});
-  await waitForHeading(page, title);
+  await getHeading(page, title).waitFor();
   await disconnectNetwork(page);
   await page.getByRole('radio', {name: t('tasks.statuses.done')}).click();
   await captureScreen(page, 'tasks/detail-offline');
@@ -132,7 +129,7 @@ test('project tasks, filters and bulk changes', async ({
   await captureScreen(page, 'tasks/project-filtered');
   await getButton(page, t('tasks.filters.mine')).click();
   await getButton(page, `${t('tasks.filters.due.overdue')} 2`).click();
-  await waitForHeading(page, t('tasks.empty.filtered.title'));
+  await getHeading(page, t('tasks.empty.filtered.title')).waitFor();
   await captureScreen(page, 'tasks/project-no-matches');
   await getButton(page, t('tasks.filters.clear')).click();
 
@@ -150,7 +147,7 @@ test('project tasks, filters and bulk changes', async ({
 test('inline add and paste', async ({server, openApp, captureScreen, t}) => {
   const team = await createProjectTeam(server);
   const page = await openApp({account: team.manager, path: team.projectPath});
-  await waitForHeading(page, t('tasks.empty.project.title'));
+  await getHeading(page, t('tasks.empty.project.title')).waitFor();
   await captureScreen(page, 'tasks/project-empty');
 
   const input = await openInlineAdd(page, t);

@@ -1,16 +1,12 @@
 import {API_URL} from '../support/environment';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {
   disconnectNetwork,
   reconnectNetwork,
   restartApp,
 } from '../support/network';
-import {
-  createProjectTeam,
-  getButton,
-  getTaskRow,
-  openInlineAdd,
-} from './support';
+import {createProjectTeam, getTaskRow, openInlineAdd} from './support';
 
 /**
  * Lets the server process the first write to each route and drops its response.

@@ -1,8 +1,8 @@
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {
   buildTitles,
   createProjectTeam,
-  getButton,
   getDate,
   getTaskRow,
   openInlineAdd,

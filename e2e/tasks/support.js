@@ -1,3 +1,5 @@
+import {getButton} from '../support/locators';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LONG_PRESS_MS = 700;
 
@@ -42,9 +44,6 @@ export const createProjectTeam = async (
 
 export const buildTitles = count =>
   Array.from({length: count}, (_, index) => `Desk ${index + 1} setup`);
-
-export const getButton = (page, name) =>
-  page.getByRole('button', {name, exact: true});
 
 export const getTaskRow = (page, title) =>
   page.getByRole('button').filter({hasText: title});

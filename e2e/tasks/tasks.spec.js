@@ -1,12 +1,7 @@
 import {pickDate} from '../support/devices';
 import {expect, test} from '../support/fixtures';
-import {
-  createProjectTeam,
-  dragTaskRow,
-  getButton,
-  getDate,
-  getTaskRow,
-} from './support';
+import {getButton} from '../support/locators';
+import {createProjectTeam, dragTaskRow, getDate, getTaskRow} from './support';
 
 test('a task due yesterday appears in the Overdue segment of its assignee', async ({
   server,

@@ -134,5 +134,5 @@ test('"Use theirs" replaces the draft of a stale field', async () => {
 
   fireEvent.press(await screen.findByText('Use theirs'));
 
-  expect(titleInput).toHaveDisplayValue('Order 18 chairs');
+  expect(await screen.findByDisplayValue('Order 18 chairs')).toBeOnTheScreen();
 });
