@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+import asyncpg
 from pydantic.alias_generators import to_snake
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import (
@@ -57,11 +58,19 @@ def build_dsn(database_url: str) -> str:
     return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
+async def open_connection(database_url: str) -> "asyncpg.Connection[Any]":
+    """Connect, or raise `ConnectionError` whichever layer failed."""
+    try:
+        # asyncpg parses the DSN itself, so that libpq options such as `sslmode` work.
+        return await asyncpg.connect(build_dsn(database_url), timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise ConnectionError(f"{type(error).__name__}: {error}") from error
+
+
 def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
-    # asyncpg parses the DSN itself, so that libpq options such as `sslmode` work.
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": build_dsn(database_url), "timeout": CONNECT_TIMEOUT_SECONDS},
+        async_creator=lambda: open_connection(database_url),
         pool_size=pool_size,
         max_overflow=pool_size,
         pool_pre_ping=True,

@@ -21,6 +21,9 @@ def normalize_email(text: str) -> str:
         )
     except email_validator.EmailNotValidError as error:
         raise PydanticCustomError("invalid_email", "{reason}", {"reason": str(error)}) from error
+    # An e-mail header would decode "=?" as the start of an RFC 2047 encoded word.
+    if "=?" in address.local_part:
+        raise PydanticCustomError("invalid_email", "The local part contains =?")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

@@ -1,5 +1,6 @@
 """Conversion of every exception to an `ErrorResponse`."""
 
+import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any
@@ -7,9 +8,18 @@ from typing import Any
 from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from tongban.errors import ApiError, ErrorResponse, FieldError, InvalidInputError, UnauthorizedError
+from tongban.errors import (
+    ApiError,
+    ErrorResponse,
+    FieldError,
+    InvalidInputError,
+    ServiceUnavailableError,
+    UnauthorizedError,
+)
 
 ERROR_CODES_BY_STATUS: dict[int, str] = {
     HTTPStatus.NOT_FOUND: "not_found",
@@ -21,6 +31,8 @@ OPENAPI_ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     "4XX": {"model": ErrorResponse, "description": "Client error"},
     "5XX": {"model": ErrorResponse, "description": "Server error"},
 }
+
+logger = logging.getLogger(__name__)
 
 
 def build_json_response(
@@ -59,6 +71,16 @@ async def handle_http_exception(_request: Request, error: HTTPException) -> JSON
     return build_json_response(error.status_code, body, error.headers)
 
 
+async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+    is_statement_error = isinstance(error, DBAPIError) and not error.connection_invalidated
+    if is_statement_error or request.scope["type"] != "http":
+        raise error
+    logger.error("The database is unavailable: %r", error)
+    return await handle_api_error(
+        request, ServiceUnavailableError("database_unavailable", "The database does not answer")
+    )
+
+
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     body = ErrorResponse(code="internal_error", message="Internal server error")
     return build_json_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
@@ -68,5 +90,8 @@ EXCEPTION_HANDLERS: dict[Any, Any] = {
     ApiError: handle_api_error,
     RequestValidationError: handle_validation_error,
     HTTPException: handle_http_exception,
+    ConnectionError: handle_database_outage,
+    DBAPIError: handle_database_outage,
+    PoolTimeoutError: handle_database_outage,
     Exception: handle_unexpected_error,
 }

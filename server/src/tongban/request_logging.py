@@ -5,7 +5,6 @@ import secrets
 import time
 from contextvars import ContextVar
 from http import HTTPStatus
-from urllib.parse import quote
 
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -35,7 +34,7 @@ def configure_logging(level: int = logging.INFO) -> None:
 def get_route_path(scope: Scope) -> str:
     """Return the matched route's path template, so that a media key is never logged."""
     route = scope.get("route")
-    return str(route.path) if route else quote(scope["path"])
+    return str(route.path) if route else "(unmatched)"
 
 
 class RequestLoggingMiddleware:

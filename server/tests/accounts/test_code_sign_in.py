@@ -49,7 +49,10 @@ async def test_address_is_normalized(create_user, request_code, verify_code, typ
     assert response.json()["user"]["id"] == str(user.id)
 
 
-@pytest.mark.parametrize("email", ["", "li", "li@", "li@test.example\nBcc: wang@test.example"])
+@pytest.mark.parametrize(
+    "email",
+    ["", "li@", "=?utf-8?q?a=0Ab?=@test.example", "li@test.example\nBcc: wang@test.example"],
+)
 async def test_invalid_address_gets_a_field_error(anonymous_client, email):
     response = await anonymous_client.post("/auth/code/request", json={"email": email})
 

@@ -128,6 +128,17 @@ async def test_undeliverable_email_is_dropped(
     assert await get_queued_emails() == []
 
 
+async def test_message_that_cannot_be_built_does_not_block_others(
+    create_outgoing_email, job_context, smtp_server
+):
+    await create_outgoing_email(recipient="line\nbreak@test.example")
+    await create_outgoing_email(subject="Second")
+
+    await deliver_queued_emails(job_context)
+
+    assert get_subjects(smtp_server) == ["Second"]
+
+
 async def test_concurrent_runs_send_each_email_once(
     create_outgoing_email, job_context, smtp_server
 ):

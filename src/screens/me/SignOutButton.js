@@ -5,14 +5,12 @@ import {signOut} from '@api/accountApi';
 import Button from '@components/buttons/Button';
 import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
-import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useSheet} from '@hooks/useSheet';
 import {selectUnsentCount} from '@offline/unsentChanges';
 
 const SignOutButton = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {email} = useCurrentUser();
   const unsentCount = useSelector(selectUnsentCount);
   const {sheetName, openSheet, closeSheet} = useSheet();
   return (
@@ -28,7 +26,7 @@ const SignOutButton = () => {
           needsConnection={false}
           icon={LogOut}
           title={t('signOut.title')}
-          message={t('signOut.message', {email})}
+          message={t('signOut.message')}
           confirmLabel={t(
             unsentCount > 0 ? 'signOut.anyway' : 'signOut.action',
           )}
