@@ -1,5 +1,6 @@
 import {getDisplayedMessages, pressMessage} from '../support/devices';
 import {expect, test} from '../support/fixtures';
+import {getButton, getHeading} from '../support/locators';
 
 const TASK_TITLE = 'Order meeting room chairs';
 
@@ -82,7 +83,7 @@ test('pressing an alert opens its task from a cold start', async ({
 
   await pressMessage(page, message, {isColdStart: true});
 
-  await expect(page.getByRole('heading', {name: TASK_TITLE})).toBeVisible();
+  await expect(getHeading(page, TASK_TITLE)).toBeVisible();
   await expect
     .poll(() => colleague.callApi('GET', '/notifications/unread-count'))
     .toEqual({count: 0});
@@ -110,13 +111,11 @@ test('marking all as read clears the badge', async ({server, openApp}) => {
   await page.getByRole('button', {name: 'Notifications, 2 unread'}).click();
   await expect(page.getByRole('img', {name: 'Unread'})).toHaveCount(2);
 
-  await page.getByRole('button', {name: 'Mark all as read'}).click();
+  await getButton(page, 'Mark all as read').click();
 
   await expect(page.getByRole('img', {name: 'Unread'})).toHaveCount(0);
-  await page.getByRole('button', {name: 'Back'}).click();
-  await expect(
-    page.getByRole('button', {name: 'Notifications', exact: true}),
-  ).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
 test('the notification of a deleted task opens "No longer available"', async ({
@@ -130,9 +129,7 @@ test('the notification of a deleted task opens "No longer available"', async ({
 
   await page.getByRole('button', {name: TASK_TITLE}).click();
 
-  await expect(
-    page.getByRole('heading', {name: 'No longer available'}),
-  ).toBeVisible();
+  await expect(getHeading(page, 'No longer available')).toBeVisible();
 });
 
 test('deactivation ends an open session and clears its alerts', async ({

@@ -1,5 +1,6 @@
 import {createAccountSteps} from '../account/accountSteps';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {generateEmail} from '../support/testServer';
 
 const openStaffList = (openApp, account) =>
@@ -14,9 +15,9 @@ test('acceptance check 2: an invited employee signs in and sees the Workbench of
   const email = generateEmail();
   const adminPage = await openApp({account: admin, path: '/me'});
   await adminPage.getByRole('button', {name: 'Staff'}).click();
-  await adminPage.getByRole('button', {name: 'Invite staff'}).click();
+  await getButton(adminPage, 'Invite staff').click();
   await adminPage.getByLabel('E-mail addresses').fill(email);
-  await adminPage.getByRole('button', {name: 'Send invitations'}).click();
+  await getButton(adminPage, 'Send invitations').click();
   await expect(adminPage.getByRole('button', {name: email})).toContainText(
     'Invited',
   );
@@ -43,7 +44,7 @@ test('a pasted list is previewed, and its invalid entry stays in the form', asyn
   const admin = await server.createCompany();
   const [firstEmail, secondEmail] = [generateEmail('li'), generateEmail('wu')];
   const page = await openStaffList(openApp, admin);
-  await page.getByRole('button', {name: 'Invite staff'}).click();
+  await getButton(page, 'Invite staff').click();
   const addressField = page.getByLabel('E-mail addresses');
 
   await addressField.fill(
@@ -52,7 +53,7 @@ test('a pasted list is previewed, and its invalid entry stays in the form', asyn
 
   await expect(page.getByText('Not a valid e-mail address')).toBeVisible();
   await expect(page.getByText('Repeated in this list')).toBeVisible();
-  await page.getByRole('button', {name: 'Send invitations'}).click();
+  await getButton(page, 'Send invitations').click();
   await expect(addressField).toHaveValue('he.tao@');
   const {items} = await admin.callApi('GET', '/users?status=invited');
   expect(items.map(member => member.name).sort()).toEqual(['wu', '李娜']);
@@ -64,12 +65,12 @@ test('an invitation is resent and then revoked', async ({server, openApp}) => {
   await admin.callApi('POST', '/invitations', {emails: [email]});
   const page = await openStaffList(openApp, admin);
   await page.getByRole('button', {name: email}).click();
-  await page.getByRole('button', {name: 'Resend invitation'}).click();
+  await getButton(page, 'Resend invitation').click();
   await expect(page.getByText('Invitation sent again')).toBeVisible();
 
-  await page.getByRole('button', {name: 'Revoke invitation'}).click();
+  await getButton(page, 'Revoke invitation').click();
   await expect(page.getByText('Revoke the invitation of xu?')).toBeVisible();
-  await page.getByRole('button', {name: 'Revoke invitation'}).click();
+  await getButton(page, 'Revoke invitation').click();
 
   await expect(page.getByRole('button', {name: 'Lin Mei'})).toBeVisible();
   await expect(page.getByRole('button', {name: email})).toBeHidden();
@@ -92,7 +93,7 @@ test('deactivation transfers open work to a colleague', async ({
   await page.getByRole('button', {name: 'Deactivate'}).click();
   await page.getByRole('button', {name: 'Transfer to'}).click();
   await page.getByRole('radio', {name: 'Liu Yang'}).click();
-  await page.getByRole('button', {name: 'Transfer and deactivate'}).click();
+  await getButton(page, 'Transfer and deactivate').click();
 
   await expect(
     page.getByRole('button', {name: /Gao Lei.*Deactivated/}),
@@ -109,25 +110,23 @@ test('a new department is assigned and then filters the list', async ({
   const admin = await server.createCompany();
   await server.createColleague(admin, {name: 'Chen Jie'});
   const page = await openStaffList(openApp, admin);
-  await page.getByRole('button', {name: 'Departments'}).click();
-  await page.getByRole('button', {name: 'Add a department'}).click();
+  await getButton(page, 'Departments').click();
+  await getButton(page, 'Add a department').click();
   await page.getByLabel('Department name').fill('Finance');
-  await page.getByRole('button', {name: 'Save'}).click();
-  await page.getByRole('button', {name: 'Back'}).click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
   await page.getByRole('button', {name: 'Chen Jie'}).click();
   await page.getByRole('button', {name: 'Department None'}).click();
   await page.getByRole('radio', {name: 'Finance'}).click();
   await expect(
     page.getByRole('button', {name: 'Department Finance'}),
   ).toBeVisible();
-  await page.getByRole('button', {name: 'Back'}).click();
+  await getButton(page, 'Back').click();
 
-  await page.getByRole('button', {name: 'Department', exact: true}).click();
+  await getButton(page, 'Department').click();
   await page.getByRole('radio', {name: 'Finance'}).click();
 
-  await expect(
-    page.getByRole('button', {name: 'Finance', exact: true}),
-  ).toBeVisible();
+  await expect(getButton(page, 'Finance')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Chen Jie'})).toBeVisible();
   await expect(page.getByRole('button', {name: 'Lin Mei'})).toBeHidden();
 });

@@ -15,7 +15,6 @@ const summarizeTarget = (t, {targetTitle, submitterName, recordCount}) => {
     ? title
     : t('notifications.titleAndMore', {
         title,
-        totalCount: recordCount,
         otherCount: recordCount - 1,
       });
 };

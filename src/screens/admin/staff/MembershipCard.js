@@ -40,13 +40,13 @@ const MembershipCard = ({member}) => {
         <ListRow
           leading={<IconTile icon={Network} variant="green" />}
           title={t('staff.department')}
-          value={member.departmentName ?? t('common.none')}
+          subtitle={member.departmentName ?? t('common.none')}
           onPress={() => openSheet('department')}
         />
         <ListRow
           leading={<IconTile icon={ShieldCheck} variant="violet" />}
           title={t('staff.role')}
-          value={t(`roles.${member.role}`)}
+          subtitle={t(`roles.${member.role}`)}
           onPress={() => openSheet('role')}
         />
       </CardGroup>
