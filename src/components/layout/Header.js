@@ -62,7 +62,7 @@ const Header = ({
           style={styles.leadingButton}
         />
       )}
-      <View style={styles.fill}>
+      <View style={styles.title}>
         {content ?? (
           <AppText
             role="heading"
@@ -110,5 +110,6 @@ const buildStyles = ({colors, sizes, spacing}) =>
     barWithoutButton: {paddingLeft: spacing.lg},
     searchBar: {gap: spacing.md, paddingHorizontal: spacing.lg},
     leadingButton: {marginRight: spacing.xs},
+    title: {flex: 1, marginRight: spacing.sm},
     fill: {flex: 1},
   });
