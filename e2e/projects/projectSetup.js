@@ -1,3 +1,5 @@
+import {getButton, getSheet} from '../support/locators';
+
 const TASK_TITLES = [
   'Order chairs',
   'Book movers',
@@ -22,10 +24,7 @@ export const createProjectTeam = async (server, projectValues) => {
   return {admin, member, project, tasks, path: `/projects/${project.id}`};
 };
 
-export const getButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: true});
-
 export const chooseMenuItem = async (page, t, labelKey) => {
   await getButton(page, t('common.moreActions')).click();
-  await getButton(page.getByRole('dialog'), t(labelKey)).click();
+  await getButton(getSheet(page), t(labelKey)).click();
 };

@@ -1,7 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {pickDate, receiveFile} from '../support/devices';
 import {expect, test} from '../support/fixtures';
-import {chooseMenuItem, createProjectTeam, getButton} from './projectSetup';
+import {getButton, getText} from '../support/locators';
+import {chooseMenuItem, createProjectTeam} from './projectSetup';
 
 test('acceptance check 11: one done task of four shows 25%', async ({
   server,
@@ -14,7 +15,7 @@ test('acceptance check 11: one done task of four shows 25%', async ({
   await page.getByRole('button', {name: 'Office fit-out 25%'}).click();
 
   await expect(page.getByText('1 of 4 done')).toBeVisible();
-  await expect(page.getByText('25%').filter({visible: true})).toBeVisible();
+  await expect(getText(page, '25%')).toBeVisible();
 });
 
 test('a manager creates a project with a member found by search', async ({
@@ -81,9 +82,7 @@ test('a stale edit shows both values and saves the chosen one', async ({
   await admin.callApi('PATCH', path, {name: 'New office'});
 
   await getButton(page, 'Save').click();
-  await expect(
-    page.getByText('New office').filter({visible: true}),
-  ).toBeVisible();
+  await expect(getText(page, 'New office')).toBeVisible();
   await getButton(page, t('editConflict.keepMine')).click();
   await getButton(page, 'Save').click();
 

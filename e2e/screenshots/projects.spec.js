@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {chooseMenuItem, getButton} from '../projects/projectSetup';
+import {chooseMenuItem} from '../projects/projectSetup';
+import {getButton} from '../support/locators';
 import {disconnectNetwork, failApiPath, stallApiPath} from '../support/network';
 import {test as screenshotTest} from './fixtures';
 import {createLongProject, signInDemoAdmin} from './projectsData';

@@ -1,4 +1,4 @@
-import {getButton} from '../projects/projectSetup';
+import {getButton} from '../support/locators';
 import {disconnectNetwork, failApiPath, stallApiPath} from '../support/network';
 import {test} from './fixtures';
 import {createLongProject, signInDemoAdmin} from './projectsData';

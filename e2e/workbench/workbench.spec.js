@@ -1,5 +1,6 @@
-import {createProjectTeam, getButton} from '../projects/projectSetup';
+import {createProjectTeam} from '../projects/projectSetup';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 
 test('the set-up guide leads to a step and records it', async ({
   server,

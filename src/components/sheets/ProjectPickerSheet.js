@@ -32,7 +32,7 @@ const ProjectPickerSheet = ({title, value, onChange, onClose}) => {
     <OptionRow
       leading={<IconTile icon={FolderX} variant="grey" size={36} />}
       title={t('projects.picker.none')}
-      isSelected={!value}
+      isSelected={value === null}
       onPress={() => selectProject(null)}
     />
   );

@@ -9,6 +9,7 @@ import Section from '@components/lists/Section';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {ROUTES} from '@navigation/routeNames';
 import EmptySectionCard from './EmptySectionCard';
+import {useTasksDueToday} from './useTasksDueToday';
 
 /** @param {{workbench: import('@api/generated/schema').Workbench}} props */
 const DueTodaySection = ({
@@ -17,6 +18,7 @@ const DueTodaySection = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {today} = useDateFormatter();
+  const tasks = useTasksDueToday(tasksDueToday);
   const openMyTasks = () =>
     navigation.navigate(ROUTES.tasks, {segment: 'mine'});
 
@@ -24,7 +26,7 @@ const DueTodaySection = ({
     <Section
       title={t('workbench.dueToday.title')}
       action={{label: t('workbench.dueToday.all'), onPress: openMyTasks}}>
-      {tasksDueToday.length === 0 ? (
+      {tasks.length === 0 ? (
         <EmptySectionCard
           icon={CalendarCheck}
           variant="green"
@@ -39,7 +41,7 @@ const DueTodaySection = ({
         />
       ) : (
         <CardGroup>
-          {tasksDueToday.map(task => (
+          {tasks.map(task => (
             <TaskRow
               key={task.id}
               task={task}

@@ -27,6 +27,9 @@ const AboutCard = ({project}) => {
   const {formatDate, formatDateTime} = useDateFormatter();
   return (
     <OverviewCard title={t('projects.overview.about')}>
+      <AppText selectable variant="label">
+        {project.name}
+      </AppText>
       {project.description !== '' && (
         <AppText selectable>{project.description}</AppText>
       )}

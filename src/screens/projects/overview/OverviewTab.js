@@ -14,7 +14,7 @@ import OverviewCard from './OverviewCard';
 import WorkloadCard from './WorkloadCard';
 
 /** @param {{overview: import('@api/generated/schema').ProjectOverview}} props */
-const TaskStatistics = ({overview, onShowTasks}) => {
+const TaskStatistics = ({overview, showsForecast, onShowTasks}) => {
   const {t} = useTranslation();
   if (overview.burnUp.length === 0) {
     return (
@@ -51,7 +51,7 @@ const TaskStatistics = ({overview, onShowTasks}) => {
       </Card>
       <OverviewCard title={t('projects.progress')} trailing={<BurnUpLegend />}>
         <BurnUpChart points={overview.burnUp} />
-        <ForecastSummary forecast={overview.forecast} />
+        {showsForecast && <ForecastSummary forecast={overview.forecast} />}
       </OverviewCard>
       {overview.workload.length > 0 && (
         <WorkloadCard workload={overview.workload} onShowTasks={onShowTasks} />
@@ -70,7 +70,11 @@ const OverviewTab = ({project, onShowTasks}) => {
     <QueryContent query={query}>
       {overview => (
         <>
-          <TaskStatistics overview={overview} onShowTasks={onShowTasks} />
+          <TaskStatistics
+            overview={overview}
+            showsForecast={project.status === 'active'}
+            onShowTasks={onShowTasks}
+          />
           <AboutCard project={project} />
         </>
       )}

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import EmptyState from '@components/feedback/EmptyState';
 import Header from '@components/layout/Header';
 import ScrollContent from '@components/layout/ScrollContent';
@@ -16,7 +17,7 @@ const SearchScreen = ({navigation}) => {
   const [activeTab, setActiveTab] = useState('all');
 
   const introduction = (
-    <ScrollContent>
+    <ScrollContent contentStyle={styles.introduction}>
       <EmptyState
         isCompact
         icon={Search}
@@ -58,3 +59,6 @@ const SearchScreen = ({navigation}) => {
 };
 
 export default SearchScreen;
+
+// Centred on the screen, the text would be behind the keyboard.
+const styles = StyleSheet.create({introduction: {flexGrow: 0}});
