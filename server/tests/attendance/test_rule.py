@@ -84,11 +84,10 @@ async def test_record_before_the_first_version_uses_the_first_version(attendance
     assert response.json()["status"] == "late"
 
 
-async def test_rule_writes_the_company_timezone(attendance_admin, company, db_session):
+async def test_rule_writes_the_company_timezone(attendance_admin, attendee):
     await attendance_admin.save_rule(f"{MONDAY} 12:00", timezone="Europe/London")
 
-    stored_company = await db_session.get_one(type(company), company.id)
-    assert stored_company.timezone == "Europe/London"
+    assert (await attendee.get_json("/me"))["company"]["timezone"] == "Europe/London"
 
 
 async def test_rule_change_is_published_to_the_company(

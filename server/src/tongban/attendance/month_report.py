@@ -8,6 +8,7 @@ from tongban.accounts.actor import Actor
 from tongban.accounts.models import User
 from tongban.attendance.date_ranges import DateRange
 from tongban.attendance.models import AttendanceRecord
+from tongban.attendance.record_queries import list_records
 from tongban.attendance.roster import build_employment_condition, select_roster
 from tongban.attendance.schemas import AttendanceDay, AttendanceMonth
 from tongban.attendance.timesheet_queries import load_timesheets
@@ -26,7 +27,7 @@ async def get_user_month(
         raise NotFoundError(f"The attendance of user_id={user_id} was not found")
     [timesheet] = await load_timesheets(db_session, viewer, roster_rows, month_range, now)
     return AttendanceMonth(
-        items=[record for day in timesheet.days for record in day.records],
+        items=await list_records(db_session, viewer.company_id, [user_id], month_range),
         next_offset=None,
         user=timesheet.user,
         days=[AttendanceDay.model_validate(day) for day in timesheet.days],

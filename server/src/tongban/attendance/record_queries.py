@@ -1,8 +1,9 @@
+from collections import defaultdict
 from collections.abc import Collection
-from datetime import timedelta, timezone
+from datetime import date, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.attendance.capture_time import MAX_UNFLAGGED_UPLOAD_DELAY
@@ -10,6 +11,7 @@ from tongban.attendance.date_ranges import DateRange
 from tongban.attendance.enums import RecordFlag, RecordKind
 from tongban.attendance.models import AttendanceRecord
 from tongban.attendance.schemas import AttendanceRecordResponse
+from tongban.attendance.timesheets import RecordResult
 from tongban.pagination import RowValues, fetch_rows
 
 IS_UPLOAD_DELAYED = AttendanceRecord.received_at - AttendanceRecord.at > MAX_UNFLAGGED_UPLOAD_DELAY
@@ -22,11 +24,7 @@ async def list_records(
     rows = await fetch_rows(
         db_session,
         select(AttendanceRecord.__table__, IS_UPLOAD_DELAYED.label("is_upload_delayed"))
-        .where(
-            AttendanceRecord.company_id == company_id,
-            AttendanceRecord.user_id.in_(user_ids),
-            AttendanceRecord.date.between(date_range.start_date, date_range.end_date),
-        )
+        .where(_build_record_filter(company_id, user_ids, date_range))
         .order_by(AttendanceRecord.user_id, AttendanceRecord.date, AttendanceRecord.kind),
     )
     check_in_keys = {(row["user_id"], row["date"]) for row in rows if row["kind"] == RecordKind.IN}
@@ -34,6 +32,31 @@ async def list_records(
         _build_record_response(row, has_check_in=(row["user_id"], row["date"]) in check_in_keys)
         for row in rows
     ]
+
+
+async def load_record_results(
+    db_session: AsyncSession, company_id: UUID, user_ids: Collection[UUID], date_range: DateRange
+) -> defaultdict[tuple[UUID, date], list[RecordResult]]:
+    """Return the results of the records of `user_ids`, by user id and date."""
+    statement = select(
+        AttendanceRecord.user_id,
+        AttendanceRecord.date,
+        *(getattr(AttendanceRecord, name) for name in RecordResult._fields),
+    ).where(_build_record_filter(company_id, user_ids, date_range))
+    results_by_user_day = defaultdict(list)
+    for user_id, day, *values in (await db_session.execute(statement)).all():
+        results_by_user_day[user_id, day].append(RecordResult(*values))
+    return results_by_user_day
+
+
+def _build_record_filter(
+    company_id: UUID, user_ids: Collection[UUID], date_range: DateRange
+) -> ColumnElement[bool]:
+    return and_(
+        AttendanceRecord.company_id == company_id,
+        AttendanceRecord.user_id.in_(user_ids),
+        AttendanceRecord.date.between(date_range.start_date, date_range.end_date),
+    )
 
 
 def _build_record_response(row: RowValues, *, has_check_in: bool) -> AttendanceRecordResponse:

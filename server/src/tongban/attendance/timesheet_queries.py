@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tongban.accounts.actor import Actor
 from tongban.attendance.calendar_queries import load_work_calendar
 from tongban.attendance.date_ranges import DateRange, is_in_any_range
-from tongban.attendance.record_queries import list_records
+from tongban.attendance.record_queries import load_record_results
 from tongban.attendance.roster import select_inactive_periods, select_leave_periods
 from tongban.attendance.schemas import AttendanceUser
 from tongban.attendance.timesheets import Timesheet, build_timesheet_day
@@ -35,9 +35,7 @@ async def load_timesheets(
     inactive_ranges = await _load_ranges_by_user_id(
         db_session, select_inactive_periods(company_id, date_range), user_ids
     )
-    records_by_user_and_date = defaultdict(list)
-    for record in await list_records(db_session, company_id, user_ids, date_range):
-        records_by_user_and_date[record.user_id, record.date].append(record)
+    results_by_user_day = await load_record_results(db_session, company_id, user_ids, date_range)
 
     def build_timesheet(roster_row: RowValues) -> Timesheet:
         user = AttendanceUser.model_validate(roster_row)
@@ -45,7 +43,7 @@ async def load_timesheets(
         days = [
             build_timesheet_day(
                 context,
-                records_by_user_and_date[user.id, context.date],
+                results_by_user_day[user.id, context.date],
                 is_employed=context.date in employment_range
                 and not is_in_any_range(context.date, inactive_ranges[user.id]),
                 is_on_leave=is_in_any_range(context.date, leave_ranges[user.id]),

@@ -4,10 +4,20 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import NamedTuple
 
 from tongban.attendance.enums import DayStatus, RecordKind
-from tongban.attendance.schemas import AttendanceRecordResponse, AttendanceTotals, AttendanceUser
+from tongban.attendance.schemas import AttendanceTotals, AttendanceUser
 from tongban.attendance.statuses import DayContext, DayFacts, get_day_status
+
+
+class RecordResult(NamedTuple):
+    """The columns of a record on which statuses and totals depend."""
+
+    kind: RecordKind
+    outside: bool
+    late_minutes: int
+    early_minutes: int
 
 
 @dataclass(frozen=True, slots=True)
@@ -16,9 +26,9 @@ class TimesheetDay:
     status: DayStatus | None
     # True for a workday, past or future, that counts for the user.
     is_scheduled: bool
-    records: Sequence[AttendanceRecordResponse]
+    records: Sequence[RecordResult]
 
-    def get_counted_records(self) -> Sequence[AttendanceRecordResponse]:
+    def get_counted_records(self) -> Sequence[RecordResult]:
         """Return the records that count as attendance: none on a rest day or on leave."""
         return () if self.status in (DayStatus.REST_DAY, DayStatus.LEAVE) else self.records
 
@@ -31,7 +41,7 @@ class Timesheet:
 
 def build_timesheet_day(
     context: DayContext,
-    records: Sequence[AttendanceRecordResponse],
+    records: Sequence[RecordResult],
     *,
     is_employed: bool,
     is_on_leave: bool,
