@@ -23,7 +23,7 @@ from tongban.attendance.timesheets import compute_totals
 from tongban.dependencies import AdminUser, CompanyUser, CurrentTime, DatabaseSession
 from tongban.pagination import Page, Pagination
 from tongban.schemas import BoundedDate
-from tongban.spreadsheets import SpreadsheetResponse
+from tongban.spreadsheets import OPENAPI_SPREADSHEET_RESPONSES, SpreadsheetResponse
 
 router = APIRouter(tags=["attendance"])
 
@@ -141,7 +141,11 @@ async def get_month_report(
     return Page(items=items, next_offset=next_offset)
 
 
-@router.get("/attendance/export", response_class=SpreadsheetResponse)
+@router.get(
+    "/attendance/export",
+    response_class=SpreadsheetResponse,
+    responses=OPENAPI_SPREADSHEET_RESPONSES,
+)
 async def export_attendance_month(
     db_session: DatabaseSession,
     admin: AdminUser,
