@@ -2,18 +2,25 @@ import {DEVICE_ERRORS} from '@constants/deviceErrors';
 import DeviceError from './DeviceError';
 
 export const IDLE_TIMEOUT_MS = 15000;
+// The server sends nothing until it has written the whole spreadsheet.
+export const EXPORT_TIMEOUT_MS = 300000;
 
 /**
  * Runs a file transfer, and cancels it when `signal` aborts or after
  * `IDLE_TIMEOUT_MS` without progress. The total duration is unlimited.
+ * `firstByteTimeoutMs` replaces that timeout until the first progress event.
  *
  * @template Result
  * @param {(reportProgress: (byteCount: number, totalByteCount: number) => void)
  *   => {result: Promise<Result>, cancel: () => void}} startTransfer
- * @param {{signal?: AbortSignal, onProgress?: (fraction: number) => void}} options
+ * @param {{signal?: AbortSignal, onProgress?: (fraction: number) => void,
+ *   firstByteTimeoutMs?: number}} options
  * @returns {Promise<Result>}
  */
-export const runTransfer = (startTransfer, {signal, onProgress}) =>
+export const runTransfer = (
+  startTransfer,
+  {signal, onProgress, firstByteTimeoutMs = IDLE_TIMEOUT_MS},
+) =>
   new Promise((resolve, reject) => {
     if (signal?.aborted) {
       reject(new DeviceError(DEVICE_ERRORS.transferCancelled));
@@ -34,9 +41,9 @@ export const runTransfer = (startTransfer, {signal, onProgress}) =>
     };
     const handleAbort = () => cancelTransfer(DEVICE_ERRORS.transferCancelled);
     const handleTimeout = () => cancelTransfer(DEVICE_ERRORS.transferTimeout);
-    const restartIdleTimer = () => {
+    const restartIdleTimer = timeoutMs => {
       clearTimeout(idleTimer);
-      idleTimer = setTimeout(handleTimeout, IDLE_TIMEOUT_MS);
+      idleTimer = setTimeout(handleTimeout, timeoutMs);
     };
 
     const transfer = startTransfer((byteCount, totalByteCount) => {
@@ -44,12 +51,12 @@ export const runTransfer = (startTransfer, {signal, onProgress}) =>
       if (isSettled) {
         return;
       }
-      restartIdleTimer();
+      restartIdleTimer(IDLE_TIMEOUT_MS);
       if (totalByteCount > 0) {
         onProgress?.(Math.min(byteCount / totalByteCount, 1));
       }
     });
-    restartIdleTimer();
+    restartIdleTimer(firstByteTimeoutMs);
     signal?.addEventListener('abort', handleAbort);
     transfer.result
       .finally(removeWatchers)

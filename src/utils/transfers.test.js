@@ -40,6 +40,22 @@ test('lets a slow transfer finish while it makes progress', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
+test('firstByteTimeoutMs applies until the first progress event', async () => {
+  const transfer = startFakeTransfer({
+    firstByteTimeoutMs: 10 * IDLE_TIMEOUT_MS,
+  });
+  jest.advanceTimersByTime(2 * IDLE_TIMEOUT_MS);
+  expect(transfer.cancel).not.toHaveBeenCalled();
+
+  transfer.reportProgress(1, 2);
+  jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
+
+  await expect(transfer.outcome).rejects.toHaveProperty(
+    'code',
+    DEVICE_ERRORS.transferTimeout,
+  );
+});
+
 test('reports a fraction only when the total size is known', () => {
   const onProgress = jest.fn();
   const transfer = startFakeTransfer({onProgress});

@@ -2,7 +2,11 @@ import BlobUtil from 'react-native-blob-util';
 import uuid from 'react-native-uuid';
 import {DEVICE_ERRORS} from '@constants/deviceErrors';
 import DeviceError from '@utils/DeviceError';
-import {parseResponseBody, runTransfer} from '@utils/transfers';
+import {
+  EXPORT_TIMEOUT_MS,
+  parseResponseBody,
+  runTransfer,
+} from '@utils/transfers';
 import {
   buildFileUri,
   getDownloadDirectory,
@@ -55,7 +59,8 @@ export const downloadFile = async ({url, headers, name, ...options}) => {
   const response = await runTransfer(
     reportProgress =>
       wrapTask(
-        BlobUtil.config({path})
+        // iOS would otherwise end a download after 60 s without data.
+        BlobUtil.config({path, timeout: EXPORT_TIMEOUT_MS})
           .fetch('GET', url, headers)
           .progress(reportProgress),
       ),

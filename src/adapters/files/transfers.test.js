@@ -112,6 +112,7 @@ describe('downloadFile', () => {
     const {uri} = await downloadFile({...REQUEST, name: 'Q1 plan.xlsx'});
 
     expect(BlobUtil.config).toHaveBeenLastCalledWith({
+      timeout: 300000,
       path: '/app/cache/downloads/id/Q1 plan.xlsx',
     });
     expect(uri).toBe('file:///app/cache/downloads/id/Q1%20plan.xlsx');
