@@ -1,13 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {configureDevice, pickTime, receiveFile} from '../support/devices';
 import {expect, test} from '../support/fixtures';
-import {
-  createAttendanceTeam,
-  getButton,
-  getText,
-  RULE,
-  takeFirstPhoto,
-} from './support';
+import {getButton, getText} from '../support/locators';
+import {createAttendanceTeam, RULE, takeFirstPhoto} from './support';
 
 test('a new company’s card leads its admin to set the rule', async ({
   server,

@@ -1,5 +1,6 @@
 import {configureDevice, getOpenedSettings} from '../support/devices';
 import {expect, test} from '../support/fixtures';
+import {getButton, getText} from '../support/locators';
 import {
   disconnectNetwork,
   failApiPath,
@@ -8,8 +9,6 @@ import {
 } from '../support/network';
 import {
   createAttendanceTeam,
-  getButton,
-  getText,
   listRecords,
   MONDAY,
   setLocalTime,

@@ -1,4 +1,5 @@
 import {FAKE_POSITIONS} from '../../dev/preview/adapters/fakePositions';
+import {getButton} from '../support/locators';
 
 export const MONDAY = '2027-03-08';
 
@@ -28,13 +29,6 @@ export const createAttendanceTeam = async (
 
 export const listRecords = async account =>
   (await account.callApi('GET', '/attendance')).items;
-
-export const getButton = (page, name) =>
-  page.getByRole('button', {name, exact: true});
-
-/** Covered screens stay in the DOM, so this matches visible text only. */
-export const getText = (page, text) =>
-  page.getByText(text, {exact: true}).filter({visible: true});
 
 /** Opens the camera from the Workbench on its first use, and takes the photo. */
 export const takeFirstPhoto = async (

@@ -1,13 +1,12 @@
 import {
   createAttendanceTeam,
-  getButton,
-  getText,
   MONDAY,
   RULE,
   setLocalTime,
   takeFirstPhoto,
 } from '../attendance/support';
 import {configureDevice} from '../support/devices';
+import {getButton, getText} from '../support/locators';
 import {
   disconnectNetwork,
   failApiPath,

@@ -1,10 +1,6 @@
-import {
-  createAttendanceTeam,
-  getButton,
-  getText,
-  setLocalTime,
-} from '../attendance/support';
+import {createAttendanceTeam, setLocalTime} from '../attendance/support';
 import {configureDevice} from '../support/devices';
+import {getButton, getText} from '../support/locators';
 import {disconnectNetwork, stallApiPath} from '../support/network';
 import {test} from './fixtures';
 

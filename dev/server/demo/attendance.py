@@ -56,15 +56,20 @@ EXCEPTION_PLANS = {
     "missing_check_out": [CHECK_IN],
     "absent": [],
 }
-EXCEPTION_RATE = 0.22
-# The demo logins of an employee and a manager have no record today, so that they can check in.
-TODAY_EXCEPTIONS = {
-    "he.tao": "absent",
-    "zhou.wen": "absent",
-    "zhang.wei": "late",
-    "chen.jie": "slightly_late",
-    "sun.yi": "site_visit",
-    "li.na": "delayed_upload",
+EXCEPTION_RATE = 0.15
+# Keyed by user and days before today. The manager's login has no record today, so it can check in.
+FIXED_EXCEPTIONS = {
+    ("he.tao", 0): "absent",
+    ("zhou.wen", 0): "absent",
+    ("zhang.wei", 0): "late",
+    ("chen.jie", 0): "slightly_late",
+    ("sun.yi", 0): "site_visit",
+    ("wang.fang", 0): "delayed_upload",
+    ("liu.yang", 1): "mocked_location",
+    ("lin.mei", 2): "late",
+    ("lin.mei", 10): "site_visit",
+    ("lin.mei", 15): "missing_check_out",
+    ("lin.mei", 21): "early",
 }
 
 
@@ -87,9 +92,10 @@ async def seed_attendance(context: DemoContext) -> None:
 
 
 def _plan_records(user_key: str, day: date, today: date) -> list[RecordPlan]:
-    random = Random(f"{user_key} {(today - day).days}")
-    if day == today and user_key in TODAY_EXCEPTIONS:
-        return EXCEPTION_PLANS[TODAY_EXCEPTIONS[user_key]]
+    day_offset = (today - day).days
+    if exception_name := FIXED_EXCEPTIONS.get((user_key, day_offset)):
+        return EXCEPTION_PLANS[exception_name]
+    random = Random(f"{user_key} {day_offset}")
     if day < today and random.random() < EXCEPTION_RATE:
         return random.choice(list(EXCEPTION_PLANS.values()))
     return [

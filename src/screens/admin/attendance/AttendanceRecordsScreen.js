@@ -12,6 +12,7 @@ import {useSheet} from '@hooks/useSheet';
 import {ROUTES} from '@navigation/routeNames';
 import {getMonth} from '@screens/attendance/months';
 import NoRuleState from '@screens/attendance/NoRuleState';
+import {getAttendanceDate} from '@screens/attendance/rules/shifts';
 import {useAttendanceCardQuery} from '@screens/attendance/useAttendanceCardQuery';
 import DayTab from './records/DayTab';
 import ExportButton from './records/ExportButton';
@@ -23,13 +24,16 @@ const AttendanceRecordsScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {today} = useDateFormatter();
   const {sheetName, openSheet, closeSheet} = useSheet();
-  const cardQuery = useAttendanceCardQuery();
+  const rule = useAttendanceCardQuery().data?.rule;
   const [activeTab, setActiveTab] = useState('day');
-  const [date, setDate] = useState(today);
+  // After midnight, an overnight shift still belongs to the day before.
+  const [date, setDate] = useState(() =>
+    rule ? getAttendanceDate(rule, 'in', Date.now()) : today,
+  );
   const [department, setDepartment] = useState(null);
   const title = t('attendance.reports.title');
 
-  if (cardQuery.data?.rule === null) {
+  if (rule === null) {
     return (
       <Screen header={<Header title={title} />}>
         <ScrollContent>

@@ -35,8 +35,8 @@ const submitRuleForm = async () => {
 
 test('saves changed workdays and keeps the other values', async () => {
   const {saveRule} = await openRuleForm();
-  await pressButton('Mon');
-  await pressButton('Sat');
+  fireEvent.press(screen.getByRole('checkbox', {name: 'Mon'}));
+  fireEvent.press(screen.getByRole('checkbox', {name: 'Sat'}));
 
   await submitRuleForm();
 

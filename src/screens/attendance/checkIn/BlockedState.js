@@ -23,9 +23,10 @@ const BlockedState = ({errorCode, onRetry}) => {
   const {location, permissions} = useAdapters();
   const {openSettings} =
     errorCode === DEVICE_ERRORS.locationServicesOff ? location : permissions;
-  const action = onRetry
-    ? {label: t('common.retry'), onPress: onRetry}
-    : {label: t('attendance.openSettings'), onPress: openSettings};
+  const action =
+    errorCode === DEVICE_ERRORS.cameraUnavailable
+      ? onRetry && {label: t('common.retry'), onPress: onRetry}
+      : {label: t('attendance.openSettings'), onPress: openSettings};
   return (
     <CheckInFrame action={action}>
       <ScrollContent>

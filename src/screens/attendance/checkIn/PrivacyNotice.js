@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import CardGroup from '@components/cards/CardGroup';
 import EmptyState from '@components/feedback/EmptyState';
 import ScrollContent from '@components/layout/ScrollContent';
@@ -22,11 +23,13 @@ const PrivacyNotice = ({onContinue}) => {
     <CheckInFrame
       action={{label: t('attendance.notice.continue'), onPress: onContinue}}>
       <ScrollContent>
-        <EmptyState
-          isCompact
-          icon={ShieldCheck}
-          title={t('attendance.notice.title')}
-        />
+        <View>
+          <EmptyState
+            isCompact
+            icon={ShieldCheck}
+            title={t('attendance.notice.title')}
+          />
+        </View>
         <CardGroup>
           {TOPICS.map(({name, icon, variant}) => (
             <ListRow

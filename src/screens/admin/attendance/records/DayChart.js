@@ -41,13 +41,16 @@ const DayChart = ({summary}) => {
     color: chartColors[variant],
     value,
   }));
+  const slices = segments.filter(segment => segment.value > 0);
   return (
     <Card style={styles.card}>
       <View>
         <View aria-hidden>
           <PieChart
             donut
-            data={segments.filter(segment => segment.value > 0)}
+            data={
+              slices.length > 0 ? slices : [{value: 1, color: colors.border}]
+            }
             radius={RADIUS}
             innerRadius={INNER_RADIUS}
             innerCircleColor={colors.surface}
