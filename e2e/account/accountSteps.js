@@ -1,14 +1,12 @@
+import {getButton, getTextbox} from '../support/locators';
 import {FIXED_CODE} from '../support/testServer';
 
 /** The steps of the account screens on `page`, in the language of `t`. */
 export const createAccountSteps = (page, t) => {
-  const getButton = key =>
-    page.getByRole('button', {name: t(key), exact: true});
   // The last match is the one in a sheet, when a sheet repeats a label.
-  const pressButton = key => getButton(key).last().click();
+  const pressButton = key => getButton(page, t(key)).last().click();
   const pressRow = name => page.getByRole('button', {name}).last().click();
-  const getField = key =>
-    page.getByRole('textbox', {name: t(key), exact: true});
+  const getField = key => getTextbox(page, t(key));
 
   const submitPassword = async (email, password) => {
     await getField('signIn.email').fill(email);
@@ -27,7 +25,6 @@ export const createAccountSteps = (page, t) => {
 
   return {
     enterCode,
-    getButton,
     getField,
     pressButton,
     pressRow,

@@ -1,4 +1,5 @@
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {createAccountSteps} from './accountSteps';
 
 test('acceptance check 12: switching to English relabels all tabs without a restart', async ({
@@ -77,7 +78,7 @@ test('signing out opens Sign in and revokes the token', async ({
   await expect(page.getByText('Sign out?')).toBeVisible();
   await steps.pressButton('signOut.action');
 
-  await expect(steps.getButton('signIn.submit')).toBeVisible();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect(() =>
     expect(account.callApi('GET', '/me')).rejects.toThrow('401'),
   ).toPass();

@@ -1,5 +1,6 @@
 import {API_PORT} from '../support/environment';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {restartApp} from '../support/network';
 import {generateEmail} from '../support/testServer';
 import {createAccountSteps} from './accountSteps';
@@ -96,7 +97,7 @@ test('a session on a changed server address survives a restart', async ({
   await steps.pressButton('serverAddress.connect');
   await expect(page.getByText('Connected to')).toBeVisible();
   await steps.submitPassword('newcomer@harbour.example', 'tongban-demo');
-  await expect(steps.getButton('signIn.submit')).toBeHidden();
+  await expect(getButton(page, 'Sign in')).toBeHidden();
 
   const profileResponse = page.waitForResponse(
     `http://localhost:${API_PORT}/me`,
