@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {receiveFile} from '../support/devices';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {
   disconnectNetwork,
   failApiPath,
@@ -11,7 +12,6 @@ import {
   attachFiles,
   buildDocument,
   createAssignedTask,
-  getButton,
   MEGABYTE,
 } from './helpers';
 

@@ -1,5 +1,6 @@
 import {expect, test} from '../support/fixtures';
-import {createAssignedTask, getButton, sendComment} from './helpers';
+import {getButton} from '../support/locators';
+import {createAssignedTask, sendComment} from './helpers';
 
 test('a comment with a mention reaches the colleague live and notifies them', async ({
   server,
@@ -37,7 +38,7 @@ test('only the author can delete a comment', async ({server, openApp, t}) => {
   await expect(getButton(page, 'Delete comment')).toHaveCount(1);
 
   await getButton(page, 'Delete comment').click();
-  await getButton(page, /^Delete$/).click();
+  await getButton(page, 'Delete').click();
 
   await expect(page.getByText('Wrong task, sorry.')).toBeHidden();
   await expect(page.getByText('Two quotes are in.')).toBeVisible();

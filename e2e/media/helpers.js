@@ -1,5 +1,6 @@
 import {pickFiles} from '../support/devices';
 import {expect} from '../support/fixtures';
+import {getButton, getText} from '../support/locators';
 
 export const MEGABYTE = 2 ** 20;
 
@@ -8,8 +9,6 @@ export const buildDocument = (name, size = 2048) => ({
   mimeType: 'application/pdf',
   buffer: Buffer.alloc(size, name),
 });
-
-export const getButton = (page, name) => page.getByRole('button', {name});
 
 /** Creates a company whose admin, Lin Mei, has assigned a task to `colleague`. */
 export const createAssignedTask = async (
@@ -27,7 +26,7 @@ export const createAssignedTask = async (
 
 export const attachFiles = async (page, t, files, source = 'documents') => {
   await getButton(page, t('attachments.add')).click();
-  await pickFiles(getButton(page, t(`attachments.sources.${source}`)), files);
+  await pickFiles(getText(page, t(`attachments.sources.${source}`)), files);
 };
 
 export const attachCameraPhoto = async (page, t) => {

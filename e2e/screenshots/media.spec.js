@@ -3,10 +3,10 @@ import {
   attachFiles,
   buildDocument,
   createAssignedTask,
-  getButton,
   MEGABYTE,
   sendComment,
 } from '../media/helpers';
+import {getButton} from '../support/locators';
 import {disconnectNetwork, failApiPath, stallApiPath} from '../support/network';
 import {expect, test} from './fixtures';
 

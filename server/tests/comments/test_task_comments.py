@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -68,6 +69,18 @@ async def test_author_can_delete_a_comment(task_thread, comment):
 
     assert comment["allowedActions"] == ["delete"]
     assert await task_thread.list_texts() == []
+
+
+async def test_deleting_a_comment_deletes_only_its_notifications(
+    task_thread, comment, clock, get_notifications
+):
+    clock.advance_time(timedelta(seconds=1))
+    await task_thread.post_comment("Corrected")
+
+    await task_thread.client.delete(f"{task_thread.path}/{comment['id']}")
+
+    notifications = await get_notifications(task_thread.assignee)
+    assert [notification.excerpt for notification in notifications] == ["Corrected"]
 
 
 async def test_admin_cannot_delete_a_colleagues_comment(

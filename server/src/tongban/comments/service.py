@@ -14,6 +14,7 @@ from tongban.errors import ConflictError, ForbiddenError, InvalidInputError, Not
 from tongban.idempotency import is_repeated_create
 from tongban.live_events import publish_event
 from tongban.notifications.kinds import NotificationKind, NotificationTarget, TargetType
+from tongban.notifications.models import Notification
 from tongban.notifications.service import notify_users
 
 
@@ -48,17 +49,37 @@ async def delete_comment(
     comment_id: UUID,
 ) -> None:
     parent = await lock_writable_parent(db_session, user, parent_type, parent_id)
-    author_id = await db_session.scalar(
-        select(Comment.author_id).where(Comment.id == comment_id, parent.build_comment_filter())
+    comment = await db_session.scalar(
+        select(Comment).where(Comment.id == comment_id, parent.build_comment_filter())
     )
-    if author_id is None:
+    if comment is None:
         raise NotFoundError(f"comment_id={comment_id} was not found")
-    if author_id != user.id:
+    if comment.author_id != user.id:
         raise ForbiddenError(
             "not_comment_author", f"user_id={user.id} did not write comment_id={comment_id}"
         )
-    await db_session.execute(delete(Comment).where(Comment.id == comment_id))
-    await _publish_change(db_session, parent, await parent.get_viewer_ids(db_session))
+    viewer_ids = await parent.get_viewer_ids(db_session)
+    await db_session.delete(comment)
+    await _delete_notifications(db_session, parent, comment, viewer_ids)
+    await _publish_change(db_session, parent, viewer_ids)
+
+
+async def _delete_notifications(
+    db_session: AsyncSession, parent: CommentParent, comment: Comment, viewer_ids: set[UUID]
+) -> None:
+    """Delete the notifications that quote `comment`, which have its author and its time."""
+    recipient_ids = await db_session.scalars(
+        delete(Notification)
+        .where(
+            Notification.user_id.in_(viewer_ids),
+            Notification.created_at == comment.at,
+            Notification.actor_id == comment.author_id,
+            Notification.target_id == parent.id,
+            Notification.kind.in_([NotificationKind.MENTIONED, NotificationKind.COMMENTED]),
+        )
+        .returning(Notification.user_id)
+    )
+    await publish_event(db_session, tags=["Notification"], user_ids=recipient_ids)
 
 
 async def _insert_comment(
