@@ -20,6 +20,7 @@ test('an admin creates the Leave preset and an employee requests leave', async (
   await clickRow(adminPage, 'Leave', 'radio');
   await getButton(adminPage, 'Add an approver').click();
   await clickRow(adminPage, 'Lin Mei', 'radio');
+  await expect(getVisibleText(adminPage, 'Step 1')).toBeVisible();
   await getButton(adminPage, 'Save').click();
   await expect(getButton(adminPage, 'More actions for Leave')).toBeVisible();
 

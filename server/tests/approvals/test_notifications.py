@@ -57,6 +57,13 @@ async def test_withdrawal_notifies_approver_and_cc_users(team, pending_request, 
     assert NotificationKind.REQUEST_WITHDRAWN in await getattr(team, role).list_notification_kinds()
 
 
+@pytest.mark.usefixtures("pending_request")
+async def test_submission_is_emailed_to_first_approver_and_cc_users(team, get_queued_emails):
+    recipients = {email.recipient for email in await get_queued_emails()}
+
+    assert recipients == {team.first_approver.user.email, team.cc_user.user.email}
+
+
 async def test_approver_on_cc_list_is_notified_once(team, create_approval_request):
     await create_approval_request(approvers=[team.cc_user])
 

@@ -94,6 +94,14 @@ async def test_invalid_values_are_all_named_and_nothing_is_stored(
     assert (await count_rows(ApprovalRequest), await count_rows(Notification)) == (0, 0)
 
 
+async def test_more_values_than_field_limit_give_one_error(team, create_approval_template):
+    values = {f"key{index}": "x" for index in range(31)}
+
+    response = await team.submitter.submit_request(await create_approval_template(), values)
+
+    assert get_field_errors(response) == {"values": "too_long"}
+
+
 @pytest.mark.parametrize(("amount", "expected"), [(0.1, "0.1"), ("1280.50", "1280.50")])
 async def test_number_is_returned_as_exact_decimal(create_approval_request, amount, expected):
     request = await create_approval_request(DEFAULT_VALUES | {"amount": amount})

@@ -1,12 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
+
+from pydantic import Field
 
 from tongban.accounts.schemas import UserSummary
 from tongban.approvals.fields import DateRange, FieldType, TemplateField
 from tongban.approvals.models import ActionType, RequestState, TemplateIcon
-from tongban.approvals.template_schemas import StepOrder, TemplateStepResponse
+from tongban.approvals.template_schemas import MAX_FIELD_COUNT, StepOrder, TemplateStepResponse
 from tongban.media.schemas import Attachment
 from tongban.schemas import Remark, RequestModel, ResponseModel
 
@@ -46,7 +48,7 @@ class ReaderRole(StrEnum):
 class RequestCreate(RequestModel):
     id: UUID | None = None
     template_id: UUID
-    values: dict[str, Any]
+    values: Annotated[dict[str, Any], Field(max_length=MAX_FIELD_COUNT)]
 
 
 class ActionCreate(RequestModel):
