@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.approvals.helpers import get_error
+from tongban.notifications.email_channel import queue_notification_emails
 from tongban.notifications.kinds import NotificationKind
 
 
@@ -58,9 +59,12 @@ async def test_withdrawal_notifies_approver_and_cc_users(team, pending_request, 
 
 
 @pytest.mark.usefixtures("pending_request")
-async def test_submission_is_emailed_to_first_approver_and_cc_users(team, get_queued_emails):
-    recipients = {email.recipient for email in await get_queued_emails()}
+async def test_submission_is_emailed_to_first_approver_and_cc_users(
+    team, job_context, get_queued_emails
+):
+    await queue_notification_emails(job_context)
 
+    recipients = {email.recipient for email in await get_queued_emails()}
     assert recipients == {team.first_approver.user.email, team.cc_user.user.email}
 
 

@@ -85,7 +85,11 @@ async def _list_reassignments(
 def _collect_user_ids(
     request: ApprovalRequest, reassignments: Sequence[StepReassignment]
 ) -> set[UUID]:
-    user_ids = {participant.user_id for participant in request.participants}
+    # Not only the participants: a reassignment can commit between the statements that load these.
+    user_ids = {request.submitter_id, *request.cc_ids}
+    user_ids.update(step.approver_id for step in request.steps)
+    if request.current_approver_id is not None:
+        user_ids.add(request.current_approver_id)
     for reassignment in reassignments:
         user_ids.add(reassignment.actor_id)
         user_ids.update([reassignment.previous_approver_id, reassignment.new_approver_id])

@@ -26,6 +26,8 @@ from tongban.notifications.service import notify_users_in_bulk
 async def reassign_step(
     db_session: AsyncSession, user: Actor, request_id: UUID, body: ReassignmentCreate, now: datetime
 ) -> None:
+    # A deactivation also locks the user before the request, so the two cannot deadlock.
+    await check_users_are_active(db_session, user.company_id, {"approverId": body.approver_id})
     request = await get_visible_request(
         db_session, user, request_id, for_update=True, with_chain=True
     )
@@ -33,7 +35,6 @@ async def reassign_step(
     step = {step.order: step for step in request.steps if step.is_pending}.get(body.step)
     if step is None:
         raise ConflictError("stale_step", f"step={body.step} is not a pending step")
-    await check_users_are_active(db_session, user.company_id, {"approverId": body.approver_id})
     previous_approver_id = step.approver_id
     if previous_approver_id != body.approver_id:
         await _reassign_steps(db_session, user, {request: [step]}, body.approver_id, now)

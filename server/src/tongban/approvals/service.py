@@ -3,10 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
+from tongban.accounts.models import User
 from tongban.approvals import flow
 from tongban.approvals.access import check_request_is_pending, get_visible_request
 from tongban.approvals.events import (
@@ -15,7 +17,6 @@ from tongban.approvals.events import (
     publish_transition,
 )
 from tongban.approvals.models import ApprovalAction, ReadReceipt
-from tongban.approvals.people import lock_active_user_ids
 from tongban.approvals.schemas import ActionCreate
 from tongban.errors import ConflictError, RateLimitError
 from tongban.live_events import publish_event
@@ -53,8 +54,9 @@ async def remind_approver(
     )
     flow.check_is_submitter(user, request)
     check_request_is_pending(request)
-    approver_ids = {request.get_current_step().approver_id} - {user.id}
-    if not await lock_active_user_ids(db_session, user.company_id, approver_ids):
+    approver_id = request.get_current_step().approver_id
+    is_approver_active = await db_session.scalar(select(User.active).where(User.id == approver_id))
+    if approver_id == user.id or not is_approver_active:
         raise ConflictError(
             "no_reminder_recipient", "The current approver is the submitter or is deactivated"
         )
@@ -68,7 +70,7 @@ async def remind_approver(
         db_session,
         user,
         kind=NotificationKind.APPROVAL_REMINDER,
-        user_ids=approver_ids,
+        user_ids=[approver_id],
         target=build_notification_target(request),
         now=now,
     )
