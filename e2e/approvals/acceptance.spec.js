@@ -1,10 +1,6 @@
 import {expect, test} from '../support/fixtures';
-import {
-  clickRow,
-  createApprovalTeam,
-  getButton,
-  getVisibleText,
-} from './approvalTeam';
+import {getButton, getText} from '../support/locators';
+import {clickRow, createApprovalTeam} from './approvalTeam';
 
 const approveRequest = async page => {
   await getButton(page, 'Approve').click();
@@ -89,8 +85,8 @@ test('acceptance 9: a rejection removes the Approve and Withdraw buttons', async
 
   await expect(approverPage.getByLabel('Reason')).toBeHidden();
   for (const page of [approverPage, submitterPage]) {
-    await expect(getVisibleText(page, 'Rejected')).toHaveCount(2);
-    await expect(getVisibleText(page, 'The receipt is missing.')).toBeVisible();
+    await expect(getText(page, 'Rejected')).toHaveCount(2);
+    await expect(getText(page, 'The receipt is missing.')).toBeVisible();
     await expect(getButton(page, /^(Approve|Withdraw)$/)).toHaveCount(0);
   }
 });

@@ -43,12 +43,6 @@ export const createApprovalTeam = async server => {
   };
 };
 
-export const getButton = (page, name) =>
-  page.getByRole('button', {name, exact: true});
-
 /** Clicks the list row or option whose text includes `name`. */
 export const clickRow = (page, name, role = 'button') =>
   page.getByRole(role, {name}).first().click();
-
-export const getVisibleText = (page, text) =>
-  page.getByText(text, {exact: true}).filter({visible: true});

@@ -1,12 +1,8 @@
 import {pickFiles} from '../support/devices';
 import {expect, test} from '../support/fixtures';
+import {getButton, getText} from '../support/locators';
 import {disconnectNetwork, reconnectNetwork} from '../support/network';
-import {
-  clickRow,
-  createApprovalTeam,
-  getButton,
-  getVisibleText,
-} from './approvalTeam';
+import {clickRow, createApprovalTeam} from './approvalTeam';
 
 const RECEIPT = {
   name: '报销单 1月.pdf',
@@ -33,7 +29,7 @@ test('an approver goes from a decision to the next request', async ({
 
   await getButton(page, 'Next request').click();
 
-  await expect(getVisibleText(page, 'Trade fair')).toBeVisible();
+  await expect(getText(page, 'Trade fair')).toBeVisible();
   await expect(getButton(page, 'Approve')).toBeEnabled();
 });
 
@@ -44,7 +40,7 @@ test('a form filled offline survives a restart and can then be submitted', async
   const team = await createApprovalTeam(server);
   const page = await openApp({account: team.submitter, path: '/approvals'});
   await getButton(page, 'New request').click();
-  await expect(getVisibleText(page, 'Expense claim')).toBeVisible();
+  await expect(getText(page, 'Expense claim')).toBeVisible();
   await disconnectNetwork(page);
   await fillExpenseClaim(page);
   await expect(page.getByText('Your draft is saved')).toBeVisible();
@@ -57,7 +53,7 @@ test('a form filled offline survives a restart and can then be submitted', async
   await getButton(page, 'Submit').click();
 
   await expect(getButton(page, 'Withdraw')).toBeVisible();
-  await expect(getVisibleText(page, 'Taxi')).toBeVisible();
+  await expect(getText(page, 'Taxi')).toBeVisible();
 });
 
 test('a withdrawn request is resubmitted with its attachment', async ({
@@ -82,5 +78,5 @@ test('a withdrawn request is resubmitted with its attachment', async ({
   await submitAfterUpload();
 
   await expect(getButton(page, 'Withdraw')).toBeVisible();
-  await expect(getVisibleText(page, RECEIPT.name)).toBeVisible();
+  await expect(getText(page, RECEIPT.name)).toBeVisible();
 });

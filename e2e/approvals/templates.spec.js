@@ -1,11 +1,7 @@
 import {pickDate} from '../support/devices';
 import {expect, test} from '../support/fixtures';
-import {
-  clickRow,
-  createApprovalTeam,
-  getButton,
-  getVisibleText,
-} from './approvalTeam';
+import {getButton, getText} from '../support/locators';
+import {clickRow, createApprovalTeam} from './approvalTeam';
 
 test('an admin creates the Leave preset and an employee requests leave', async ({
   server,
@@ -20,7 +16,7 @@ test('an admin creates the Leave preset and an employee requests leave', async (
   await clickRow(adminPage, 'Leave', 'radio');
   await getButton(adminPage, 'Add an approver').click();
   await clickRow(adminPage, 'Lin Mei', 'radio');
-  await expect(getVisibleText(adminPage, 'Step 1')).toBeVisible();
+  await expect(getText(adminPage, 'Step 1')).toBeVisible();
   await getButton(adminPage, 'Save').click();
   await expect(getButton(adminPage, 'More actions for Leave')).toBeVisible();
 
@@ -35,11 +31,11 @@ test('an admin creates the Leave preset and an employee requests leave', async (
     await pickDate(page, date);
     await getButton(page, 'Done').click();
   }
-  await expect(getVisibleText(page, '2 working days')).toBeVisible();
+  await expect(getText(page, '2 working days')).toBeVisible();
   await page.getByLabel('Reason').fill('Moving house');
   await getButton(page, 'Submit').click();
 
-  await expect(getVisibleText(page, '12 Mar – 15 Mar · 4 days')).toBeVisible();
+  await expect(getText(page, '12 Mar – 15 Mar · 4 days')).toBeVisible();
 });
 
 test("an admin follows the warning and reassigns a deactivated approver's step", async ({

@@ -2,9 +2,8 @@ import {
   buildSteps,
   clickRow,
   createApprovalTeam,
-  getButton,
-  getVisibleText,
 } from '../approvals/approvalTeam';
+import {getButton, getText} from '../support/locators';
 import {disconnectNetwork, failApiPath, stallApiPath} from '../support/network';
 import {test} from './fixtures';
 
@@ -13,8 +12,7 @@ const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh 欧阳慕容';
 const LONG_TEXT =
   'Regional trade fair travel and accommodation 华东区年度行业展会差旅及住宿费用报销';
 
-const waitForText = (page, text) =>
-  getVisibleText(page, text).first().waitFor();
+const waitForText = (page, text) => getText(page, text).first().waitFor();
 
 test('lists and decisions', async ({server, openApp, captureScreen, t}) => {
   const account = await server.signIn('lin.mei@harbour.example');

@@ -1,9 +1,5 @@
-import {
-  buildSteps,
-  clickRow,
-  getButton,
-  getVisibleText,
-} from '../approvals/approvalTeam';
+import {buildSteps, clickRow} from '../approvals/approvalTeam';
+import {getButton, getText} from '../support/locators';
 import {test} from './fixtures';
 
 const selectTab = (page, name) => page.getByRole('tab', {name}).click();
@@ -16,14 +12,17 @@ test('list and editor', async ({server, openApp, captureScreen, t}) => {
     await captureScreen(page, `templates/${name}`);
     await getButton(page.getByRole('dialog'), t('common.close')).click();
   };
-  await getVisibleText(page, 'Leave').waitFor();
+  await getText(page, 'Leave').waitFor();
   await captureScreen(page, 'templates/list');
   await captureSheet(t('templates.newTemplate'), 'sheet-presets');
   for (const tab of ['allPending', 'blocked']) {
     await selectTab(page, t(`templates.tabs.${tab}`));
     await captureScreen(page, `templates/list-${tab}`);
   }
-  await selectTab(page, t('templates.tabs.templates'));
+  await clickRow(page, 'Gao Lei');
+  await getText(page, t('approvals.reassign.action')).waitFor();
+  await captureScreen(page, 'approvals/detail-deactivated-approver');
+  await page.goto('/admin/templates');
   await clickRow(page, 'Zhou Wen → Lin Mei');
   await captureScreen(page, 'templates/editor');
   await page.getByRole('switch').scrollIntoViewIfNeeded();
@@ -36,7 +35,7 @@ test('list and editor', async ({server, openApp, captureScreen, t}) => {
 test('new company', async ({server, openApp, captureScreen, t}) => {
   const account = await server.createCompany();
   const page = await openApp({account, path: '/admin/templates'});
-  await getVisibleText(page, t('templates.empty.title')).waitFor();
+  await getText(page, t('templates.empty.title')).waitFor();
   await captureScreen(page, 'templates/list-empty');
   await getButton(page, t('templates.empty.action')).click();
   await clickRow(page, t('templates.presets.general.name'), 'radio');

@@ -44,7 +44,7 @@ const RequestDetailScreen = ({route}) => {
   }
 
   const canComment = request.allowedActions.includes('comment');
-  const hasDecided = outcome === 'approve' || outcome === 'reject';
+  const hasDecided = outcome !== null && outcome.action !== 'withdraw';
   const buttons = (hasDecided || hasRequestButtons(request)) && (
     <RequestButtons
       request={request}
@@ -85,7 +85,7 @@ const RequestDetailScreen = ({route}) => {
       footer={footer}>
       <RequestNotices
         request={request}
-        hasConflict={outcome === 'conflict'}
+        hasConflict={outcome?.hasConflict}
         onReassign={step => sheet.openSheet('newApprover', step)}
       />
       <ScrollContent ref={scrollViewRef} onRefresh={query.refetch}>

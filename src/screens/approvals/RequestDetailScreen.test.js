@@ -24,6 +24,7 @@ const renderDetail = async overrides => {
     [DETAIL_ROUTE]: buildRequest(overrides),
     [ACTION_ROUTE]: buildErrorResponse(409, 'request_finished'),
     [READ_ROUTE]: null,
+    'GET /requests': buildPage([]),
     'GET /requests/request-1/comments': buildPage([]),
   };
   const calls = startFakeServer(routes);
@@ -108,9 +109,8 @@ test('disables Remind until the next reminder is allowed', async () => {
     nextReminderAt: '2099-01-05T02:20:00Z',
   });
 
-  expect(
-    screen.getByRole('button', {name: 'Remind after 10:20'}),
-  ).toBeDisabled();
+  expect(screen.getByRole('button', {name: 'Remind'})).toBeDisabled();
+  expect(screen.getByText('You can remind again at 10:20.')).toBeOnTheScreen();
 });
 
 test('marks a self-approval in the timeline', async () => {

@@ -1,10 +1,21 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Hash from 'lucide-react-native/icons/hash';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Type from 'lucide-react-native/icons/type';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import IconTile from '@components/primitives/IconTile';
 import {generateId} from '@utils/identifiers';
-import FieldSheet, {FIELD_TYPE_ICONS} from './FieldSheet';
+import FieldSheet from './FieldSheet';
 import OrderedListField, {upsertItem} from './OrderedListField';
 import {MAX_FIELD_COUNT} from './templateValues';
+
+const FIELD_TYPE_ICONS = {
+  text: Type,
+  number: Hash,
+  dateRange: CalendarRange,
+  attachment: Paperclip,
+};
 
 const buildNewField = () => ({
   key: generateId(),

@@ -1,27 +1,20 @@
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Hash from 'lucide-react-native/icons/hash';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import Type from 'lucide-react-native/icons/type';
 import {useTranslation} from 'react-i18next';
-import Chip from '@components/buttons/Chip';
-import ChipGroup from '@components/buttons/ChipGroup';
 import Card from '@components/cards/Card';
 import Field from '@components/inputs/Field';
+import SegmentedControl from '@components/inputs/SegmentedControl';
 import SwitchRow from '@components/inputs/SwitchRow';
 import TextField from '@components/inputs/TextField';
 import FormSheet from '@components/sheets/FormSheet';
+import {FIELD_TYPES} from '@screens/approvals/form/requestValues';
 import {FIELD_SCHEMA} from './templateValues';
-
-export const FIELD_TYPE_ICONS = {
-  text: Type,
-  number: Hash,
-  dateRange: CalendarRange,
-  attachment: Paperclip,
-};
 
 /** @param {{field: import('@api/generated/schema').TemplateField}} props */
 const FieldSheet = ({field, onChange, onClose}) => {
   const {t} = useTranslation();
+  const typeOptions = Object.keys(FIELD_TYPES).map(type => ({
+    value: type,
+    label: t(`templates.fieldTypes.${type}`),
+  }));
 
   const renderInputs = form => (
     <>
@@ -31,17 +24,11 @@ const FieldSheet = ({field, onChange, onClose}) => {
         {...form.bindField('label')}
       />
       <Field label={t('templates.field.type')}>
-        <ChipGroup>
-          {Object.entries(FIELD_TYPE_ICONS).map(([type, icon]) => (
-            <Chip
-              key={type}
-              icon={icon}
-              label={t(`templates.fieldTypes.${type}`)}
-              isSelected={type === form.values.type}
-              onPress={() => form.setValue('type', type)}
-            />
-          ))}
-        </ChipGroup>
+        <SegmentedControl
+          label={t('templates.field.type')}
+          options={typeOptions}
+          {...form.bindField('type')}
+        />
       </Field>
       <Card isPadded={false}>
         <SwitchRow

@@ -13,7 +13,7 @@ const STALE_STATUSES = [403, 409];
 
 /**
  * Sends `action` for the `step` that was current when the sheet opened.
- * `onFinish` receives `action`, or 'conflict' if the request had changed.
+ * `onFinish` receives `{action, hasConflict}`; after a conflict nothing is recorded.
  */
 const ActionSheet = ({requestId, action, step, onFinish, onClose}) => {
   const {t} = useTranslation();
@@ -42,7 +42,7 @@ const ActionSheet = ({requestId, action, step, onFinish, onClose}) => {
           forceRefetch: true,
         }),
       );
-      onFinish('conflict');
+      onFinish({action, hasConflict: true});
       return;
     }
     if (error) {
@@ -52,7 +52,7 @@ const ActionSheet = ({requestId, action, step, onFinish, onClose}) => {
       requestsApi.util.updateQueryData('getRequest', requestId, () => request),
     );
     showToast(t(`approvals.actions.${action}.success`));
-    onFinish(action);
+    onFinish({action, hasConflict: false});
   };
 
   return (

@@ -1,7 +1,9 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useRemindApproverMutation} from '@api/requestsApi';
 import Button from '@components/buttons/Button';
+import AppText from '@components/primitives/AppText';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {useIsOffline} from '@hooks/useIsOffline';
 import {useOnlineAction} from '@hooks/useOnlineAction';
@@ -25,20 +27,29 @@ const RemindButton = ({request, style}) => {
     );
 
   return (
-    <Button
-      icon={isRateLimited ? undefined : BellRing}
-      label={
-        isRateLimited
-          ? t('approvals.remind.availableAt', {
-              time: formatTime(nextReminderAt),
-            })
-          : t('approvals.remind.label')
-      }
-      isBusy={isLoading}
-      isDisabled={isOffline || isRateLimited || !currentApprover.active}
-      onPress={sendReminder}
-      style={style}
-    />
+    <>
+      <Button
+        icon={BellRing}
+        label={t('approvals.remind.label')}
+        isBusy={isLoading}
+        isDisabled={isOffline || isRateLimited || !currentApprover.active}
+        onPress={sendReminder}
+        style={style}
+      />
+      {isRateLimited && (
+        <AppText
+          variant="caption"
+          color="textMuted"
+          align="center"
+          style={styles.hint}>
+          {t('approvals.remind.availableAt', {
+            time: formatTime(nextReminderAt),
+          })}
+        </AppText>
+      )}
+    </>
   );
 };
 export default RemindButton;
+
+const styles = StyleSheet.create({hint: {width: '100%'}});

@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Field from '@components/inputs/Field';
 import SelectField from '@components/inputs/SelectField';
 import AppText from '@components/primitives/AppText';
@@ -9,6 +9,9 @@ import {useDateFormatter} from '@hooks/useDateFormatter';
 import {useSheet} from '@hooks/useSheet';
 import {useThemedStyles} from '@theme';
 import {useWorkdayLabel} from '../useWorkdayLabel';
+
+// In a narrower window, two dates on one line would be truncated.
+const MIN_ROW_WINDOW_WIDTH = 375;
 
 /** Sets one `bound`, and moves the other one if it is missing or out of order. */
 const setBound = (range, bound, date) => {
@@ -31,6 +34,8 @@ const DateRangeField = ({
   const {formatWeekdayDate} = useDateFormatter();
   const {sheetName: editedBound, openSheet, closeSheet} = useSheet();
   const workdayLabel = useWorkdayLabel(showsWorkdays ? value : null);
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_ROW_WINDOW_WIDTH;
 
   const renderBound = bound => (
     <SelectField
@@ -38,19 +43,29 @@ const DateRangeField = ({
       accessibleName={`${fieldProps.label}, ${t(`approvals.form.bounds.${bound}`)}`}
       placeholder={t(`approvals.form.bounds.${bound}`)}
       text={value && formatWeekdayDate(value[bound])}
+      leading={
+        isStacked &&
+        value && (
+          <AppText color="textMuted">
+            {t(`approvals.form.bounds.${bound}`)}
+          </AppText>
+        )
+      }
       isInvalid={Boolean(fieldProps.error)}
       onPress={() => openSheet(bound)}
-      style={styles.bound}
+      style={!isStacked && styles.bound}
     />
   );
 
   return (
     <Field hint={workdayLabel} {...fieldProps}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         {renderBound('start')}
-        <AppText aria-hidden color="textMuted">
-          –
-        </AppText>
+        {!isStacked && (
+          <AppText aria-hidden color="textMuted">
+            –
+          </AppText>
+        )}
         {renderBound('end')}
       </View>
       {editedBound && (
@@ -72,6 +87,7 @@ export default DateRangeField;
 
 const buildStyles = ({spacing}) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+    row: {flexDirection: 'row', alignItems: 'center', gap: 6},
+    column: {gap: spacing.sm},
     bound: {flex: 1},
   });

@@ -11,6 +11,7 @@ const NumberField = ({value, error, onChange, ...fieldProps}) => {
     <View>
       <TextField
         inputMode="decimal"
+        placeholder="0.00"
         value={value}
         error={error}
         onChange={onChange}

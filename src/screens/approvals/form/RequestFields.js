@@ -46,7 +46,13 @@ const RequestFields = ({template, values, errors = {}, onChange}) => {
         );
       default:
         return (
-          <TextField key={key} multiline labelDetail={labelDetail} {...props} />
+          <TextField
+            key={key}
+            multiline
+            placeholder={t('approvals.form.textPlaceholder')}
+            labelDetail={labelDetail}
+            {...props}
+          />
         );
     }
   });
