@@ -42,7 +42,7 @@ test('generates the key of a new field', async () => {
   const saveTemplate = renderEditor({fields: []});
   await pressButton('Add a field');
   await userEvent.paste(await screen.findByLabelText('Label'), '加班时长');
-  await pressButton('Number');
+  await userEvent.press(screen.getByRole('radio', {name: 'Number'}));
 
   await pressButton('Done');
 
