@@ -51,6 +51,7 @@ export const createTestServer = clock => {
     const {token, user} = await callApi('POST', '/auth/code/verify', {
       email,
       code: FIXED_CODE,
+      locale: 'en',
     });
     if (name) {
       await callApi('PATCH', '/me', {name}, token);
