@@ -15,7 +15,7 @@ export const useDownload = onDownloaded => {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const startDownload = async ({path, name, type}) => {
+  const startDownload = async ({path, name, type, firstByteTimeoutMs}) => {
     if (controllerRef.current) {
       return;
     }
@@ -24,7 +24,10 @@ export const useDownload = onDownloaded => {
     setProgress(0);
     try {
       const uri = await dispatch(
-        downloadFile({path, name}, {signal, onProgress: setProgress}),
+        downloadFile(
+          {path, name},
+          {signal, firstByteTimeoutMs, onProgress: setProgress},
+        ),
       );
       await onDownloaded({uri, name, type});
     } catch (error) {

@@ -1,3 +1,4 @@
+import {EXPORT_TIMEOUT_MS} from '@utils/transfers';
 import {useAdapters} from './useAdapters';
 import {useDownload} from './useDownload';
 
@@ -12,6 +13,6 @@ export const useShareDownload = () => {
   const {files} = useAdapters();
   const {startDownload, isDownloading} = useDownload(files.shareFile);
   const shareDownload = ({path, name, type = XLSX_CONTENT_TYPE}) =>
-    startDownload({path, name, type});
+    startDownload({path, name, type, firstByteTimeoutMs: EXPORT_TIMEOUT_MS});
   return {shareDownload, isDownloading};
 };

@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Button} from 'react-native';
 import {TEST_SERVER_URL} from '@testing/createTestStore';
 import {renderWithProviders} from '@testing/renderWithProviders';
+import {EXPORT_TIMEOUT_MS} from '@utils/transfers';
 import {useShareDownload} from './useShareDownload';
 
 const ExportButton = () => {
@@ -27,6 +28,7 @@ test('downloads with the token and opens the share sheet', async () => {
   expect(files.downloadFile.mock.lastCall[0]).toMatchObject({
     url: `${TEST_SERVER_URL}/export?month=2027-01`,
     headers: {Authorization: 'Bearer test-token'},
+    firstByteTimeoutMs: EXPORT_TIMEOUT_MS,
   });
   expect(files.shareFile.mock.calls).toMatchObject([[{name: '考勤.xlsx'}]]);
 });
