@@ -24,8 +24,6 @@ const PastedLineRow = ({number, title, error, onChange, onRemove}) => {
       </AppText>
       {isEditable ? (
         <TextField
-          multiline
-          submitBehavior="blurAndSubmit"
           aria-label={t('tasks.paste.line', {number})}
           value={title}
           error={error}
