@@ -26,7 +26,13 @@ const undoClippedViewScroll = ({target}) => {
   }
 };
 
+// NetInfo listens only to this event, which Chromium's headless shell omits.
+const emitConnectionChange = () =>
+  navigator.connection?.dispatchEvent(new Event('change'));
+
 const renderApp = () => {
+  window.addEventListener('online', emitConnectionChange);
+  window.addEventListener('offline', emitConnectionChange);
   document.addEventListener('scroll', undoClippedViewScroll, {capture: true});
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
