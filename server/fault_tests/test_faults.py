@@ -42,6 +42,7 @@ async def test_postgresql_crash_loses_no_write(installation, workload, token):
         await workload.wait_for_writes()
 
     assert health_response.status_code == 503
+    assert "database_unavailable" in workload.failures
     assert socket.close_code == CloseCode.TRY_AGAIN_LATER
     async with open_event_socket(installation, token) as new_socket:
         await assert_write_is_published(new_socket, workload)
