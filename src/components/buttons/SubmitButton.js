@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Notice from '@components/feedback/Notice';
 import OfflineNotice from '@components/feedback/OfflineNotice';
 import {useIsOffline} from '@hooks/useIsOffline';
+import {useVoiceOverAnnouncement} from '@hooks/useVoiceOverAnnouncement';
 import Button from './Button';
 
 /**
@@ -23,6 +24,7 @@ const SubmitButton = ({
   const hasFieldErrors = Object.keys(form.errors).length > 0;
   const errorMessage =
     hasErrorSummary && hasFieldErrors ? t('forms.checkFields') : form.formError;
+  useVoiceOverAnnouncement(form.formError);
   return (
     <>
       {isBlocked ? (
