@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo} from 'react';
+import {Fragment, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {selectUser} from '@redux/slices/sessionSlice';
 import {attendanceAdminScreens} from '@screens/admin/attendance/screens';
@@ -14,16 +14,24 @@ import {approvalScreens} from '@screens/approvals/screens';
 import {attendanceScreens} from '@screens/attendance/screens';
 import {selectEntryScreens} from '@screens/auth/screens';
 import {meScreens} from '@screens/me/screens';
+import {getRecordId} from '@screens/notifications/getDestination';
 import {notificationScreens} from '@screens/notifications/screens';
 import {projectScreens} from '@screens/projects/screens';
 import {taskScreens} from '@screens/tasks/screens';
 import {workbenchScreens} from '@screens/workbench/screens';
 import {useTheme} from '@theme';
-import {linking} from './linking';
+import {useLinkingOptions} from './linking';
 import {ROUTES} from './routeNames';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a rightward swipe anywhere goes back by default, which
+  // conflicts with the swipe of a task row. The edge swipe remains.
+  fullScreenGestureEnabled: false,
+};
 
 const COMPANY_SCREENS = [
   {name: ROUTES.tabs, component: TabNavigator},
@@ -56,13 +64,24 @@ const buildNavigationTheme = ({colorScheme, colors}) => {
   };
 };
 
+/**
+ * Remounts a screen whose route changes to another record. `getId` is no
+ * alternative: it reorders the native stack, which then stops taking touches.
+ */
+const renderScreenLayout = ({route, children}) => (
+  <Fragment key={getRecordId(route)}>{children}</Fragment>
+);
+
 const RootNavigator = () => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const screens = useSelector(selectScreens);
+  const linking = useLinkingOptions(screens[0].name === ROUTES.tabs);
   return (
     <NavigationContainer linking={linking} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}>
         {screens.map(screen => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}
