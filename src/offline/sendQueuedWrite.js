@@ -2,8 +2,9 @@ import {api} from '@api/api';
 import {isNetworkError, isSessionError} from '@api/apiErrors';
 import {commentsApi} from '@api/commentsApi';
 import {tasksApi} from '@api/tasksApi';
+import {selectIsOffline} from '@redux/slices/connectivitySlice';
 import {selectAccountKey} from './durableList';
-import {writeQueue} from './writeQueue';
+import {selectSentWrites, writeQueue} from './writeQueue';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 
@@ -14,7 +15,9 @@ const ENDPOINTS = {
 };
 
 const getChangesAfterError = (write, error) => {
-  if (isNetworkError(error) || isSessionError(error) || error.status === 429) {
+  // The end of a session aborts the calls in flight.
+  const hasSessionEnded = isSessionError(error) || error.name === 'AbortError';
+  if (hasSessionEnded || isNetworkError(error) || error.status === 429) {
     return {status: 'pending'};
   }
   const serverErrorCount = write.serverErrorCount + 1;
@@ -29,14 +32,18 @@ const listRunningCalls = dispatch => [
   ...dispatch(api.util.getRunningMutationsThunk()),
 ];
 
-/** Removes the writes that are sent, once the refetches after them have ended. */
+/**
+ * Removes the writes that are sent, once the refetches after them have ended.
+ * If the app is offline by then, they stay: the stored responses predate them.
+ */
 export const removeSentWrites = () => async (dispatch, getState) => {
   const accountKey = selectAccountKey(getState());
-  const sentWrites = writeQueue
-    .selectEntries(getState())
-    .filter(write => write.status === 'sent');
+  const sentWrites = selectSentWrites(getState());
   while (listRunningCalls(dispatch).length > 0) {
     await Promise.all(listRunningCalls(dispatch));
+  }
+  if (selectIsOffline(getState())) {
+    return;
   }
   await dispatch(
     writeQueue.updateEntries(

@@ -23,6 +23,9 @@ export const writeQueue = createDurableList('writeQueue');
 /** @type {(state: object) => QueuedWrite[]} */
 export const selectQueuedWrites = writeQueue.selectEntries;
 
+export const selectSentWrites = state =>
+  selectQueuedWrites(state).filter(write => write.status === 'sent');
+
 const UNTRIED_STATE = {status: 'pending', error: null, serverErrorCount: 0};
 
 /** The thunk resolves once the write is stored on the device. */

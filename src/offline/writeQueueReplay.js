@@ -1,6 +1,6 @@
 import {selectIsOffline} from '@redux/slices/connectivitySlice';
 import {removeSentWrites, sendQueuedWrite} from './sendQueuedWrite';
-import {selectNextWrite, writeQueue} from './writeQueue';
+import {selectNextWrite, selectSentWrites, writeQueue} from './writeQueue';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30000;
@@ -12,6 +12,7 @@ const MAX_RETRY_DELAY_MS = 30000;
 export const startWriteQueueReplay = store => {
   let isStopped = false;
   let isBusy = false;
+  let isRemoving = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer;
 
@@ -38,13 +39,29 @@ export const startWriteQueueReplay = store => {
     }
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     resumeReplay();
-    store.dispatch(removeSentWrites());
   };
 
-  const unsubscribe = store.subscribe(sendNextWrite);
-  store
-    .dispatch(writeQueue.loadEntries())
-    .then(() => store.dispatch(removeSentWrites()));
+  const startRemoval = async () => {
+    const state = store.getState();
+    const canRemove = !isRemoving && !isStopped && !selectIsOffline(state);
+    if (!canRemove || selectSentWrites(state).length === 0) {
+      return;
+    }
+    isRemoving = true;
+    try {
+      await store.dispatch(removeSentWrites());
+    } finally {
+      isRemoving = false;
+    }
+    // Further writes may have been sent in the meantime.
+    startRemoval();
+  };
+
+  const unsubscribe = store.subscribe(() => {
+    sendNextWrite();
+    startRemoval();
+  });
+  store.dispatch(writeQueue.loadEntries());
 
   return () => {
     isStopped = true;

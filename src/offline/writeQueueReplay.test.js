@@ -1,8 +1,10 @@
+import {api} from '@api/api';
+import {tasksApi} from '@api/tasksApi';
 import {
   connectionChanged,
   reachabilityChanged,
 } from '@redux/slices/connectivitySlice';
-import {sessionStarted} from '@redux/slices/sessionSlice';
+import {sessionEnded, sessionStarted} from '@redux/slices/sessionSlice';
 import {buildUser, createTestStore} from '@testing/createTestStore';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
 import {
@@ -122,6 +124,46 @@ test('after a 401 the write is sent when the same user signs in again', async ()
   expect(calls.map(call => call.headers.authorization)).toEqual([
     'Bearer new-token',
   ]);
+});
+
+test('a write that is in flight at sign-out stays pending', async () => {
+  const store = await createStoreWithWrite();
+  startFakeServer({
+    'PATCH /tasks/a': () => {
+      store.dispatch(sessionEnded());
+      store.dispatch(api.util.resetApiState());
+      return buildErrorResponse(401, 'invalid_session');
+    },
+  });
+  await runReplay(store);
+  stopReplay();
+
+  store.dispatch(sessionStarted({token: 'new-token', user: buildUser()}));
+
+  expect(listWriteStatuses(store)).toEqual(['pending']);
+});
+
+describe('when the connection drops between a write and its refetch', () => {
+  let store;
+
+  beforeEach(async () => {
+    store = await createStoreWithWrite();
+    startFakeServer({'GET /tasks/a': {id: 'a', status: 'todo'}});
+    await store.dispatch(tasksApi.endpoints.getTask.initiate('a'));
+    startFakeServer({'PATCH /tasks/a': {}});
+    await runReplay(store);
+  });
+
+  test('the sent write stays, so that screens do not show the old value', () => {
+    expect(listWriteStatuses(store)).toEqual(['sent']);
+  });
+
+  test('the sent write is removed after reconnecting', async () => {
+    store.dispatch(reachabilityChanged(true));
+    await advanceReplay();
+
+    expect(listWrites(store)).toEqual([]);
+  });
 });
 
 test('a rejected write holds back its own record only', async () => {
