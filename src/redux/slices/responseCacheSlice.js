@@ -1,5 +1,5 @@
-import {createSlice} from '@reduxjs/toolkit';
-import {sessionEnded} from './sessionSlice';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {sessionEnded, sessionStarted} from './sessionSlice';
 
 // Android reads about 2 MB an entry, and a character takes up to 3 bytes.
 export const MAX_CACHE_LENGTH = 600000;
@@ -40,7 +40,11 @@ export const responseCacheSlice = createSlice({
     responseCacheCleared: () => initialState,
   },
   extraReducers: builder => {
-    builder.addCase(sessionEnded, () => initialState);
+    // The app can be terminated before it has stored the cleared cache.
+    builder.addMatcher(
+      isAnyOf(sessionEnded, sessionStarted),
+      () => initialState,
+    );
   },
   selectors: {
     selectCachedResponse: (state, key) => state.entries[key]?.data,

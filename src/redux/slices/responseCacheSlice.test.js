@@ -1,10 +1,10 @@
-import {createTestStore} from '@testing/createTestStore';
+import {buildUser, createTestStore} from '@testing/createTestStore';
 import {
   MAX_CACHE_LENGTH,
   responseCached,
   selectCachedResponse,
 } from './responseCacheSlice';
-import {sessionEnded} from './sessionSlice';
+import {sessionEnded, sessionStarted} from './sessionSlice';
 
 const QUARTER_OF_CACHE = 'x'.repeat(MAX_CACHE_LENGTH / 4);
 
@@ -43,6 +43,15 @@ test('the end of a session clears the cache', () => {
   store.dispatch(responseCached({key: 'tasks', data: []}));
 
   store.dispatch(sessionEnded());
+
+  expect(isCached(store, 'tasks')).toBe(false);
+});
+
+test('a new session does not inherit stored responses', () => {
+  const store = createTestStore({user: null});
+  store.dispatch(responseCached({key: 'tasks', data: []}));
+
+  store.dispatch(sessionStarted({token: 'new-token', user: buildUser()}));
 
   expect(isCached(store, 'tasks')).toBe(false);
 });
