@@ -10,6 +10,7 @@ from tongban.activity.routes import router as activity_router
 from tongban.app_context import Adapters, AppContext
 from tongban.approvals.routes import router as approvals_router
 from tongban.attendance.routes import router as attendance_router
+from tongban.cache_control import CacheControlMiddleware
 from tongban.comments.routes import router as comments_router
 from tongban.companies.routes import router as companies_router
 from tongban.database import create_database_engine, create_session_factory
@@ -73,6 +74,7 @@ def build_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    app.add_middleware(CacheControlMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     for router in ROUTERS:
         app.include_router(router)
