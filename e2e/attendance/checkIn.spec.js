@@ -88,6 +88,7 @@ test.describe('in airplane mode', () => {
     page = await openApp({account: employee});
     await expect(getButton(page, 'Check in')).toBeVisible();
     await disconnectNetwork(page);
+    await expect(getText(page, 'Offline')).toBeVisible();
     await takeFirstPhoto(page, t);
     await expect(getText(page, '50 m from the office')).toBeVisible();
     await getButton(page, 'Check in').click();

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.attendance.sample_data import MONDAY, OUTSIDE_FIELDS, TUESDAY, build_position
-from tests.media.uploads import upload_file, upload_photo
+from tests.media.uploads import encode_image, upload_file, upload_photo
 
 
 async def test_check_in_at_0910_from_50_m_is_late(attendee):
@@ -134,6 +134,16 @@ async def test_photo_that_is_not_an_image_gets_422_and_stores_nothing(attendee):
 @pytest.mark.parametrize(("width", "expected_status_code"), [(1280, 201), (1281, 422)])
 async def test_photo_is_limited_to_1280_px(attendee, width, expected_status_code):
     photo_key = await upload_photo(attendee.http_client, width=width, height=10)
+
+    response = await attendee.check_in(f"{MONDAY} 08:55", photoKey=photo_key)
+
+    assert response.status_code == expected_status_code
+
+
+@pytest.mark.parametrize(("size", "expected_status_code"), [(512_000, 201), (512_001, 422)])
+async def test_photo_is_limited_to_512000_bytes(attendee, size, expected_status_code):
+    content = encode_image().ljust(size, b"\0")
+    photo_key = await upload_file(attendee.http_client, "photo.jpg", content, "image/jpeg")
 
     response = await attendee.check_in(f"{MONDAY} 08:55", photoKey=photo_key)
 

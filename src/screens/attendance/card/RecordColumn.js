@@ -12,7 +12,8 @@ const EMPTY_TIME = '--:--';
 
 const StatusMark = ({status, isDayOff}) => {
   const {t} = useTranslation();
-  if (status !== 'normal' && !isDayOff) {
+  // Late and early do not count on a day off.
+  if (status === 'outside' || (status !== 'normal' && !isDayOff)) {
     return <Badge {...buildStatusBadge(status)} />;
   }
   return (
