@@ -1,7 +1,10 @@
 import {api} from '@api/api';
 import {isNetworkError, isSessionError} from '@api/apiErrors';
 import {uploadMedia} from '@api/fileTransfers';
-import {selectIsConnected} from '@redux/slices/connectivitySlice';
+import {
+  selectIsConnected,
+  selectIsOffline,
+} from '@redux/slices/connectivitySlice';
 import {selectAccountKey} from '../durableList';
 import {pendingUploads, removePendingUpload} from './pendingUploads';
 import {progressEvents} from './uploadProgress';
@@ -59,6 +62,9 @@ export const sendPendingUpload =
     }
 
     // The entry stays on screen until the refetched data includes its record.
+    // If the refetch fails, the entry is submitted again after reconnecting.
     await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-    await dispatch(removePendingUpload(upload, accountKey));
+    if (!selectIsOffline(getState())) {
+      await dispatch(removePendingUpload(upload, accountKey));
+    }
   };

@@ -104,6 +104,19 @@ test('submits the key, then deletes the entry and its file', async () => {
   expect(files.deleteFile).toHaveBeenCalledWith('persisted://photo.jpg');
 });
 
+test('keeps a submitted entry until its record can be refetched', async () => {
+  submit.mockImplementationOnce(async () => {
+    store.dispatch(connectionChanged(false));
+  });
+  await addUpload();
+  expect(getUploads()).toHaveLength(1);
+
+  await setConnection(true);
+  await advanceTime(ONE_HOUR_MS);
+
+  expect(getUploads()).toEqual([]);
+});
+
 test('retries after 2, 4, 8 and 16 seconds', async () => {
   const startTime = Date.now();
   const attemptSeconds = [];
