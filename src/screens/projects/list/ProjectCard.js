@@ -37,6 +37,8 @@ const ProjectCard = ({project}) => {
         <AppText variant="heading">{`${project.progressPercent}%`}</AppText>
       </View>
       <ProgressBar
+        // A recycled card must not animate from another project's progress.
+        key={project.id}
         percent={project.progressPercent}
         label={t('projects.progress')}
         color={getProjectColor(project)}
