@@ -16,7 +16,8 @@ const SwitchRow = ({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={accessibleName ?? rowProps.title}
+          // Switch does not convert `aria-label` to its native prop.
+          accessibilityLabel={accessibleName ?? rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -6,12 +6,15 @@ const AppText = ({
   variant = 'body',
   color = 'text',
   align,
+  'aria-live': liveRegion,
   style,
   ...props
 }) => {
   const {colors, typography} = useTheme();
   return (
     <Text
+      // Text does not convert `aria-live` to its native prop.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={2}
       style={[
         typography[variant],
