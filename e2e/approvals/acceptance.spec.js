@@ -7,7 +7,7 @@ const approveRequest = async page => {
   await getButton(page, 'Approve request').click();
 };
 
-test('acceptance 7: a request passes two approvers and is approved', async ({
+test('acceptance check 7: a request passes two approvers and is approved', async ({
   server,
   openApp,
 }) => {
@@ -48,7 +48,7 @@ test('acceptance 7: a request passes two approvers and is approved', async ({
   await expect(submittedRow).toContainText('Approved');
 });
 
-test("acceptance 8: the submitter's read list shows a CC user's first view", async ({
+test("acceptance check 8: the submitter's read list shows a CC user's first view", async ({
   server,
   openApp,
 }) => {
@@ -69,7 +69,7 @@ test("acceptance 8: the submitter's read list shows a CC user's first view", asy
   await expect(submitterPage.getByText('1 of 3 read')).toBeVisible();
 });
 
-test('acceptance 9: a rejection removes the Approve and Withdraw buttons', async ({
+test('acceptance check 9: a rejection removes the Approve and Withdraw buttons', async ({
   server,
   openApp,
 }) => {

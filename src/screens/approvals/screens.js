@@ -6,9 +6,5 @@ import TemplatePickerScreen from './TemplatePickerScreen';
 export const approvalScreens = [
   {name: ROUTES.templatePicker, component: TemplatePickerScreen},
   {name: ROUTES.newRequest, component: NewRequestScreen},
-  {
-    name: ROUTES.requestDetail,
-    component: RequestDetailScreen,
-    getId: ({params}) => params.requestId,
-  },
+  {name: ROUTES.requestDetail, component: RequestDetailScreen},
 ];
