@@ -24,6 +24,7 @@ test('acceptance check 1: a new admin creates "Test Co" and sees an empty Workbe
 
   await expect(page.getByText('Nothing due today')).toBeVisible();
   await expect(page.getByText('No active projects')).toBeVisible();
+  await expect(page.getByRole('button', {name: '0 To approve'})).toBeVisible();
   const admin = await server.signIn(email);
   expect(await admin.callApi('GET', '/me')).toMatchObject({
     name: 'Qian Yu',
