@@ -119,3 +119,17 @@ test('"Start over" deletes a restored draft', async () => {
   expect(screen.getByLabelText('Purpose')).toHaveDisplayValue('');
   await waitFor(() => expect(getDrafts()).toEqual([]));
 });
+
+test('resubmits an unchanged restored draft with the same id', async () => {
+  const getSentId = calls =>
+    calls.find(({route}) => route === 'POST /requests').body.id;
+  const {store, calls: firstCalls} = await renderForm();
+  await submitAmount('42');
+  screen.unmount();
+  const {calls: secondCalls} = await renderForm({store});
+
+  await userEvent.press(getSubmitButton());
+
+  expect(getSentId(secondCalls)).toEqual(expect.any(String));
+  expect(getSentId(secondCalls)).toBe(getSentId(firstCalls));
+});

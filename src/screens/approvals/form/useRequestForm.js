@@ -1,8 +1,9 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDispatch, useStore} from 'react-redux';
 import {useSubmitRequestMutation} from '@api/requestsApi';
 import {useForm} from '@hooks/useForm';
 import {drafts, saveDraft, selectDraftValues} from '@offline/drafts';
+import {generateId} from '@utils/identifiers';
 import {
   buildInputValues,
   buildRequestSchema,
@@ -30,13 +31,15 @@ export const useRequestForm = ({template, sourceRequest, onSuccess}) => {
     selectDraftValues(store.getState(), draftId),
   );
   const [initialValues] = useState(() => buildFormValues(restoredDraft));
+  // Stored with the draft, so that a retry after a restart creates no duplicate.
+  const requestIdRef = useRef(null);
 
   const form = useForm({
     initialValues,
     schema: buildRequestSchema(fields),
-    onSubmit: async ({values}, {recordId}) => {
+    onSubmit: async ({values}) => {
       const request = await submitRequest({
-        id: recordId,
+        id: requestIdRef.current,
         templateId: template.id,
         values: serializeValues(fields, values),
       }).unwrap();
@@ -47,12 +50,14 @@ export const useRequestForm = ({template, sourceRequest, onSuccess}) => {
   });
 
   const storeDraft = useEffectEvent(values => {
+    const requestId = (!form.dirty && restoredDraft?.requestId) || generateId();
+    requestIdRef.current = requestId;
     const hasInput =
       (form.dirty || restoredDraft) &&
       !Object.values(values).every(isEmptyValue);
     dispatch(
       hasInput
-        ? saveDraft(draftId, {fields, values})
+        ? saveDraft(draftId, {fields, values, requestId})
         : drafts.removeEntry(draftId),
     );
   });
