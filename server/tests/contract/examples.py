@@ -77,7 +77,7 @@ BODIES = {
         },
     },
     "POST /requests/{request_id}/actions": {"action": "$action", "step": 1},
-    "POST /requests/{request_id}/reassign": {"step": 1, "approverId": "$colleague"},
+    "POST /requests/{request_id}/reassign": {"step": 1, "approverId": "$caller"},
     "POST /requests/{parent_id}/comments": {"text": "The receipt follows."},
     "POST /attendance": {"kind": "out", "accuracyM": 10, "photoKey": "$own_key", **OFFICE},
     "PUT /attendance/rule": RULE_BODY,

@@ -34,7 +34,7 @@ class Scenario:
     def get_ids(self, user_name):
         """Return the values of the examples' placeholders for a request of `user_name`."""
         own_key = self.unattached_keys.get(user_name, uuid4().hex)
-        return {"action": "approve", "own_key": own_key, **self.ids}
+        return {"action": "approve", "caller": self.ids[user_name], "own_key": own_key, **self.ids}
 
     async def send_example(self, user_name, operation_label, **body_overrides):
         client, ids = self.clients[user_name], self.get_ids(user_name)
