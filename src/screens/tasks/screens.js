@@ -4,11 +4,7 @@ import TaskDetailScreen from './detail/TaskDetailScreen';
 import TaskEditorScreen from './editor/TaskEditorScreen';
 
 export const taskScreens = [
-  {
-    name: ROUTES.taskDetail,
-    component: TaskDetailScreen,
-    getId: ({params}) => params.taskId,
-  },
+  {name: ROUTES.taskDetail, component: TaskDetailScreen},
   {name: ROUTES.taskEditor, component: TaskEditorScreen},
   {name: ROUTES.taskActivity, component: TaskActivityScreen},
 ];
