@@ -1,6 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAndroidBack} from '@hooks/useAndroidBack';
 import {useToast} from '@hooks/useToast';
 import {canEditTask} from '@utils/tasks';
 
@@ -54,6 +55,7 @@ export const useTaskSelection = listedTasks => {
     clearSelection();
   }
   usePreventRemove(isActive, clearSelection);
+  useAndroidBack(isActive, clearSelection);
 
   return {
     isActive,
