@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
-import {createAccountSteps} from './accountSteps';
+import {createAccountSteps} from './helpers';
 
 test('acceptance check 12: switching to English relabels all tabs without a restart', async ({
   server,
@@ -28,11 +28,11 @@ test('a changed name appears on Me', async ({server, openApp, t}) => {
   const page = await openApp({account, path: '/me'});
   const steps = createAccountSteps(page, t);
 
-  await steps.pressRow('Test Co');
-  await steps.pressRow('Name');
+  await steps.clickRow('Test Co');
+  await steps.clickRow('Name');
   await steps.getField('profile.yourName').fill(' 林梅 ');
-  await steps.pressButton('common.save');
-  await steps.pressButton('common.back');
+  await steps.clickButton('common.save');
+  await steps.clickButton('common.back');
 
   await expect(page.getByRole('button', {name: 'Test Co'})).toContainText(
     '林梅',
@@ -51,15 +51,15 @@ test('a password change needs the current one and signs out the other device', a
   });
   const page = await openApp({account, path: '/me'});
   const steps = createAccountSteps(page, t);
-  await steps.pressRow('Test Co');
-  await steps.pressRow('Password');
+  await steps.clickRow('Test Co');
+  await steps.clickRow('Password');
 
   await steps.getField('password.current').fill('wrong password');
   await steps.getField('password.new').fill('new password');
-  await steps.pressButton('password.save');
+  await steps.clickButton('password.save');
   await expect(page.getByText(t('errors.incorrect_password'))).toBeVisible();
   await steps.getField('password.current').fill('old password');
-  await steps.pressButton('password.save');
+  await steps.clickButton('password.save');
 
   await expect(page.getByRole('heading', {name: 'Profile'})).toBeVisible();
   await expect(otherPage.getByText(t('errors.session_expired'))).toBeVisible();
@@ -74,9 +74,9 @@ test('signing out opens Sign in and revokes the token', async ({
   const page = await openApp({account, path: '/me'});
   const steps = createAccountSteps(page, t);
 
-  await steps.pressButton('signOut.action');
+  await steps.clickButton('signOut.action');
   await expect(page.getByText('Sign out?')).toBeVisible();
-  await steps.pressButton('signOut.action');
+  await steps.clickButton('signOut.action');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect(() =>

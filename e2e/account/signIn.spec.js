@@ -3,7 +3,7 @@ import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
 import {restartApp} from '../support/network';
 import {generateEmail} from '../support/testServer';
-import {createAccountSteps} from './accountSteps';
+import {createAccountSteps} from './helpers';
 
 const getWorkbenchTab = page => page.getByRole('tab', {name: 'Workbench'});
 
@@ -20,7 +20,7 @@ test('acceptance check 1: a new admin creates "Test Co" and sees an empty Workbe
   await steps.enterCode();
   await steps.getField('createCompany.name').fill('Test Co');
   await steps.getField('profile.yourName').fill('Qian Yu');
-  await steps.pressButton('createCompany.submit');
+  await steps.clickButton('createCompany.submit');
 
   await expect(page.getByText('Nothing due today')).toBeVisible();
   await expect(page.getByText('No active projects')).toBeVisible();
@@ -51,7 +51,7 @@ test('a waiting user moves on when invited, and completes the profile', async ({
   });
   await steps.getField('profile.yourName').fill('Song Jia');
   await steps.getField('password.label').fill('first password');
-  await steps.pressButton('signIn.continue');
+  await steps.clickButton('signIn.continue');
 
   await expect(getWorkbenchTab(page)).toBeVisible();
   const {user} = await server.callApi('POST', '/auth/password', {
@@ -73,13 +73,13 @@ test('a forgotten password is replaced after a code sign-in', async ({
   await steps.submitPassword(email, 'wrong password');
   await expect(page.getByText(t('errors.invalid_credentials'))).toBeVisible();
 
-  await steps.pressButton('forgotPassword.link');
-  await steps.pressButton('signIn.sendCode');
+  await steps.clickButton('forgotPassword.link');
+  await steps.clickButton('signIn.sendCode');
   await steps.enterCode('000000');
   await expect(page.getByText(t('errors.invalid_code'))).toBeVisible();
   await steps.enterCode();
   await steps.getField('password.new').fill('new password');
-  await steps.pressButton('password.save');
+  await steps.clickButton('password.save');
 
   await expect(getWorkbenchTab(page)).toBeVisible();
   await expect(
@@ -93,9 +93,9 @@ test('a session on a changed server address survives a restart', async ({
 }) => {
   const page = await openApp();
   const steps = createAccountSteps(page, t);
-  await steps.pressRow('Change the server address');
+  await steps.clickRow('Change the server address');
   await steps.getField('serverAddress.label').fill(` LOCALHOST:${API_PORT}/ `);
-  await steps.pressButton('serverAddress.connect');
+  await steps.clickButton('serverAddress.connect');
   await expect(page.getByText('Connected to')).toBeVisible();
   await steps.submitPassword('newcomer@harbour.example', 'tongban-demo');
   await expect(getButton(page, 'Sign in')).toBeHidden();

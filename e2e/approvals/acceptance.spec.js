@@ -1,11 +1,6 @@
 import {expect, test} from '../support/fixtures';
 import {getButton, getText} from '../support/locators';
-import {clickRow, createApprovalTeam} from './approvalTeam';
-
-const approveRequest = async page => {
-  await getButton(page, 'Approve').click();
-  await getButton(page, 'Approve request').click();
-};
+import {approveRequest, clickRow, createApprovalTeam} from './helpers';
 
 test('acceptance check 7: a request passes two approvers and is approved', async ({
   server,

@@ -2,7 +2,7 @@ import {pickFiles} from '../support/devices';
 import {expect, test} from '../support/fixtures';
 import {getButton, getText} from '../support/locators';
 import {disconnectNetwork, reconnectNetwork} from '../support/network';
-import {clickRow, createApprovalTeam} from './approvalTeam';
+import {approveRequest, clickRow, createApprovalTeam} from './helpers';
 
 const RECEIPT = {
   name: '报销单 1月.pdf',
@@ -24,8 +24,7 @@ test('an approver goes from a decision to the next request', async ({
   const path = await team.submitRequest();
   await team.submitRequest({purpose: 'Trade fair'});
   const page = await openApp({account: team.firstApprover, path});
-  await getButton(page, 'Approve').click();
-  await getButton(page, 'Approve request').click();
+  await approveRequest(page);
 
   await getButton(page, 'Next request').click();
 

@@ -1,7 +1,7 @@
 import {pickDate} from '../support/devices';
 import {expect, test} from '../support/fixtures';
 import {getButton, getText} from '../support/locators';
-import {clickRow, createApprovalTeam} from './approvalTeam';
+import {clickRow, createApprovalTeam} from './helpers';
 
 test('an admin creates the Leave preset and an employee requests leave', async ({
   server,

@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {configureDevice, pickTime, receiveFile} from '../support/devices';
 import {expect, test} from '../support/fixtures';
-import {getButton, getText} from '../support/locators';
-import {createAttendanceTeam, RULE, takeFirstPhoto} from './support';
+import {getButton, getHeading, getText} from '../support/locators';
+import {createAttendanceTeam, RULE, takeFirstPhoto} from './helpers';
 
 test('a new company’s card leads its admin to set the rule', async ({
   server,
@@ -68,9 +68,7 @@ test('an admin follows an outside check-in from the day to the person’s calend
   await expect(getButton(page, 'Check-in photo')).toBeVisible();
   await getButton(page, 'Open calendar').click();
 
-  await expect(
-    page.getByRole('heading', {name: 'He Tao', exact: true}),
-  ).toBeVisible();
+  await expect(getHeading(page, 'He Tao')).toBeVisible();
   await expect(getButton(page, 'Monday, 8 March, Outside')).toBeVisible();
 });
 

@@ -13,7 +13,7 @@ import {
   MONDAY,
   setLocalTime,
   takeFirstPhoto,
-} from './support';
+} from './helpers';
 
 let employee;
 

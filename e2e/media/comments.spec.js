@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {getButton} from '../support/locators';
+import {getButton, getSheet} from '../support/locators';
 import {createAssignedTask, sendComment} from './helpers';
 
 test('a comment with a mention reaches the colleague live and notifies them', async ({
@@ -13,10 +13,7 @@ test('a comment with a mention reaches the colleague live and notifies them', as
   const input = page.getByRole('textbox', {name: 'Write a comment'});
 
   await input.pressSequentially('@');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Zhou Wen'})
-    .click();
+  await getSheet(page).getByRole('button', {name: 'Zhou Wen'}).click();
   await expect(input).toHaveValue('@Zhou Wen ');
   await page.keyboard.type('which quote?');
   await getButton(page, 'Send comment').click();

@@ -1,10 +1,10 @@
 import {getDisplayedMessages, pressMessage} from '../support/devices';
 import {expect, test} from '../support/fixtures';
-import {getButton, getHeading} from '../support/locators';
+import {getButton, getHeading, getText} from '../support/locators';
 
 const TASK_TITLE = 'Order meeting room chairs';
 
-const createTeam = async server => {
+const createNotificationTeam = async server => {
   const admin = await server.createCompany();
   const colleague = await server.createColleague(admin, {name: 'Chen Jie'});
   const assignTask = (fields = {}) =>
@@ -45,7 +45,7 @@ test('a second client shows a new task and the new progress without a refresh', 
   server,
   openApp,
 }) => {
-  const {admin, colleague, assignTask} = await createTeam(server);
+  const {admin, colleague, assignTask} = await createNotificationTeam(server);
   const project = await admin.callApi('POST', '/projects', {
     name: 'Office fit-out',
     memberIds: [colleague.id],
@@ -62,10 +62,8 @@ test('a second client shows a new task and the new progress without a refresh', 
   await assignTask({projectId: project.id});
   await admin.callApi('PATCH', `/tasks/${firstTask.id}`, {status: 'done'});
 
-  await expect(
-    page.getByText(TASK_TITLE).filter({visible: true}),
-  ).toBeVisible();
-  await expect(page.getByText('50%').filter({visible: true})).toBeVisible();
+  await expect(getText(page, TASK_TITLE)).toBeVisible();
+  await expect(getText(page, '50%')).toBeVisible();
   await expect
     .poll(() => frames.flatMap(frame => frame.tags))
     .toContain(`Project:${project.id}`);
@@ -75,7 +73,7 @@ test('pressing an alert opens its task from a cold start', async ({
   server,
   openApp,
 }) => {
-  const {colleague, assignTask} = await createTeam(server);
+  const {colleague, assignTask} = await createNotificationTeam(server);
   const {page} = await openConnectedApp(openApp, {account: colleague});
   await assignTask();
   const message = await waitForMessage(page);
@@ -93,7 +91,7 @@ test('opening a task marks its notification as read', async ({
   server,
   openApp,
 }) => {
-  const {colleague, assignTask} = await createTeam(server);
+  const {colleague, assignTask} = await createNotificationTeam(server);
   const task = await assignTask();
 
   await openApp({account: colleague, path: `/tasks/${task.id}`});
@@ -104,7 +102,7 @@ test('opening a task marks its notification as read', async ({
 });
 
 test('marking all as read clears the badge', async ({server, openApp}) => {
-  const {colleague, assignTask} = await createTeam(server);
+  const {colleague, assignTask} = await createNotificationTeam(server);
   await assignTask();
   await assignTask({title: 'Measure the rooms'});
   const page = await openApp({account: colleague});
@@ -122,7 +120,7 @@ test('the notification of a deleted task opens "No longer available"', async ({
   server,
   openApp,
 }) => {
-  const {admin, colleague, assignTask} = await createTeam(server);
+  const {admin, colleague, assignTask} = await createNotificationTeam(server);
   const task = await assignTask();
   await admin.callApi('DELETE', `/tasks/${task.id}`);
   const page = await openApp({account: colleague, path: '/notifications'});
@@ -137,7 +135,7 @@ test('deactivation ends an open session and clears its alerts', async ({
   openApp,
   t,
 }) => {
-  const {admin, colleague, assignTask} = await createTeam(server);
+  const {admin, colleague, assignTask} = await createNotificationTeam(server);
   const {page} = await openConnectedApp(openApp, {account: colleague});
   await assignTask();
   await waitForMessage(page);

@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {pickDate, receiveFile} from '../support/devices';
 import {expect, test} from '../support/fixtures';
 import {getButton, getText} from '../support/locators';
-import {chooseMenuItem, createProjectTeam} from './projectSetup';
+import {chooseMenuItem, createProjectTeam} from './helpers';
 
 test('acceptance check 11: one done task of four shows 25%', async ({
   server,

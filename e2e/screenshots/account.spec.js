@@ -1,4 +1,4 @@
-import {createAccountSteps} from '../account/accountSteps';
+import {createAccountSteps} from '../account/helpers';
 import {PREVIEW_URL} from '../support/environment';
 import {disconnectNetwork} from '../support/network';
 import {generateEmail} from '../support/testServer';
@@ -36,7 +36,7 @@ test('sign in', async ({openFlow, t}) => {
   await flow.page.getByRole('radio', {name: t('signIn.methods.code')}).click();
   await flow.captureState('sign-in-code', 'signIn.codeHint');
   await disconnectNetwork(flow.page);
-  await flow.pressButton('signIn.sendCode');
+  await flow.clickButton('signIn.sendCode');
   await flow.captureState('sign-in-offline', 'errors.network_unavailable');
 });
 
@@ -45,10 +45,10 @@ test('server address', async ({openFlow}) => {
     beforeLoad: presetStorage('persist:settings', {serverUrl: '""'}),
   });
   await flow.captureState('server-missing', 'serverAddress.setupTitle');
-  await flow.pressButton('serverAddress.enter');
+  await flow.clickButton('serverAddress.enter');
   await flow.captureState('server-sheet', 'serverAddress.hint');
   await flow.getField('serverAddress.label').fill(PREVIEW_URL);
-  await flow.pressButton('serverAddress.connect');
+  await flow.clickButton('serverAddress.connect');
   await flow.captureState('server-rejected', 'errors.server_not_tongban');
 });
 
@@ -59,9 +59,9 @@ test('forgot password', async ({server, openFlow}) => {
     beforeLoad: () => account.callApi('POST', '/auth/sign-out'),
   });
   await flow.captureState('session-expired', 'errors.session_expired');
-  await flow.pressButton('forgotPassword.link');
+  await flow.clickButton('forgotPassword.link');
   await flow.captureState('forgot-password', 'forgotPassword.message');
-  await flow.pressButton('signIn.sendCode');
+  await flow.clickButton('signIn.sendCode');
   await flow.enterCode('048');
   await flow.captureState('code', 'verifyCode.hint');
   await flow.enterCode('213');
@@ -86,9 +86,9 @@ test('create a company', async ({server, openFlow, t}) => {
   const account = await server.signIn(await server.createAdmin());
   const flow = await openFlow({account});
   await flow.captureState('create-company', 'createCompany.message');
-  await flow.pressButton('createCompany.submit');
+  await flow.clickButton('createCompany.submit');
   await flow.captureState('create-company-invalid', 'profile.nameRequired');
-  await flow.pressRow(t('timezones.label'));
+  await flow.clickRow(t('timezones.label'));
   await flow.captureState('timezones', 'timezones.cities.Asia/Hong_Kong');
 });
 
@@ -97,18 +97,18 @@ test('me', async ({server, openFlow, t}) => {
   const flow = await openFlow({account, path: '/me'});
   await expect(flow.page.getByText('09:00')).toBeVisible();
   await flow.captureState('me', 'me.appearance');
-  await flow.pressRow(t('me.language'));
+  await flow.clickRow(t('me.language'));
   await flow.captureState('language', 'languages.zh');
-  await flow.pressButton('common.close');
-  await flow.pressRow(t('me.appearance'));
+  await flow.clickButton('common.close');
+  await flow.clickRow(t('me.appearance'));
   await flow.captureState('appearance', 'me.appearances.dark');
-  await flow.pressButton('common.close');
-  await flow.pressRow('Harbour Design');
+  await flow.clickButton('common.close');
+  await flow.clickRow('Harbour Design');
   await flow.captureState('profile', 'profile.managedByAdmin');
-  await flow.pressRow(t('profile.name'));
+  await flow.clickRow(t('profile.name'));
   await flow.captureState('edit-name', 'profile.nameHint');
-  await flow.pressButton('common.close');
-  await flow.pressRow(t('password.label'));
+  await flow.clickButton('common.close');
+  await flow.clickRow(t('password.label'));
   await flow.captureState('change-password', 'password.currentHint');
 });
 
@@ -129,12 +129,12 @@ test('me, offline with a long name and an unsent change', async ({
   const flow = await openFlow({account, path: '/tasks'});
   await expect(flow.page.getByText(title)).toBeVisible();
   await disconnectNetwork(flow.page);
-  await flow.pressRow(t('tasks.advanceFrom.todo', {title}));
+  await flow.clickRow(t('tasks.advanceFrom.todo', {title}));
   await flow.page
     .getByRole('tab', {name: t('tabs.me'), exact: true})
     .last()
     .click();
   await flow.captureState('me-offline', 'me.appearance');
-  await flow.pressButton('signOut.action');
+  await flow.clickButton('signOut.action');
   await flow.captureState('sign-out-unsent', 'signOut.anyway');
 });

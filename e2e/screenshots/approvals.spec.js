@@ -1,8 +1,4 @@
-import {
-  buildSteps,
-  clickRow,
-  createApprovalTeam,
-} from '../approvals/approvalTeam';
+import {buildSteps, clickRow, createApprovalTeam} from '../approvals/helpers';
 import {getButton, getText} from '../support/locators';
 import {disconnectNetwork, failApiPath, stallApiPath} from '../support/network';
 import {test} from './fixtures';

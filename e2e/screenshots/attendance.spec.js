@@ -4,7 +4,7 @@ import {
   RULE,
   setLocalTime,
   takeFirstPhoto,
-} from '../attendance/support';
+} from '../attendance/helpers';
 import {configureDevice} from '../support/devices';
 import {getButton, getText} from '../support/locators';
 import {

@@ -1,4 +1,4 @@
-import {createAttendanceTeam, setLocalTime} from '../attendance/support';
+import {createAttendanceTeam, setLocalTime} from '../attendance/helpers';
 import {configureDevice} from '../support/devices';
 import {getButton, getText} from '../support/locators';
 import {disconnectNetwork, stallApiPath} from '../support/network';

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {chooseMenuItem} from '../projects/projectSetup';
+import {chooseMenuItem} from '../projects/helpers';
 import {getButton} from '../support/locators';
 import {disconnectNetwork, failApiPath, stallApiPath} from '../support/network';
 import {test as screenshotTest} from './fixtures';

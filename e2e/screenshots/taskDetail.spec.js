@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {getButton} from '../support/locators';
-import {createProjectTeam, getDate, getTaskRow} from '../tasks/support';
+import {createTaskTeam, getRelativeDate, getTaskRow} from '../tasks/helpers';
 import {test} from './fixtures';
 
 const LONG_TITLE =
@@ -71,7 +71,7 @@ test('long content, stale edit and read-only states', async ({
   captureScreen,
   t,
 }) => {
-  const team = await createProjectTeam(server, {
+  const team = await createTaskTeam(server, {
     projectName:
       'Relocation of the regional headquarters and the Hangzhou showroom',
     memberName: 'Maximiliane Featherstonehaugh-Cholmondeley',
@@ -79,7 +79,7 @@ test('long content, stale edit and read-only states', async ({
   const {id} = await team.createTask({
     title: LONG_TITLE,
     description: `${LONG_TITLE}\nhttps://files.example/${'quotes'.repeat(12)}`,
-    dueDate: getDate(-120),
+    dueDate: getRelativeDate(-120),
     priority: 'high',
   });
   await team.manager.callApi('POST', `/tasks/${id}/checklist-items`, {

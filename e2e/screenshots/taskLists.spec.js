@@ -6,13 +6,13 @@ import {
   stallApiPath,
 } from '../support/network';
 import {
-  createProjectTeam,
+  createTaskTeam,
   dragTaskRow,
-  getDate,
+  getRelativeDate,
   getTaskRow,
   openInlineAdd,
   selectTask,
-} from '../tasks/support';
+} from '../tasks/helpers';
 import {expect, test} from './fixtures';
 
 const DEMO_EMAIL = 'lin.mei@harbour.example';
@@ -91,10 +91,10 @@ test('a rejected status change', async ({
   captureScreen,
   t,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   const {id, title} = await team.createTask({
     title: 'Order chairs',
-    dueDate: getDate(2),
+    dueDate: getRelativeDate(2),
   });
   const page = await openApp({account: team.member, path: `/tasks/${id}`});
   await getHeading(page, title).waitFor();
@@ -145,7 +145,7 @@ test('project tasks, filters and bulk changes', async ({
 });
 
 test('inline add and paste', async ({server, openApp, captureScreen, t}) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   const page = await openApp({account: team.manager, path: team.projectPath});
   await getHeading(page, t('tasks.empty.project.title')).waitFor();
   await captureScreen(page, 'tasks/project-empty');

@@ -1,4 +1,4 @@
-import {buildSteps, clickRow} from '../approvals/approvalTeam';
+import {buildSteps, clickRow} from '../approvals/helpers';
 import {getButton, getText} from '../support/locators';
 import {test} from './fixtures';
 

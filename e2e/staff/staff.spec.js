@@ -1,4 +1,4 @@
-import {createAccountSteps} from '../account/accountSteps';
+import {createAccountSteps} from '../account/helpers';
 import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
 import {generateEmail} from '../support/testServer';
@@ -27,7 +27,7 @@ test('acceptance check 2: an invited employee signs in and sees the Workbench of
   await steps.requestCode(email);
   await steps.enterCode();
   await steps.getField('profile.yourName').fill('Xu Jing');
-  await steps.pressButton('signIn.continue');
+  await steps.clickButton('signIn.continue');
 
   await expect(
     page.getByRole('tab', {name: 'Workbench', selected: true}),
@@ -81,11 +81,11 @@ test('deactivation transfers open work to a colleague', async ({
   openApp,
 }) => {
   const admin = await server.createCompany();
-  const leaver = await server.createColleague(admin, {name: 'Gao Lei'});
-  const successor = await server.createColleague(admin, {name: 'Liu Yang'});
+  const assignee = await server.createColleague(admin, {name: 'Gao Lei'});
+  const recipient = await server.createColleague(admin, {name: 'Liu Yang'});
   const task = await admin.callApi('POST', '/tasks', {
     title: 'Call the vendor',
-    assigneeId: leaver.id,
+    assigneeId: assignee.id,
   });
   const page = await openStaffList(openApp, admin);
   await page.getByRole('button', {name: 'Gao Lei'}).click();
@@ -99,7 +99,7 @@ test('deactivation transfers open work to a colleague', async ({
     page.getByRole('button', {name: /Gao Lei.*Deactivated/}),
   ).toBeVisible();
   expect(await admin.callApi('GET', `/tasks/${task.id}`)).toMatchObject({
-    assigneeId: successor.id,
+    assigneeId: recipient.id,
   });
 });
 

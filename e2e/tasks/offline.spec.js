@@ -6,7 +6,7 @@ import {
   reconnectNetwork,
   restartApp,
 } from '../support/network';
-import {createProjectTeam, getTaskRow, openInlineAdd} from './support';
+import {createTaskTeam, getTaskRow, openInlineAdd} from './helpers';
 
 /**
  * Lets the server process the first write to each route and drops its response.
@@ -35,7 +35,7 @@ test('offline writes survive a restart and arrive once despite dropped responses
   openApp,
   t,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   const page = await openApp({account: team.member, path: team.projectPath});
   const input = await openInlineAdd(page, t);
   await disconnectNetwork(page);
@@ -78,7 +78,7 @@ test('a queued status change does not overwrite a newer one, and the user is tol
   server,
   openApp,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   const task = await team.createTask({title: 'Order chairs'});
   const page = await openApp({account: team.member, path: '/tasks'});
   await expect(getTaskRow(page, 'Order chairs')).toBeVisible();

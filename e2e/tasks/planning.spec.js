@@ -2,12 +2,12 @@ import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
 import {
   buildTitles,
-  createProjectTeam,
-  getDate,
+  createTaskTeam,
+  getRelativeDate,
   getTaskRow,
   openInlineAdd,
   selectTask,
-} from './support';
+} from './helpers';
 
 /** Returns a list that receives the path of each write that `page` sends. */
 const recordWritePaths = page => {
@@ -25,7 +25,7 @@ test('200 pasted lines become 200 tasks in one call', async ({
   openApp,
   t,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   const titles = buildTitles(200);
   const page = await openApp({account: team.manager, path: team.projectPath});
   const input = await openInlineAdd(page, t);
@@ -42,8 +42,8 @@ test('200 pasted lines become 200 tasks in one call', async ({
 });
 
 test('60 due dates move in one call', async ({server, openApp}) => {
-  const team = await createProjectTeam(server);
-  const [dueDate, expectedDueDate] = [getDate(3), getDate(10)];
+  const team = await createTaskTeam(server);
+  const [dueDate, expectedDueDate] = [getRelativeDate(3), getRelativeDate(10)];
   await team.createTasks(buildTitles(60), {dueDate});
   const page = await openApp({account: team.manager, path: team.projectPath});
   await selectTask(page, 'Desk 1 setup');
@@ -64,7 +64,7 @@ test('scrolling to the end of a group loads its next page', async ({
   server,
   openApp,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   await team.createTasks(buildTitles(60), {status: 'done'});
   const page = await openApp({account: team.manager, path: team.projectPath});
   await getButton(page, 'Done 60').click();

@@ -1,13 +1,18 @@
 import {pickDate} from '../support/devices';
 import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
-import {createProjectTeam, dragTaskRow, getDate, getTaskRow} from './support';
+import {
+  createTaskTeam,
+  dragTaskRow,
+  getRelativeDate,
+  getTaskRow,
+} from './helpers';
 
 test('a task due yesterday appears in the Overdue segment of its assignee', async ({
   server,
   openApp,
 }) => {
-  const {manager, member} = await createProjectTeam(server);
+  const {manager, member} = await createTaskTeam(server);
   const page = await openApp({account: manager, path: '/tasks'});
 
   await getButton(page, 'New task').click();
@@ -17,7 +22,7 @@ test('a task due yesterday appears in the Overdue segment of its assignee', asyn
   await getButton(page, 'Assignee: Zhou Wen').click();
   await page.getByRole('radio', {name: 'Chen Jie'}).click();
   await getButton(page, 'Date').click();
-  await pickDate(page, getDate(-1));
+  await pickDate(page, getRelativeDate(-1));
   await getButton(page, 'Done').click();
   await expect(getButton(page, 'Date')).toBeHidden();
   await getButton(page, 'Save').click();
@@ -35,7 +40,7 @@ test('a swipe advances the status, and Undo restores it', async ({
   server,
   openApp,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   await team.createTask({title: 'Order chairs'});
   const page = await openApp({account: team.member, path: '/tasks'});
 
@@ -60,7 +65,7 @@ test('a row still opens its task after a swipe to the left', async ({
   server,
   openApp,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   await team.createTask({title: 'Order chairs', status: 'doing'});
   const page = await openApp({account: team.member, path: team.projectPath});
 
@@ -76,7 +81,7 @@ test('the assigner sees when the assignee has opened the task', async ({
   server,
   openApp,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   const path = `/tasks/${(await team.createTask({title: 'Order chairs'})).id}`;
   const page = await openApp({account: team.manager, path});
   await expect(page.getByText('Not yet', {exact: true})).toBeVisible();
@@ -90,7 +95,7 @@ test('a stale edit keeps the draft and shows both values', async ({
   server,
   openApp,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   const path = `/tasks/${(await team.createTask({title: 'Order chairs'})).id}`;
   const page = await openApp({account: team.member, path});
   await getButton(page, 'Edit').click();
@@ -116,7 +121,7 @@ test('deleting a task returns to the list without it', async ({
   server,
   openApp,
 }) => {
-  const team = await createProjectTeam(server);
+  const team = await createTaskTeam(server);
   await team.createTask({title: 'Order chairs'});
   const page = await openApp({account: team.manager, path: team.projectPath});
   await getTaskRow(page, 'Order chairs').click();

@@ -1,4 +1,4 @@
-import {createProjectTeam} from '../projects/projectSetup';
+import {createProjectTeam} from '../projects/helpers';
 import {expect, test} from '../support/fixtures';
 import {getButton} from '../support/locators';
 

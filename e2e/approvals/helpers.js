@@ -1,3 +1,5 @@
+import {getButton} from '../support/locators';
+
 const EXPENSE_FIELDS = [
   {key: 'amount', label: 'Amount', type: 'number', required: true},
   {key: 'purpose', label: 'Purpose', type: 'text', required: true},
@@ -46,3 +48,8 @@ export const createApprovalTeam = async server => {
 /** Clicks the list row or option whose text includes `name`. */
 export const clickRow = (page, name, role = 'button') =>
   page.getByRole(role, {name}).first().click();
+
+export const approveRequest = async page => {
+  await getButton(page, 'Approve').click();
+  await getButton(page, 'Approve request').click();
+};

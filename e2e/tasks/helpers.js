@@ -4,13 +4,13 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const LONG_PRESS_MS = 700;
 
 /** Returns the date `dayOffset` days from today in the test companies' timezone. */
-export const getDate = dayOffset =>
+export const getRelativeDate = dayOffset =>
   new Date(Date.now() + dayOffset * DAY_MS).toLocaleDateString('sv', {
     timeZone: 'Asia/Shanghai',
   });
 
 /** Creates a company whose manager and member share one project. */
-export const createProjectTeam = async (
+export const createTaskTeam = async (
   server,
   {projectName = 'Office fit-out', memberName = 'Chen Jie'} = {},
 ) => {
