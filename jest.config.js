@@ -15,10 +15,15 @@ module.exports = {
   // Selects the JavaScript implementation of worklets.
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: [
+    // The library's own cleanup lets timers run outside `act` before it unmounts.
+    '@testing-library/react-native/dont-cleanup-after-each',
     'react-native-gesture-handler/jestSetup',
     './dev/testing/mockNativeModules.js',
   ],
-  setupFilesAfterEnv: ['./dev/testing/resetBetweenTests.js'],
+  setupFilesAfterEnv: [
+    './dev/testing/resetBetweenTests.js',
+    './dev/testing/failOnConsoleError.js',
+  ],
   // Lucide ships .mjs files, which the preset does not transform.
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [

@@ -2,23 +2,10 @@ import {api} from '@api/api';
 import {sessionStarted} from '@redux/slices/sessionSlice';
 import {settingsChanged} from '@redux/slices/settingsSlice';
 import {createStore} from '@redux/store';
+import {buildUser} from './builders/users';
 import {createFakeAdapters} from './createFakeAdapters';
 
 export const TEST_SERVER_URL = 'https://office.example.com';
-
-export const buildUser = overrides => ({
-  id: 'user-1',
-  email: 'lin.mei@example.com',
-  name: 'Lin Mei',
-  role: 'admin',
-  locale: 'en',
-  departmentId: null,
-  departmentName: null,
-  hasPassword: true,
-  needsProfile: false,
-  company: {id: 'company-1', name: 'Test Co', timezone: 'Asia/Shanghai'},
-  ...overrides,
-});
 
 const createdStores = [];
 

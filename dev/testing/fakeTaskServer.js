@@ -1,39 +1,13 @@
-import {addDays, getDateInTimezone} from '@utils/dates';
-import {buildProject} from './buildProject';
+import {buildProject} from './builders/projects';
+import {buildTask} from './builders/tasks';
 import {buildPage, startFakeServer} from './fakeServer';
-
-export const TASK_PROJECT = buildProject();
-
-export const getRelativeDate = dayOffset =>
-  addDays(getDateInTimezone(Date.now(), 'Asia/Shanghai'), dayOffset);
-
-/** @returns {import('@api/generated/schema').TaskResponse} */
-export const buildTask = overrides => ({
-  id: 'task-1',
-  title: 'Order chairs',
-  description: '',
-  projectId: TASK_PROJECT.id,
-  projectName: TASK_PROJECT.name,
-  assigneeId: 'user-1',
-  assigneeName: 'Lin Mei',
-  assigneeReadAt: '2027-01-04T02:00:00Z',
-  creatorId: 'user-1',
-  creatorName: 'Lin Mei',
-  createdAt: '2027-01-04T01:00:00Z',
-  dueDate: null,
-  priority: 'normal',
-  status: 'todo',
-  checklist: [],
-  attachments: [],
-  allowedActions: ['edit', 'delete', 'comment'],
-  ...overrides,
-});
 
 /**
  * Serves the mutable array `tasks` and any further `routes`. Returns
  * `getCalls(route)`, which lists the calls of one route.
  */
 export const startFakeTaskServer = (tasks, routes) => {
+  const project = buildProject();
   const filterByStatus = status => tasks.filter(task => task.status === status);
 
   const listTasks = ({params: {segment, status, offset, limit = 50}}) => {
@@ -58,7 +32,7 @@ export const startFakeTaskServer = (tasks, routes) => {
 
   const calls = startFakeServer({
     'GET /health': {},
-    [`GET /projects/${TASK_PROJECT.id}`]: TASK_PROJECT,
+    [`GET /projects/${project.id}`]: project,
     'GET /tasks': listTasks,
     'GET /tasks/counts': () => ({todo: filterByStatus('todo').length}),
     'POST /tasks': ({body}) => {

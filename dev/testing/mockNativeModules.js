@@ -17,3 +17,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Animations end synchronously, so that no frame updates state outside `act`.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
+  value: true,
+});

@@ -1,7 +1,8 @@
 import {waitFor} from '@testing-library/react-native';
 import {selectIsOffline} from '@redux/slices/connectivitySlice';
 import {selectUnsentLocale, selectUser} from '@redux/slices/sessionSlice';
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
+import {createTestStore} from '@testing/createTestStore';
 import {startFakeServer} from '@testing/fakeServer';
 import {accountApi, changeLocale} from './accountApi';
 

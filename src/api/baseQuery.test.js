@@ -4,7 +4,8 @@ import {
   selectToken,
   sessionStarted,
 } from '@redux/slices/sessionSlice';
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
+import {createTestStore} from '@testing/createTestStore';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
 import {REQUEST_TIMEOUT_MS, serializeParams} from './baseQuery';
 import {healthApi} from './healthApi';

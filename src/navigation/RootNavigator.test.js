@@ -1,9 +1,11 @@
-import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import AppProviders from '@providers/AppProviders';
 import {sessionStarted} from '@redux/slices/sessionSlice';
+import {buildUser} from '@testing/builders/users';
 import {createFakeAdapters} from '@testing/createFakeAdapters';
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {createTestStore} from '@testing/createTestStore';
+import {pressButton} from '@testing/interactions';
 import RootNavigator from './RootNavigator';
 
 // Shows the task that it mounted with, as a screen's own state would.
@@ -68,7 +70,7 @@ test('Back from a link that arrived while signed out shows the tabs', async () =
   await openLink('tongban://tasks/a');
   await signIn(store);
 
-  await userEvent.press(screen.getByRole('button', {name: 'Back'}));
+  await pressButton('Back');
 
   expect(screen.getByText('Tabs')).toBeOnTheScreen();
 });

@@ -1,10 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {settingsChanged} from '@redux/slices/settingsSlice';
-import {
-  buildUser,
-  createTestStore,
-  TEST_SERVER_URL,
-} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
+import {createTestStore, TEST_SERVER_URL} from '@testing/createTestStore';
 import {drafts} from './drafts';
 
 const loadEntryIds = async store => {

@@ -1,5 +1,5 @@
+import {buildTask} from '@testing/builders/tasks';
 import {createTestStore} from '@testing/createTestStore';
-import {buildTask} from '@testing/fakeTaskServer';
 import {
   enqueueNewTask,
   enqueueStatusChange,

@@ -5,7 +5,8 @@ import {
   reachabilityChanged,
 } from '@redux/slices/connectivitySlice';
 import {sessionEnded, sessionStarted} from '@redux/slices/sessionSlice';
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
+import {createTestStore} from '@testing/createTestStore';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
 import {
   discardWrite,

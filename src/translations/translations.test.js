@@ -1,7 +1,7 @@
 import {findInSourceFiles} from '@testing/sourceFiles';
 import {CATALOGS} from './i18n';
 
-const PLURAL_SUFFIX = /_(one|other)$/;
+const PLURAL_SUFFIX_PATTERN = /_(one|other)$/;
 
 const flattenCatalog = (catalog, prefix = '') =>
   Object.entries(catalog).flatMap(([name, value]) =>
@@ -14,7 +14,9 @@ const listMessages = locale =>
   CATALOGS[locale].flatMap(catalog => flattenCatalog(catalog));
 
 const listBaseKeys = locale =>
-  new Set(listMessages(locale).map(({key}) => key.replace(PLURAL_SUFFIX, '')));
+  new Set(
+    listMessages(locale).map(({key}) => key.replace(PLURAL_SUFFIX_PATTERN, '')),
+  );
 
 /** Returns "key variable" for each variable, except in English singular forms. */
 const listVariables = locale =>
@@ -23,7 +25,7 @@ const listVariables = locale =>
       .filter(({key}) => !key.endsWith('_one'))
       .flatMap(({key, text}) =>
         (text.match(/{{\w+}}/g) ?? []).map(
-          variable => `${key.replace(PLURAL_SUFFIX, '')} ${variable}`,
+          variable => `${key.replace(PLURAL_SUFFIX_PATTERN, '')} ${variable}`,
         ),
       ),
   );
@@ -50,7 +52,7 @@ test('no two catalogs define the same key', () => {
 test('Chinese keys have no plural suffix', () => {
   const keys = listMessages('zh').map(({key}) => key);
 
-  expect(keys.filter(key => PLURAL_SUFFIX.test(key))).toEqual([]);
+  expect(keys.filter(key => PLURAL_SUFFIX_PATTERN.test(key))).toEqual([]);
 });
 
 test('every literal key in the source has a translation', () => {

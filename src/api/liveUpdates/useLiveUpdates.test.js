@@ -2,7 +2,8 @@ import {act, renderHook} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {Provider} from 'react-redux';
 import {selectSessionEndReason, sessionEnded} from '@redux/slices/sessionSlice';
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
+import {createTestStore} from '@testing/createTestStore';
 import {
   buildErrorResponse,
   buildPage,

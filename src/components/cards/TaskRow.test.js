@@ -1,7 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {selectQueuedWrites} from '@offline/writeQueue';
 import {connectionChanged} from '@redux/slices/connectivitySlice';
-import {buildTask, getRelativeDate} from '@testing/fakeTaskServer';
+import {buildTask} from '@testing/builders/tasks';
+import {getRelativeDate} from '@testing/clock';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import TaskRow from './TaskRow';
 

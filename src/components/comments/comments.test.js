@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import BackgroundServices from '@providers/BackgroundServices';
 import {connectionChanged} from '@redux/slices/connectivitySlice';
-import {buildUser} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
 import {
   buildErrorResponse,
   buildPage,

@@ -4,19 +4,14 @@ import Button from '@components/buttons/Button';
 import TextField from '@components/inputs/TextField';
 import {useForm} from '@hooks/useForm';
 import {connectionChanged} from '@redux/slices/connectivitySlice';
+import {pressButton, typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import {buildTextSchema} from '@utils/validation';
 import FormScreen from './FormScreen';
 
 const SERVER_ERROR = {status: 500, code: 'internal_error'};
 
-const pressButton = async name => {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-};
-
-const enterName = name =>
-  act(async () => fireEvent.changeText(screen.getByLabelText('Name'), name));
+const enterName = name => act(async () => typeText('Name', name));
 
 const HomeScreen = ({navigation}) => (
   <Button label="Open" onPress={() => navigation.navigate('Editor')} />

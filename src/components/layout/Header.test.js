@@ -1,6 +1,7 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {useSearch} from '@hooks/useSearch';
+import {pressButton} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import Header from './Header';
 
@@ -12,7 +13,7 @@ test("Android's Back closes the search and stays on the screen", async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   renderScreen(SearchableScreen);
   jest.replaceProperty(Platform, 'OS', 'android');
-  await userEvent.press(screen.getByRole('button', {name: 'Search'}));
+  await pressButton('Search');
   const [, handleBackPress] = addListener.mock.lastCall;
 
   const isHandled = await act(async () => handleBackPress());

@@ -50,7 +50,7 @@ test.each(
 )('has a sentence for kind=%s', async kind => {
   await renderHistory({kind});
 
-  expect(screen.queryByText(/made a change/)).toBeNull();
+  expect(screen.queryByText(/made a change/)).not.toBeOnTheScreen();
 });
 
 test('groups entries by their date in the company timezone', async () => {

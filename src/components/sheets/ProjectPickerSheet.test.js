@@ -1,5 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {buildProject} from '@testing/buildProject';
+import {buildProject} from '@testing/builders/projects';
 import {buildPage, startFakeServer} from '@testing/fakeServer';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import ProjectPickerSheet from './ProjectPickerSheet';

@@ -1,4 +1,5 @@
-import {buildRecordUpload, MONDAY, setLocalTime} from '@testing/attendance';
+import {buildRecordUpload} from '@testing/builders/attendance';
+import {MONDAY, setLocalTime} from '@testing/clock';
 import {createTestStore} from '@testing/createTestStore';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
 import attendanceHandler from './attendanceHandler';

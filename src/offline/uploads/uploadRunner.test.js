@@ -2,8 +2,9 @@ import {NETWORK_ERROR} from '@api/apiErrors';
 import {DEVICE_ERRORS} from '@constants/deviceErrors';
 import {connectionChanged} from '@redux/slices/connectivitySlice';
 import {selectToken} from '@redux/slices/sessionSlice';
+import {buildUser} from '@testing/builders/users';
 import {createFakeAdapters} from '@testing/createFakeAdapters';
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {createTestStore} from '@testing/createTestStore';
 import DeviceError from '@utils/DeviceError';
 import {
   addPendingUpload,

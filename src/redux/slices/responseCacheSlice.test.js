@@ -1,4 +1,5 @@
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
+import {createTestStore} from '@testing/createTestStore';
 import {
   MAX_CACHE_LENGTH,
   responseCached,

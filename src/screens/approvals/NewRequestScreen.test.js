@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {drafts} from '@offline/drafts';
 import {
   buildPerson,
@@ -11,12 +6,13 @@ import {
   buildSteps,
   buildTemplate,
   SIGNED_IN_PERSON,
-} from '@testing/approvalRecords';
+} from '@testing/builders/approvals';
 import {
   buildErrorResponse,
   buildPage,
   startFakeServer,
 } from '@testing/fakeServer';
+import {pressButton, typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import NewRequestScreen from './NewRequestScreen';
 
@@ -66,7 +62,7 @@ test('offers both readings of an ambiguous number', async () => {
   await submitAmount('1,28');
   await screen.findByText('Did you mean 1.28 or 128?');
 
-  await userEvent.press(screen.getByRole('button', {name: '1.28'}));
+  await pressButton('1.28');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.28');
 });
@@ -109,12 +105,12 @@ test('prefills the values of an earlier request', async () => {
 test('"Start over" deletes a restored draft', async () => {
   const {store} = await renderForm();
   const getDrafts = () => drafts.selectEntries(store.getState());
-  fireEvent.changeText(screen.getByLabelText('Purpose'), 'Taxi');
+  typeText('Purpose', 'Taxi');
   await waitFor(() => expect(getDrafts()).toHaveLength(1));
   screen.unmount();
   await renderForm({store});
 
-  await userEvent.press(screen.getByRole('button', {name: 'Start over'}));
+  await pressButton('Start over');
 
   expect(screen.getByLabelText('Purpose')).toHaveDisplayValue('');
   await waitFor(() => expect(getDrafts()).toEqual([]));

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildPerson, buildRequest} from '@testing/approvalRecords';
+import {buildPerson, buildRequest} from '@testing/builders/approvals';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import RequestCard from './RequestCard';
 

@@ -1,4 +1,4 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {revalidateQueries} from '@api/api';
 import {connectionChanged} from '@redux/slices/connectivitySlice';
 import {
@@ -6,12 +6,13 @@ import {
   buildRequest,
   buildSteps,
   SIGNED_IN_PERSON,
-} from '@testing/approvalRecords';
+} from '@testing/builders/approvals';
 import {
   buildErrorResponse,
   buildPage,
   startFakeServer,
 } from '@testing/fakeServer';
+import {pressButton} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import RequestDetailScreen from './RequestDetailScreen';
 
@@ -35,9 +36,6 @@ const renderDetail = async overrides => {
   await screen.findByText(/No comments/);
   return {routes, getCalls, store};
 };
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 test('sends one read receipt when it opens', async () => {
   const {getCalls} = await renderDetail();
@@ -69,7 +67,7 @@ test('refreshes after a 409 and says what happened', async () => {
   expect(
     await screen.findByText(/Chen Jie had already withdrawn this request/),
   ).toBeOnTheScreen();
-  expect(screen.queryByRole('button', {name: 'Approve'})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Approve'})).not.toBeOnTheScreen();
 });
 
 test('sends the step that was current when the sheet opened', async () => {

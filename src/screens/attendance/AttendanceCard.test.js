@@ -1,23 +1,21 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {pendingUploads} from '@offline/uploads/pendingUploads';
 import {
-  buildCard,
-  buildRecord,
+  buildAttendanceCard,
+  buildAttendanceRecord,
   buildRecordUpload,
-  MONDAY,
-  setLocalTime,
-  TUESDAY,
-} from '@testing/attendance';
-import {buildUser} from '@testing/createTestStore';
+} from '@testing/builders/attendance';
+import {buildUser} from '@testing/builders/users';
+import {MONDAY, setLocalTime, TUESDAY} from '@testing/clock';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import AttendanceCard from './AttendanceCard';
 
-const MONDAY_CHECK_IN = buildRecord('in', `${MONDAY} 08:55`);
+const MONDAY_CHECK_IN = buildAttendanceRecord('in', `${MONDAY} 08:55`);
 
 const renderCard = (localTime, cardOverrides, options) => {
   setLocalTime(localTime);
   return renderWithProviders(
-    <AttendanceCard attendance={buildCard(cardOverrides)} />,
+    <AttendanceCard attendance={buildAttendanceCard(cardOverrides)} />,
     options,
   );
 };
@@ -46,7 +44,7 @@ test('without a rule, offers an employee no action', () => {
   );
 
   expect(screen.getByText('Attendance isn’t set up yet')).toBeOnTheScreen();
-  expect(screen.queryByRole('button')).toBeNull();
+  expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });
 
 test('offers a check-out without a check-in', () => {
@@ -74,11 +72,13 @@ test('Monday’s card becomes Tuesday’s without a new response', () => {
   act(() => jest.advanceTimersByTime(60000));
 
   expect(getButton('Check in')).toBeOnTheScreen();
-  expect(screen.queryByText('08:55')).toBeNull();
+  expect(screen.queryByText('08:55')).not.toBeOnTheScreen();
 });
 
 test('after an early check-out, shows its status and offers another', () => {
-  const checkOut = buildRecord('out', `${MONDAY} 17:00`, {status: 'early'});
+  const checkOut = buildAttendanceRecord('out', `${MONDAY} 17:00`, {
+    status: 'early',
+  });
 
   renderCard(`${MONDAY} 18:30`, {records: [MONDAY_CHECK_IN, checkOut]});
 

@@ -1,21 +1,19 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {pendingUploads} from '@offline/uploads/pendingUploads';
 import {
-  buildCard,
-  buildRecord,
+  buildAttendanceCard,
+  buildAttendanceRecord,
+  buildAttendanceTotals,
   buildRecordUpload,
-  buildTimestamp,
-  buildTotals,
-  MONDAY,
-  setLocalTime,
-  TUESDAY,
-} from '@testing/attendance';
-import {buildUser} from '@testing/createTestStore';
+} from '@testing/builders/attendance';
+import {buildUser} from '@testing/builders/users';
+import {buildTimestamp, MONDAY, setLocalTime, TUESDAY} from '@testing/clock';
 import {startFakeServer} from '@testing/fakeServer';
+import {pressButton, typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import AttendanceHistoryScreen from './AttendanceHistoryScreen';
 
-const DELAYED_RECORD = buildRecord('in', `${TUESDAY} 08:55`, {
+const DELAYED_RECORD = buildAttendanceRecord('in', `${TUESDAY} 08:55`, {
   receivedAt: buildTimestamp(`${TUESDAY} 10:30`),
   flags: ['delayedUpload'],
 });
@@ -23,12 +21,12 @@ const DELAYED_RECORD = buildRecord('in', `${TUESDAY} 08:55`, {
 const renderHistory = async ({items = [], upload, ...options} = {}) => {
   setLocalTime(`${TUESDAY} 12:00`);
   const calls = startFakeServer({
-    'GET /workbench': {attendance: buildCard()},
+    'GET /workbench': {attendance: buildAttendanceCard()},
     'GET /attendance': {
       items,
       user: {name: 'He Tao'},
       days: [{date: MONDAY, status: 'outside'}],
-      totals: buildTotals({lateCount: 2, earlyCount: 1}),
+      totals: buildAttendanceTotals({lateCount: 2, earlyCount: 1}),
     },
   });
   const {store} = renderScreen(AttendanceHistoryScreen, options);
@@ -38,9 +36,6 @@ const renderHistory = async ({items = [], upload, ...options} = {}) => {
   }
   return {calls, store};
 };
-
-const pressButton = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', {name})));
 
 afterEach(() => jest.useRealTimers());
 
@@ -52,7 +47,7 @@ test('tapping a day shows its outside record with the late minutes and remark', 
     remark: 'Site visit',
   };
   await renderHistory({
-    items: [buildRecord('in', `${MONDAY} 09:10`, overrides)],
+    items: [buildAttendanceRecord('in', `${MONDAY} 09:10`, overrides)],
   });
 
   await pressButton('Monday, 8 March, Outside');
@@ -63,7 +58,9 @@ test('tapping a day shows its outside record with the late minutes and remark', 
 });
 
 test('a check-out after midnight is labelled as the next day', async () => {
-  const record = buildRecord('out', `${TUESDAY} 00:30`, {date: MONDAY});
+  const record = buildAttendanceRecord('out', `${TUESDAY} 00:30`, {
+    date: MONDAY,
+  });
 
   await renderHistory({items: [record], params: {date: MONDAY}});
 
@@ -93,7 +90,7 @@ test('an employee sees no flags', async () => {
     user: buildUser({role: 'employee'}),
   });
 
-  expect(screen.queryByText(/Delayed upload/)).toBeNull();
+  expect(screen.queryByText(/Delayed upload/)).not.toBeOnTheScreen();
 });
 
 describe('a pending record', () => {
@@ -123,13 +120,13 @@ describe('a pending record', () => {
   test('is not listed in a colleague’s history', async () => {
     await renderHistory({upload, params: {userId: 'user-2'}});
 
-    expect(screen.queryByText('Uploading')).toBeNull();
+    expect(screen.queryByText('Uploading')).not.toBeOnTheScreen();
   });
 
   test('that the server judged outside is retried with a remark', async () => {
     await renderHistory({upload: rejectedUpload});
     await pressButton('Upload failed — retry');
-    fireEvent.changeText(screen.getByLabelText('Remark'), 'New office');
+    typeText('Remark', 'New office');
 
     await pressButton('Retry');
 

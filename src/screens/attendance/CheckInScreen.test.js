@@ -3,15 +3,13 @@ import {AppState} from 'react-native';
 import {DEVICE_ERRORS} from '@constants/deviceErrors';
 import {pendingUploads} from '@offline/uploads/pendingUploads';
 import {settingsChanged} from '@redux/slices/settingsSlice';
-import {
-  buildCard,
-  buildPosition,
-  MONDAY,
-  setLocalTime,
-} from '@testing/attendance';
+import {buildAttendanceCard, buildPosition} from '@testing/builders/attendance';
+import {buildUser} from '@testing/builders/users';
+import {MONDAY, setLocalTime} from '@testing/clock';
 import {createFakeAdapters} from '@testing/createFakeAdapters';
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {createTestStore} from '@testing/createTestStore';
 import {startFakeServer} from '@testing/fakeServer';
+import {pressButton} from '@testing/interactions';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import {createEmitter} from '@utils/createEmitter';
 import DeviceError from '@utils/DeviceError';
@@ -23,13 +21,8 @@ const appStates = createEmitter();
 let adapters;
 let store;
 
-const pressButton = async name => {
-  const button = await screen.findByRole('button', {name, disabled: false});
-  await act(async () => fireEvent.press(button));
-};
-
 const openCheckIn = async (buttonName = 'Check in', cardOverrides = {}) => {
-  const attendance = buildCard(cardOverrides);
+  const attendance = buildAttendanceCard(cardOverrides);
   startFakeServer({'GET /workbench': {attendance}});
   renderWithProviders(<AttendanceCard attendance={attendance} />, {
     adapters,
@@ -162,7 +155,9 @@ describe('camera', () => {
     await pressButton('Retake');
 
     expect(screen.getByTestId('camera-view')).toHaveProp('isActive', true);
-    expect(screen.queryByRole('button', {name: 'Check in'})).toBeNull();
+    expect(
+      screen.queryByRole('button', {name: 'Check in'}),
+    ).not.toBeOnTheScreen();
   });
 
   test('a failing camera has its own state', async () => {

@@ -1,11 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {getTimeZone} from 'react-native-localize';
-import {buildUser} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
+import {typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import CreateCompanyScreen from './CreateCompanyScreen';
 
-const FOUNDER = buildUser({
+const NEW_ADMIN = buildUser({
   company: null,
   hasPassword: false,
   needsProfile: true,
@@ -13,13 +14,13 @@ const FOUNDER = buildUser({
 
 const submitForm = textsByLabel => {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
+    typeText(label, text);
   }
   fireEvent.press(screen.getByRole('button', {name: 'Create company'}));
 };
 
 test('shows the error of each invalid field', async () => {
-  renderScreen(CreateCompanyScreen, {user: FOUNDER});
+  renderScreen(CreateCompanyScreen, {user: NEW_ADMIN});
 
   submitForm({'Company name': '  ', Password: 'short'});
 
@@ -31,17 +32,17 @@ test('shows the error of each invalid field', async () => {
 test('offers UTC when the device timezone has no IANA name', () => {
   getTimeZone.mockReturnValue('GMT+08:00');
 
-  renderScreen(CreateCompanyScreen, {user: FOUNDER});
+  renderScreen(CreateCompanyScreen, {user: NEW_ADMIN});
 
   expect(screen.getByText('Universal time · UTC+00:00')).toBeOnTheScreen();
 });
 
 test('a retry repeats the company id and not the saved password', async () => {
   const calls = startFakeServer({
-    'PATCH /me': {...FOUNDER, hasPassword: true},
+    'PATCH /me': {...NEW_ADMIN, hasPassword: true},
     'POST /companies': buildErrorResponse(500, 'internal_error'),
   });
-  renderScreen(CreateCompanyScreen, {user: FOUNDER});
+  renderScreen(CreateCompanyScreen, {user: NEW_ADMIN});
   submitForm({
     'Company name': 'Test Co',
     'Your name': 'Qian Yu',

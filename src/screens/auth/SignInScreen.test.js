@@ -5,26 +5,22 @@ import {
   selectServerUrl,
   settingsChanged,
 } from '@redux/slices/settingsSlice';
-import {
-  buildUser,
-  createTestStore,
-  TEST_SERVER_URL,
-} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
+import {createTestStore, TEST_SERVER_URL} from '@testing/createTestStore';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
+import {pressButton, typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import SignInScreen from './SignInScreen';
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', {name}));
-
-const submitCredentials = (email, password) => {
-  fireEvent.changeText(screen.getByLabelText('Work e-mail'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  pressButton('Sign in');
+const submitCredentials = async (email, password) => {
+  typeText('Work e-mail', email);
+  typeText('Password', password);
+  await pressButton('Sign in');
 };
 
 const submitServerAddress = async address => {
   fireEvent.changeText(await screen.findByLabelText('Server address'), address);
-  pressButton('Connect');
+  await pressButton('Connect');
 };
 
 const renderWithAccount = user => {
@@ -40,7 +36,7 @@ const waitForSession = store =>
 test('sends the normalized address and the password as typed', async () => {
   const {calls, store} = renderWithAccount(buildUser());
 
-  submitCredentials(' Lin.Mei＠example。com ', ' secret ');
+  await submitCredentials(' Lin.Mei＠example。com ', ' secret ');
 
   await waitForSession(store);
   expect(calls[0].body).toEqual({
@@ -52,7 +48,7 @@ test('sends the normalized address and the password as typed', async () => {
 test('switches to the language of the account', async () => {
   const {store} = renderWithAccount(buildUser({locale: 'zh'}));
 
-  submitCredentials('lin.mei@example.com', 'secret');
+  await submitCredentials('lin.mei@example.com', 'secret');
 
   await waitForSession(store);
   expect(selectLocale(store.getState())).toBe('zh');
@@ -60,10 +56,10 @@ test('switches to the language of the account', async () => {
 
 test('keeps a language that was chosen on Sign in', async () => {
   const {store} = renderWithAccount(buildUser({locale: 'zh'}));
-  pressButton('中文');
-  pressButton('English');
+  await pressButton('中文');
+  await pressButton('English');
 
-  submitCredentials('lin.mei@example.com', 'secret');
+  await submitCredentials('lin.mei@example.com', 'secret');
 
   await waitForSession(store);
   expect(selectLocale(store.getState())).toBe('en');
@@ -72,7 +68,7 @@ test('keeps a language that was chosen on Sign in', async () => {
 test('shows field errors without calling the server', async () => {
   const {calls} = renderWithAccount(buildUser());
 
-  submitCredentials('lin.mei', '');
+  await submitCredentials('lin.mei', '');
 
   expect(await screen.findByText(/Enter an address such as/)).toBeOnTheScreen();
   expect(screen.getByText('Enter your password')).toBeOnTheScreen();
@@ -89,18 +85,18 @@ test.each([
   startFakeServer(routes);
   renderScreen(SignInScreen, {user: null});
 
-  submitCredentials('lin.mei@example.com', 'secret');
+  await submitCredentials('lin.mei@example.com', 'secret');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('secret');
 });
 
-test('reveals the password on request', () => {
+test('reveals the password on request', async () => {
   renderScreen(SignInScreen, {user: null});
   const passwordInput = screen.getByLabelText('Password');
   expect(passwordInput).toHaveProp('secureTextEntry', true);
 
-  pressButton('Show password');
+  await pressButton('Show password');
 
   expect(passwordInput).toHaveProp('secureTextEntry', false);
 });
@@ -124,7 +120,7 @@ test('asks for the server address before showing the form', async () => {
   store.dispatch(settingsChanged({serverUrl: ''}));
   renderScreen(SignInScreen, {store});
 
-  pressButton('Enter address');
+  await pressButton('Enter address');
   await submitServerAddress('Work.Example.com/');
 
   expect(await screen.findByLabelText('Work e-mail')).toBeOnTheScreen();
@@ -144,7 +140,7 @@ test.each([
     startFakeServer(routes);
     const {store} = renderScreen(SignInScreen, {user: null});
 
-    pressButton(/Change the server address/);
+    await pressButton(/Change the server address/);
     await submitServerAddress('other.example.com');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();

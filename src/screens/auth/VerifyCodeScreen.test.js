@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
+import {typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import VerifyCodeScreen from './VerifyCodeScreen';
 
@@ -31,8 +32,8 @@ test('submits on the sixth digit and shows a wrong code’s error', async () => 
     ]),
   });
 
-  fireEvent.changeText(screen.getByLabelText('Code'), '00000');
-  fireEvent.changeText(screen.getByLabelText('Code'), '000001');
+  typeText('Code', '00000');
+  typeText('Code', '000001');
 
   expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
   expect(calls.map(call => call.body.code)).toEqual(['000001']);

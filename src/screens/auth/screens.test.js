@@ -1,5 +1,6 @@
 import {ROUTES} from '@navigation/routeNames';
-import {buildUser, createTestStore} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
+import {createTestStore} from '@testing/createTestStore';
 import {selectEntryScreens} from './screens';
 
 const getFirstRoute = user =>

@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {selectAppearance} from '@redux/slices/settingsSlice';
-import {buildUser} from '@testing/createTestStore';
+import {buildUser} from '@testing/builders/users';
 import {startFakeServer} from '@testing/fakeServer';
 import {renderScreen} from '@testing/renderWithProviders';
 import MeScreen from './MeScreen';
@@ -48,5 +48,5 @@ test('asks for no current password when the account has none', async () => {
   fireEvent.press(await screen.findByText('Not set'));
 
   expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Current password')).toBeNull();
+  expect(screen.queryByLabelText('Current password')).not.toBeOnTheScreen();
 });

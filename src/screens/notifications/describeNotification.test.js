@@ -1,12 +1,12 @@
-import {buildNotification} from '@testing/buildNotification';
+import {buildNotification} from '@testing/builders/notifications';
 import {i18n} from '@translations/i18n';
-import openApi from '../../../server/openapi.json';
+import openApiDocument from '../../../server/openapi.json';
 import {describeNotification} from './describeNotification';
 import {KIND_ICONS} from './notificationIcons';
 
 const t = i18n.getFixedT('en');
 
-test.each(openApi.components.schemas.NotificationKind.enum)(
+test.each(openApiDocument.components.schemas.NotificationKind.enum)(
   'kind %s has a headline and an icon',
   kind => {
     const {headline} = describeNotification(t, buildNotification({kind}));

@@ -1,5 +1,5 @@
 import {ROUTES} from '@navigation/routeNames';
-import {buildNotification} from '@testing/buildNotification';
+import {buildNotification} from '@testing/builders/notifications';
 import {getDestination} from './getDestination';
 
 test.each([

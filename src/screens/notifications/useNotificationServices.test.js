@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import {notificationsApi} from '@api/notificationsApi';
 import {ROUTES} from '@navigation/routeNames';
-import {buildNotification} from '@testing/buildNotification';
+import {buildNotification} from '@testing/builders/notifications';
 import {buildPage, startFakeServer} from '@testing/fakeServer';
 import {renderScreen} from '@testing/renderWithProviders';
 import {useNotificationServices} from './useNotificationServices';
@@ -16,7 +16,7 @@ const ServicesScreen = () => {
 
 const TaskScreen = ({route}) => <Text>{route.params.taskId}</Text>;
 const InboxScreen = () => <Text>Inbox</Text>;
-const SCREENS = [
+const DESTINATION_SCREENS = [
   {name: ROUTES.taskDetail, component: TaskScreen},
   {name: ROUTES.notifications, component: InboxScreen},
 ];
@@ -24,7 +24,9 @@ const SCREENS = [
 const renderServices = async () => {
   const items = [buildNotification({id: 'existing'})];
   startFakeServer({'GET /notifications': buildPage(items)});
-  const {adapters, store} = renderScreen(ServicesScreen, {screens: SCREENS});
+  const {adapters, store} = renderScreen(ServicesScreen, {
+    screens: DESTINATION_SCREENS,
+  });
   await screen.findByText('Loaded 1');
 
   const receiveNotification = async overrides => {

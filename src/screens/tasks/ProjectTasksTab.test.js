@@ -1,16 +1,15 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useState} from 'react';
-import {
-  buildTask,
-  startFakeTaskServer,
-  TASK_PROJECT,
-} from '@testing/fakeTaskServer';
+import {buildProject} from '@testing/builders/projects';
+import {buildTask} from '@testing/builders/tasks';
+import {startFakeTaskServer} from '@testing/fakeTaskServer';
+import {typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import ProjectTasksTab from './ProjectTasksTab';
 
 const LONG_TITLE = '预'.repeat(101);
 
-const renderTab = async ({project = TASK_PROJECT} = {}) => {
+const renderTab = async ({project = buildProject()} = {}) => {
   const getCalls = startFakeTaskServer(
     [
       buildTask(),
@@ -83,7 +82,7 @@ test('an invalid pasted line can be corrected in the preview', async () => {
   const getCalls = await renderTab();
   await typeInlineTitle(`- First\n- ${LONG_TITLE}`);
 
-  fireEvent.changeText(screen.getByLabelText('Line 2'), 'Second');
+  typeText('Line 2', 'Second');
   fireEvent.press(screen.getByLabelText('Create 2 tasks'));
 
   await screen.findByText('2 tasks created');
@@ -110,7 +109,7 @@ test('the filter sheet applies its filters and sort order', async () => {
 });
 
 test('an archived project offers no way to add a task', async () => {
-  await renderTab({project: {...TASK_PROJECT, allowedActions: []}});
+  await renderTab({project: buildProject({allowedActions: []})});
 
   expect(screen.queryByText('Add a task')).not.toBeOnTheScreen();
   expect(screen.queryByLabelText('New task')).not.toBeOnTheScreen();

@@ -1,9 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {
-  buildTask,
-  getRelativeDate,
-  startFakeTaskServer,
-} from '@testing/fakeTaskServer';
+import {buildTask} from '@testing/builders/tasks';
+import {getRelativeDate} from '@testing/clock';
+import {startFakeTaskServer} from '@testing/fakeTaskServer';
+import {typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import TasksScreen from './TasksScreen';
 
@@ -33,7 +32,7 @@ test('a search narrows the current segment', async () => {
   renderScreen(TasksScreen);
 
   fireEvent.press(screen.getByLabelText('Search'));
-  fireEvent.changeText(screen.getByLabelText('Search tasks'), ' 预算 ');
+  typeText('Search tasks', ' 预算 ');
 
   await waitFor(() =>
     expect(getCalls('GET /tasks').at(-1).params).toMatchObject({

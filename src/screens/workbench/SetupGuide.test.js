@@ -15,13 +15,15 @@ beforeEach(() => {
 
 test('counts a completed step and no longer offers it', () => {
   expect(screen.getByText('1 of 4 steps done')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', {name: /Invite your staff/})).toBeNull();
+  expect(
+    screen.queryByRole('button', {name: /Invite your staff/}),
+  ).not.toBeOnTheScreen();
 });
 
 test('can be hidden', () => {
   fireEvent.press(screen.getByLabelText('Hide the set-up guide'));
 
-  expect(screen.queryByText('Set up your company')).toBeNull();
+  expect(screen.queryByText('Set up your company')).not.toBeOnTheScreen();
 });
 
 test('returns after Undo', () => {

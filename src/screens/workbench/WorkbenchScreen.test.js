@@ -1,19 +1,18 @@
 import {act, screen} from '@testing-library/react-native';
 import {enqueueNewTask} from '@offline/taskWrites';
-import {buildProject} from '@testing/buildProject';
-import {buildUser} from '@testing/createTestStore';
+import {buildAttendanceCard} from '@testing/builders/attendance';
+import {buildProject} from '@testing/builders/projects';
+import {buildUser} from '@testing/builders/users';
+import {getRelativeDate} from '@testing/clock';
 import {startFakeServer} from '@testing/fakeServer';
 import {renderScreen} from '@testing/renderWithProviders';
-import {getDateInTimezone} from '@utils/dates';
 import WorkbenchScreen from './WorkbenchScreen';
-
-const getToday = () => getDateInTimezone(Date.now(), 'Asia/Shanghai');
 
 const renderWorkbench = async (overrides, user = buildUser()) => {
   const calls = startFakeServer({
     'GET /workbench': {
-      today: getToday(),
-      attendance: {rule: null, records: [], restDates: [], leaveDates: []},
+      today: getRelativeDate(0),
+      attendance: buildAttendanceCard({rule: null}),
       pendingApprovalCount: 0,
       overdueTaskCount: 0,
       unreadNotificationCount: 0,
@@ -46,7 +45,7 @@ test('offers an employee a new task but no new project', async () => {
   await renderWorkbench({}, buildUser({role: 'employee'}));
 
   expect(screen.getByText('Create a task')).toBeOnTheScreen();
-  expect(screen.queryByText('Create a project')).toBeNull();
+  expect(screen.queryByText('Create a project')).not.toBeOnTheScreen();
 });
 
 test('lists a task due today that has not reached the server', async () => {
@@ -55,7 +54,7 @@ test('lists a task due today that has not reached the server', async () => {
     id: 'task-1',
     title: 'Call the movers',
     assigneeId: buildUser().id,
-    dueDate: getToday(),
+    dueDate: getRelativeDate(0),
   };
 
   await act(() =>

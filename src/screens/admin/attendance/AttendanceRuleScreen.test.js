@@ -1,24 +1,20 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {DEVICE_ERRORS} from '@constants/deviceErrors';
-import {buildCard, buildRule} from '@testing/attendance';
+import {
+  buildAttendanceCard,
+  buildAttendanceRule,
+} from '@testing/builders/attendance';
 import {startFakeServer} from '@testing/fakeServer';
+import {pressButton} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import DeviceError from '@utils/DeviceError';
 import AttendanceRuleMenuRow from './AttendanceRuleMenuRow';
 import {attendanceAdminScreens} from './screens';
 
-const pressButton = async name => {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-};
-
-const typeText = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
-
 const openRuleForm = async () => {
   const saveRule = jest.fn();
   startFakeServer({
-    'GET /workbench': {attendance: buildCard()},
+    'GET /workbench': {attendance: buildAttendanceCard()},
     'PUT /attendance/rule': call => saveRule(call.body),
   });
   const {adapters} = renderScreen(AttendanceRuleMenuRow, {
@@ -40,7 +36,9 @@ test('saves changed workdays and keeps the other values', async () => {
 
   await submitRuleForm();
 
-  expect(saveRule).toHaveBeenCalledWith(buildRule({workdays: [2, 3, 4, 5, 6]}));
+  expect(saveRule).toHaveBeenCalledWith(
+    buildAttendanceRule({workdays: [2, 3, 4, 5, 6]}),
+  );
 });
 
 test('saves coordinates from Amap as WGS-84', async () => {
@@ -52,7 +50,7 @@ test('saves coordinates from Amap as WGS-84', async () => {
   await submitRuleForm();
 
   expect(saveRule).toHaveBeenCalledWith(
-    buildRule({
+    buildAttendanceRule({
       lat: expect.closeTo(31.2304, 4),
       lng: expect.closeTo(121.4737, 4),
     }),
@@ -66,7 +64,7 @@ test('a pasted pair replaces both stored coordinates', async () => {
   await submitRuleForm();
 
   expect(saveRule).toHaveBeenCalledWith(
-    buildRule({lat: 39.9075, lng: 116.3913}),
+    buildAttendanceRule({lat: 39.9075, lng: 116.3913}),
   );
 });
 
@@ -76,7 +74,7 @@ test('reads a radius with full-width digits and a unit', async () => {
 
   await submitRuleForm();
 
-  expect(saveRule).toHaveBeenCalledWith(buildRule({radiusM: 1000}));
+  expect(saveRule).toHaveBeenCalledWith(buildAttendanceRule({radiusM: 1000}));
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
+import {typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import InviteStaffScreen from './InviteStaffScreen';
 
@@ -13,7 +14,7 @@ const VALID_ENTRY = {
 
 const submitAddresses = text => {
   renderScreen(InviteStaffScreen);
-  fireEvent.changeText(screen.getByLabelText('E-mail addresses'), text);
+  typeText('E-mail addresses', text);
   fireEvent.press(screen.getByRole('button', {name: 'Send invitations'}));
 };
 

@@ -1,17 +1,19 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {buildPerson, buildSteps, buildTemplate} from '@testing/approvalRecords';
+import {
+  buildPerson,
+  buildSteps,
+  buildTemplate,
+} from '@testing/builders/approvals';
 import {
   buildErrorResponse,
   buildPage,
   startFakeServer,
 } from '@testing/fakeServer';
+import {pressButton} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import TemplateEditorScreen from './TemplateEditorScreen';
 
 const UPDATE_ROUTE = 'PATCH /templates/template-1';
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 /** Opens a template, and returns a function that saves it and resolves to the sent body. */
 const renderEditor = overrides => {

@@ -1,11 +1,9 @@
-import {screen, userEvent} from '@testing-library/react-native';
-import {buildTemplate} from '@testing/approvalRecords';
+import {screen} from '@testing-library/react-native';
+import {buildTemplate} from '@testing/builders/approvals';
 import {buildPage, startFakeServer} from '@testing/fakeServer';
+import {pressButton} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import TemplatesScreen from './TemplatesScreen';
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 const openTemplateMenu = async overrides => {
   let templates = [buildTemplate(overrides)];
@@ -36,7 +34,7 @@ test('does not offer to delete a template in use', async () => {
   await openTemplateMenu({isInUse: true});
 
   expect(await screen.findByText('Deactivate')).toBeOnTheScreen();
-  expect(screen.queryByText('Delete')).toBeNull();
+  expect(screen.queryByText('Delete')).not.toBeOnTheScreen();
 });
 
 test('marks a template as deactivated', async () => {

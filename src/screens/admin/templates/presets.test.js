@@ -1,4 +1,4 @@
-import {buildPerson} from '@testing/approvalRecords';
+import {buildPerson} from '@testing/builders/approvals';
 import {i18n} from '@translations/i18n';
 import {buildPresetValues} from './presets';
 import {buildStep, TEMPLATE_SCHEMA} from './templateValues';

@@ -1,4 +1,4 @@
-import {buildRequest} from '@testing/approvalRecords';
+import {buildRequest} from '@testing/builders/approvals';
 import {
   buildInputValues,
   buildRequestSchema,

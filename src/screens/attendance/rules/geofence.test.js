@@ -1,4 +1,4 @@
-import {buildPosition, buildRule} from '@testing/attendance';
+import {buildAttendanceRule, buildPosition} from '@testing/builders/attendance';
 import {computeDistanceM, isOutsideArea} from './geofence';
 
 test('computes the haversine distance', () => {
@@ -20,6 +20,8 @@ test.each([
   ({radiusM, accuracyM, isOutside}) => {
     const position = {...buildPosition('far'), accuracyM};
 
-    expect(isOutsideArea(position, buildRule({radiusM}))).toBe(isOutside);
+    expect(isOutsideArea(position, buildAttendanceRule({radiusM}))).toBe(
+      isOutside,
+    );
   },
 );

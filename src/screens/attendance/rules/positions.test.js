@@ -1,5 +1,5 @@
 import {DEVICE_ERRORS} from '@constants/deviceErrors';
-import {buildPosition} from '@testing/attendance';
+import {buildPosition} from '@testing/builders/attendance';
 import {createFakeAdapters} from '@testing/createFakeAdapters';
 import DeviceError from '@utils/DeviceError';
 import {readCurrentPosition} from './positions';

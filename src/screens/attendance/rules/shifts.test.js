@@ -1,9 +1,10 @@
-import {buildRule, buildTimestamp, MONDAY, TUESDAY} from '@testing/attendance';
+import {buildAttendanceRule} from '@testing/builders/attendance';
+import {buildTimestamp, MONDAY, TUESDAY} from '@testing/clock';
 import {countEarlyMinutes, getAttendanceDate} from './shifts';
 
 const RULES = {
-  day: buildRule(),
-  overnight: buildRule({workStart: '22:00', workEnd: '06:00'}),
+  day: buildAttendanceRule(),
+  overnight: buildAttendanceRule({workStart: '22:00', workEnd: '06:00'}),
 };
 
 test.each([

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {buildProject} from '@testing/buildProject';
+import {buildProject} from '@testing/builders/projects';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import ProjectMenu from './ProjectMenu';
 

@@ -1,11 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
+import {typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import ProjectEditorScreen from './ProjectEditorScreen';
 
 const submitName = name => {
   renderScreen(ProjectEditorScreen);
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  typeText('Name', name);
   fireEvent.press(screen.getByRole('button', {name: 'Create project'}));
 };
 

@@ -1,7 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {buildProject} from '@testing/buildProject';
-import {buildUser} from '@testing/createTestStore';
+import {buildProject} from '@testing/builders/projects';
+import {buildUser} from '@testing/builders/users';
 import {buildPage, startFakeServer} from '@testing/fakeServer';
+import {typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import ProjectsScreen from './ProjectsScreen';
 
@@ -40,7 +41,7 @@ test('says when a search has no match', async () => {
   renderScreen(ProjectsScreen);
 
   fireEvent.press(await screen.findByRole('button', {name: 'Search'}));
-  fireEvent.changeText(screen.getByLabelText('Search projects'), '预算');
+  typeText('Search projects', '预算');
 
   expect(await screen.findByText(/Nothing matches “预算”/)).toBeOnTheScreen();
 });

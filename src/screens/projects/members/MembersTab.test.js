@@ -1,14 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {buildProject} from '@testing/buildProject';
+import {buildProject} from '@testing/builders/projects';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
+import {pressTexts} from '@testing/interactions';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import MembersTab from './MembersTab';
-
-const pressTexts = async (...texts) => {
-  for (const text of texts) {
-    fireEvent.press(await screen.findByText(text));
-  }
-};
 
 const renderTab = overrides =>
   renderWithProviders(<MembersTab project={buildProject(overrides)} />);
@@ -19,7 +14,9 @@ test('offers no member changes without the manageMembers action', async () => {
   await pressTexts('Chen Jie');
 
   expect(screen.getByText('Show tasks')).toBeOnTheScreen();
-  expect(screen.queryByText(/Add members|Make manager|Remove/)).toBeNull();
+  expect(
+    screen.queryByText(/Add members|Make manager|Remove/),
+  ).not.toBeOnTheScreen();
 });
 
 test('filters the members of a large project by name', async () => {
@@ -27,7 +24,9 @@ test('filters the members of a large project by name', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Search people'), 'tao');
 
-  await waitFor(() => expect(screen.queryByText('Chen Jie')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Chen Jie')).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('He Tao')).toBeOnTheScreen();
 });
 
@@ -37,7 +36,7 @@ test('does not offer to remove the manager', async () => {
   await pressTexts('Lin Mei');
 
   expect(screen.getByText('Show tasks')).toBeOnTheScreen();
-  expect(screen.queryByText('Remove from project')).toBeNull();
+  expect(screen.queryByText('Remove from project')).not.toBeOnTheScreen();
 });
 
 test.each([

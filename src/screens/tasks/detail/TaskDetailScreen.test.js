@@ -1,10 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildProject} from '@testing/builders/projects';
+import {buildTask} from '@testing/builders/tasks';
 import {buildErrorResponse, buildPage} from '@testing/fakeServer';
-import {
-  buildTask,
-  startFakeTaskServer,
-  TASK_PROJECT,
-} from '@testing/fakeTaskServer';
+import {startFakeTaskServer} from '@testing/fakeTaskServer';
+import {typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import TaskDetailScreen from './TaskDetailScreen';
 
@@ -61,7 +60,7 @@ test('a move that changes the assignee says so', async () => {
     {},
     {
       'GET /projects': buildPage([
-        {...TASK_PROJECT, id: 'project-2', name: 'Spring launch'},
+        buildProject({id: 'project-2', name: 'Spring launch'}),
       ]),
       'PATCH /tasks/task-1': buildTask({
         assigneeId: 'user-3',
@@ -102,10 +101,7 @@ test('pasted lines become checklist items in order', async () => {
   const getCalls = renderDetail({}, {[route]: buildTask()});
   fireEvent.press(await screen.findByText('Add a checklist item'));
 
-  fireEvent.changeText(
-    screen.getByLabelText('Add a checklist item'),
-    '1. Count\n2. Order',
-  );
+  typeText('Add a checklist item', '1. Count\n2. Order');
 
   await waitFor(() =>
     expect(getCalls(route).map(({body}) => body.text)).toEqual([

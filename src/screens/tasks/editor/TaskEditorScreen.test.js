@@ -3,12 +3,10 @@ import {useEffect} from 'react';
 import {ROUTES} from '@navigation/routeNames';
 import {selectQueuedWrites} from '@offline/writeQueue';
 import {connectionChanged} from '@redux/slices/connectivitySlice';
+import {buildTask} from '@testing/builders/tasks';
+import {getRelativeDate} from '@testing/clock';
 import {buildErrorResponse, buildPage} from '@testing/fakeServer';
-import {
-  buildTask,
-  getRelativeDate,
-  startFakeTaskServer,
-} from '@testing/fakeTaskServer';
+import {startFakeTaskServer} from '@testing/fakeTaskServer';
 import {renderScreen} from '@testing/renderWithProviders';
 import {taskScreens} from '../screens';
 

@@ -1,4 +1,4 @@
-import {buildTask} from '@testing/fakeTaskServer';
+import {buildTask} from '@testing/builders/tasks';
 import {groupTasks, matchesParams} from './groupTasks';
 
 const buildQuery = (items, nextOffset) => ({

@@ -3,11 +3,9 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import TaskRowMetadata from '@components/cards/TaskRowMetadata';
 import {selectQueuedWrites} from '@offline/writeQueue';
 import {startWriteQueueReplay} from '@offline/writeQueueReplay';
-import {
-  buildTask,
-  startFakeTaskServer,
-  TASK_PROJECT,
-} from '@testing/fakeTaskServer';
+import {buildProject} from '@testing/builders/projects';
+import {buildTask} from '@testing/builders/tasks';
+import {startFakeTaskServer} from '@testing/fakeTaskServer';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import ProjectTasksTab from '../ProjectTasksTab';
 
@@ -25,7 +23,7 @@ const renderProject = async taskCount => {
     ),
   );
   const {store} = renderWithProviders(
-    <ProjectTasksTab project={TASK_PROJECT} filters={{}} />,
+    <ProjectTasksTab project={buildProject()} filters={{}} />,
   );
   await screen.findByLabelText(`To do ${taskCount}`);
   await screen.findByText('Task 4');

@@ -1,10 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {connectionChanged} from '@redux/slices/connectivitySlice';
-import {
-  buildTask,
-  startFakeTaskServer,
-  TASK_PROJECT,
-} from '@testing/fakeTaskServer';
+import {buildProject} from '@testing/builders/projects';
+import {buildTask} from '@testing/builders/tasks';
+import {startFakeTaskServer} from '@testing/fakeTaskServer';
+import {pressTexts, typeText} from '@testing/interactions';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import ProjectTasksTab from '../ProjectTasksTab';
 
@@ -22,17 +21,11 @@ const selectTwoTasks = async (secondTaskValues, savedValues) => {
     'POST /tasks/bulk-delete': null,
   });
   const {store} = renderWithProviders(
-    <ProjectTasksTab project={TASK_PROJECT} filters={{}} />,
+    <ProjectTasksTab project={buildProject()} filters={{}} />,
   );
   fireEvent(await screen.findByText('Order chairs'), 'longPress');
   fireEvent.press(await screen.findByText('Sign the lease'));
   return {store, getCalls};
-};
-
-const pressLabels = async (...labels) => {
-  for (const label of labels) {
-    fireEvent.press(await screen.findByText(label));
-  }
 };
 
 test.each([
@@ -43,7 +36,7 @@ test.each([
   async (action, choice, expectedChange) => {
     const {getCalls} = await selectTwoTasks();
 
-    await pressLabels(action, choice);
+    await pressTexts(action, choice);
 
     await screen.findByText('2 tasks updated');
     expect(getCalls(BULK_UPDATE_ROUTE)).toMatchObject([
@@ -55,7 +48,7 @@ test.each([
 test('an assignee that the server replaced is announced', async () => {
   await selectTwoTasks({}, {assigneeId: 'user-2'});
 
-  await pressLabels('Status', 'Doing');
+  await pressTexts('Status', 'Doing');
 
   expect(
     await screen.findByText(/2 tasks went to the project manager/),
@@ -64,10 +57,10 @@ test('an assignee that the server replaced is announced', async () => {
 
 test('a shift sends absolute dates and skips tasks without one', async () => {
   const {getCalls} = await selectTwoTasks();
-  await pressLabels('Dates', 'Earlier');
+  await pressTexts('Dates', 'Earlier');
 
-  fireEvent.changeText(screen.getByLabelText('Number of days'), '３');
-  await pressLabels('Shift 1 due date');
+  typeText('Number of days', '３');
+  await pressTexts('Shift 1 due date');
 
   await screen.findByText('1 task updated');
   expect(getCalls(BULK_UPDATE_ROUTE)[0].body.tasks).toEqual([
@@ -83,10 +76,10 @@ test.each(['', '0', '1.5', '366'])(
   'a shift by "%s" days is rejected',
   async text => {
     await selectTwoTasks();
-    await pressLabels('Dates');
+    await pressTexts('Dates');
 
-    fireEvent.changeText(screen.getByLabelText('Number of days'), text);
-    await pressLabels('Shift 1 due date');
+    typeText('Number of days', text);
+    await pressTexts('Shift 1 due date');
 
     expect(
       await screen.findByText('Enter a whole number from 1 to 365'),
@@ -97,7 +90,7 @@ test.each(['', '0', '1.5', '366'])(
 test('Delete removes the selected tasks after a confirmation', async () => {
   const {getCalls} = await selectTwoTasks();
 
-  await pressLabels('Delete', 'Delete 2 tasks');
+  await pressTexts('Delete', 'Delete 2 tasks');
 
   await screen.findByText('2 tasks deleted');
   expect(getCalls('POST /tasks/bulk-delete')).toMatchObject([
@@ -108,7 +101,7 @@ test('Delete removes the selected tasks after a confirmation', async () => {
 test('Delete names a selected task that the user cannot delete', async () => {
   await selectTwoTasks({allowedActions: ['edit', 'comment']});
 
-  await pressLabels('Delete');
+  await pressTexts('Delete');
 
   expect(screen.getByText(/Deselect “Sign the lease”/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Delete 2 tasks')).toBeDisabled();

@@ -1,4 +1,4 @@
-import {buildUser} from './createTestStore';
+import {buildUser} from './users';
 
 const SUBMISSION_TIME = '2027-01-05T01:20:00Z';
 

@@ -1,15 +1,5 @@
-import {FAKE_POSITIONS} from '../preview/adapters/fakePositions';
-
-export const MONDAY = '2027-03-08';
-export const TUESDAY = '2027-03-09';
-
-/** Converts "2027-03-08 08:55" in Asia/Shanghai to an ISO timestamp. */
-export const buildTimestamp = localTime =>
-  `${localTime.replace(' ', 'T')}+08:00`;
-
-/** Starts fake timers at `localTime`. The test file restores the real ones. */
-export const setLocalTime = localTime =>
-  jest.useFakeTimers({now: new Date(buildTimestamp(localTime))});
+import {FAKE_POSITIONS} from '../../preview/adapters/fakePositions';
+import {buildTimestamp} from '../clock';
 
 /** `name` is a key of `FAKE_POSITIONS`. */
 export const buildPosition = name => ({
@@ -17,7 +7,8 @@ export const buildPosition = name => ({
   timestamp: Date.now(),
 });
 
-export const buildRule = overrides => ({
+/** @returns {import('@api/generated/schema').AttendanceRuleResponse} */
+export const buildAttendanceRule = overrides => ({
   workStart: '09:00',
   workEnd: '18:00',
   lat: FAKE_POSITIONS.office.lat,
@@ -28,15 +19,17 @@ export const buildRule = overrides => ({
   ...overrides,
 });
 
-export const buildCard = overrides => ({
-  rule: buildRule(),
+/** @returns {import('@api/generated/schema').AttendanceCard} */
+export const buildAttendanceCard = overrides => ({
+  rule: buildAttendanceRule(),
   records: [],
   restDates: [],
   leaveDates: [],
   ...overrides,
 });
 
-export const buildRecord = (kind, localTime, overrides) => ({
+/** @returns {import('@api/generated/schema').AttendanceRecordResponse} */
+export const buildAttendanceRecord = (kind, localTime, overrides) => ({
   id: `${kind} ${localTime}`,
   kind,
   date: localTime.slice(0, 10),
@@ -71,7 +64,8 @@ export const buildRecordUpload = (kind, localTime, overrides) => ({
   ...overrides,
 });
 
-export const buildTotals = overrides => ({
+/** @returns {import('@api/generated/schema').AttendanceTotals} */
+export const buildAttendanceTotals = overrides => ({
   workdayCount: 23,
   attendedDayCount: 0,
   normalDayCount: 0,
