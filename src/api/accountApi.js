@@ -51,6 +51,7 @@ export const accountApi = api.injectEndpoints({
       /** @param {import('./generated/schema').CodeSignIn} body */
       query: body => ({url: '/auth/code/verify', method: 'POST', body}),
     }),
+    /** @returns {import('./generated/schema').ProfileResponse} */
     getMe: build.query({
       query: () => '/me',
       providesTags: ['Me'],
@@ -59,7 +60,7 @@ export const accountApi = api.injectEndpoints({
     updateMe: build.mutation({
       /** @param {import('./generated/schema').ProfileUpdate} body */
       query: body => ({url: '/me', method: 'PATCH', body}),
-      invalidatesTags: (user, _, {name}) => (user && name ? ['User'] : []),
+      invalidatesTags: (user, _error, {name}) => (user && name ? ['User'] : []),
       onQueryStarted: dispatchOnSuccess(userUpdated),
     }),
     createCompany: build.mutation({

@@ -30,6 +30,7 @@ export const attendanceApi = api.injectEndpoints({
       providesTags: RULE_TAGS,
     }),
     setCalendarDay: build.mutation({
+      /** @param {{date: string} & import('./generated/schema').CalendarDayRequest} args */
       query: ({date, isWorkday}) => ({
         url: `/attendance/calendar/${date}`,
         method: 'PUT',
@@ -47,6 +48,7 @@ export const attendanceApi = api.injectEndpoints({
       query: params => ({url: '/attendance/reports/day', params}),
       providesTags: STATUS_TAGS,
     }),
+    /** @returns {import('./generated/schema').PageMonthReportRow} */
     getMonthReport: buildPagedQuery(build, {
       query: params => ({url: '/attendance/reports/month', params}),
       providesTags: STATUS_TAGS,
@@ -54,7 +56,5 @@ export const attendanceApi = api.injectEndpoints({
   }),
 });
 
-export const {useGetWorkdayCountQuery} = attendanceApi;
-
-export const buildExportPath = params =>
+export const getAttendanceExportPath = params =>
   `/attendance/export?${serializeParams(params)}`;

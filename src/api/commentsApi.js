@@ -10,13 +10,13 @@ import {getListTag} from './tags';
 const getParentPath = ({parentType, parentId}) =>
   parentType === 'request' ? `/requests/${parentId}` : `/tasks/${parentId}`;
 
-const getCommentTags = (result, error, {parentId}) => [
+const getCommentTags = (_result, _error, {parentId}) => [
   {type: 'Comment', id: parentId},
 ];
 
 export const commentsApi = api.injectEndpoints({
   endpoints: build => ({
-    /** Pages of {@link import('./generated/schema').CommentResponse}, newest first. */
+    /** @returns {import('./generated/schema').PageCommentResponse} Newest first. */
     listComments: buildPagedQuery(build, {
       query: parent => ({
         url: `${getParentPath(parent)}/comments`,
@@ -24,7 +24,7 @@ export const commentsApi = api.injectEndpoints({
       }),
       providesTags: getCommentTags,
     }),
-    /** Pages of {@link import('./generated/schema').UserSummary}. */
+    /** @returns {import('./generated/schema').PageUserSummary} */
     listMentionableUsers: buildPagedQuery(build, {
       query: ({query, ...parent}) => ({
         url: `${getParentPath(parent)}/mentionable-users`,

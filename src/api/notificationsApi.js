@@ -6,11 +6,12 @@ const LATEST_NOTIFICATION_COUNT = 5;
 
 export const notificationsApi = api.injectEndpoints({
   endpoints: build => ({
-    /** Pages of {@link import('./generated/schema').NotificationResponse}. */
+    /** @returns {import('./generated/schema').PageNotificationResponse} */
     listNotifications: buildPagedQuery(build, {
       query: params => ({url: '/notifications', params}),
       providesTags: [getListTag('Notification')],
     }),
+    /** @returns {import('./generated/schema').PageNotificationResponse} */
     listLatestNotifications: build.query({
       query: () => ({
         url: '/notifications',
@@ -19,24 +20,24 @@ export const notificationsApi = api.injectEndpoints({
       providesTags: [getListTag('Notification')],
     }),
     /** @returns {import('./generated/schema').UnreadCount} */
-    countUnreadNotifications: build.query({
+    getUnreadCount: build.query({
       query: () => '/notifications/unread-count',
       providesTags: [getListTag('Notification')],
     }),
     markNotificationRead: build.mutation({
-      query: id => ({method: 'POST', url: `/notifications/${id}/read`}),
+      query: id => ({url: `/notifications/${id}/read`, method: 'POST'}),
       invalidatesTags: ['Notification'],
     }),
     // Usually nothing is unread, so this leaves invalidation to the live event.
     markRecordNotificationsRead: build.mutation({
       query: targetId => ({
-        method: 'POST',
         url: '/notifications/read',
+        method: 'POST',
         params: {targetId},
       }),
     }),
     markAllNotificationsRead: build.mutation({
-      query: () => ({method: 'POST', url: '/notifications/read'}),
+      query: () => ({url: '/notifications/read', method: 'POST'}),
       invalidatesTags: ['Notification'],
     }),
     /** @returns {import('./generated/schema').NotificationSettings} */
@@ -45,10 +46,10 @@ export const notificationsApi = api.injectEndpoints({
       providesTags: ['Me'],
     }),
     updateNotificationSetting: build.mutation({
-      /** @param {{category: string} & import('./generated/schema').CategorySettingUpdate} update */
+      /** @param {{category: string} & import('./generated/schema').CategorySettingUpdate} args */
       query: ({category, ...body}) => ({
-        method: 'PATCH',
         url: `/notification-settings/${category}`,
+        method: 'PATCH',
         body,
       }),
       invalidatesTags: ['Me'],

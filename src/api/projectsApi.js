@@ -2,12 +2,8 @@ import {api} from './api';
 import {buildPagedQuery} from './pagination';
 import {getChangeTags, getListTag} from './tags';
 
-/** @typedef {import('./generated/schema').ProjectCreate} ProjectCreate */
-/** @typedef {import('./generated/schema').ProjectUpdate} ProjectUpdate */
-/** @typedef {import('./generated/schema').ProjectDuplicate} ProjectDuplicate */
-
 // Tasks carry their project's name, and rights that depend on its state.
-const getProjectChangeTags = (result, error, {projectId}) => [
+const getProjectChangeTags = (_result, _error, {projectId}) => [
   ...getChangeTags('Project', projectId),
   'Activity',
   'Task',
@@ -18,28 +14,31 @@ export const getProjectExportPath = projectId =>
 
 export const projectsApi = api.injectEndpoints({
   endpoints: build => ({
+    /** @returns {import('./generated/schema').PageProjectSummary} */
     listProjects: buildPagedQuery(build, {
       query: params => ({url: '/projects', params}),
       providesTags: [getListTag('Project')],
     }),
+    /** @returns {import('./generated/schema').ProjectResponse} */
     getProject: build.query({
       query: projectId => `/projects/${projectId}`,
-      providesTags: (result, error, id) => [
+      providesTags: (_result, _error, id) => [
         {type: 'Project', id},
         getListTag('User'),
       ],
     }),
+    /** @returns {import('./generated/schema').ProjectOverview} */
     getProjectOverview: build.query({
       query: projectId => `/projects/${projectId}/overview`,
-      providesTags: (result, error, id) => [{type: 'Project', id}],
+      providesTags: (_result, _error, id) => [{type: 'Project', id}],
     }),
     createProject: build.mutation({
-      /** @param {ProjectCreate} body */
+      /** @param {import('./generated/schema').ProjectCreate} body */
       query: body => ({url: '/projects', method: 'POST', body}),
       invalidatesTags: [getListTag('Project')],
     }),
     duplicateProject: build.mutation({
-      /** @param {ProjectDuplicate & {projectId: string}} args */
+      /** @param {{projectId: string} & import('./generated/schema').ProjectDuplicate} args */
       query: ({projectId, ...body}) => ({
         url: `/projects/${projectId}/duplicate`,
         method: 'POST',
@@ -48,7 +47,7 @@ export const projectsApi = api.injectEndpoints({
       invalidatesTags: [getListTag('Project'), getListTag('Task')],
     }),
     updateProject: build.mutation({
-      /** @param {ProjectUpdate & {projectId: string}} args */
+      /** @param {{projectId: string} & import('./generated/schema').ProjectUpdate} args */
       query: ({projectId, ...body}) => ({
         url: `/projects/${projectId}`,
         method: 'PATCH',
@@ -79,6 +78,7 @@ export const projectsApi = api.injectEndpoints({
       invalidatesTags: [getListTag('Project'), 'Notification', 'Task'],
     }),
     addProjectMembers: build.mutation({
+      /** @param {{projectId: string} & import('./generated/schema').ProjectMembersAdd} args */
       query: ({projectId, userIds}) => ({
         url: `/projects/${projectId}/members`,
         method: 'POST',

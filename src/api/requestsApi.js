@@ -3,7 +3,7 @@ import {buildPagedQuery} from './pagination';
 import {getChangeTags, getListTag} from './tags';
 
 // These also apply after an error, so that a 409 refreshes the screen.
-const getRequestTags = (_result, _error, {requestId}) =>
+const getRequestChangeTags = (_result, _error, {requestId}) =>
   getChangeTags('Request', requestId);
 
 const buildRequestMutation = (build, operation) =>
@@ -13,22 +13,22 @@ const buildRequestMutation = (build, operation) =>
       method: 'POST',
       body,
     }),
-    invalidatesTags: getRequestTags,
+    invalidatesTags: getRequestChangeTags,
   });
 
 export const requestsApi = api.injectEndpoints({
   endpoints: build => ({
-    /** @returns {import('@api/generated/schema').RequestSummary[]} */
+    /** @returns {import('./generated/schema').PageRequestSummary} */
     listRequests: buildPagedQuery(build, {
       query: params => ({url: '/requests', params}),
       providesTags: [getListTag('Request')],
     }),
-    /** @returns {import('@api/generated/schema').RequestCounts} */
+    /** @returns {import('./generated/schema').RequestCounts} */
     getRequestCounts: build.query({
       query: () => '/requests/counts',
       providesTags: [getListTag('Request')],
     }),
-    /** @returns {import('@api/generated/schema').RequestResponse} */
+    /** @returns {import('./generated/schema').RequestResponse} */
     getRequest: build.query({
       query: requestId => `/requests/${requestId}`,
       providesTags: (_result, _error, id) => [
@@ -37,7 +37,7 @@ export const requestsApi = api.injectEndpoints({
       ],
     }),
     submitRequest: build.mutation({
-      /** @param {import('@api/generated/schema').RequestCreate} body */
+      /** @param {import('./generated/schema').RequestCreate} body */
       query: body => ({url: '/requests', method: 'POST', body}),
       // A 422 can mean that the template has changed since the form loaded.
       invalidatesTags: (_result, _error, {templateId}) => [
@@ -45,19 +45,11 @@ export const requestsApi = api.injectEndpoints({
         ...getChangeTags('Template', templateId),
       ],
     }),
-    /** @param {import('@api/generated/schema').ActionCreate} body */
+    /** @param {import('./generated/schema').ActionCreate} body */
     sendRequestAction: buildRequestMutation(build, 'actions'),
-    /** @param {import('@api/generated/schema').ReassignmentCreate} body */
+    /** @param {import('./generated/schema').ReassignmentCreate} body */
     reassignRequestStep: buildRequestMutation(build, 'reassign'),
     markRequestRead: buildRequestMutation(build, 'read'),
     remindApprover: buildRequestMutation(build, 'remind'),
   }),
 });
-
-export const {
-  useMarkRequestReadMutation,
-  useReassignRequestStepMutation,
-  useRemindApproverMutation,
-  useSendRequestActionMutation,
-  useSubmitRequestMutation,
-} = requestsApi;

@@ -17,17 +17,17 @@ const getChecklistChangeTags = (_result, _error, {taskId}) => [
 
 export const tasksApi = api.injectEndpoints({
   endpoints: build => ({
-    /** Pages of {@link import('./generated/schema').TaskSummary}. */
+    /** @returns {import('./generated/schema').PageTaskSummary} */
     listTasks: buildPagedQuery(build, {
       query: params => ({url: '/tasks', params}),
       providesTags: [getListTag('Task')],
     }),
-    /** Returns {@link import('./generated/schema').TaskCounts}. */
-    countTasks: build.query({
+    /** @returns {import('./generated/schema').TaskCounts} */
+    getTaskCounts: build.query({
       query: params => ({url: '/tasks/counts', params}),
       providesTags: [getListTag('Task')],
     }),
-    /** Returns {@link import('./generated/schema').TaskResponse}. */
+    /** @returns {import('./generated/schema').TaskResponse} */
     getTask: build.query({
       query: id => `/tasks/${id}`,
       providesTags: (_result, _error, id) => [{type: 'Task', id}],
@@ -65,6 +65,7 @@ export const tasksApi = api.injectEndpoints({
       invalidatesTags: BULK_CHANGE_TAGS,
     }),
     addChecklistItem: build.mutation({
+      /** @param {{taskId: string} & import('./generated/schema').ChecklistItemCreate} args */
       query: ({taskId, ...body}) => ({
         url: `/tasks/${taskId}/checklist-items`,
         method: 'POST',
@@ -73,6 +74,7 @@ export const tasksApi = api.injectEndpoints({
       invalidatesTags: getChecklistChangeTags,
     }),
     updateChecklistItem: build.mutation({
+      /** @param {{taskId: string, itemId: string} & import('./generated/schema').ChecklistItemUpdate} args */
       query: ({taskId, itemId, ...body}) => ({
         url: `/tasks/${taskId}/checklist-items/${itemId}`,
         method: 'PATCH',

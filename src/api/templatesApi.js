@@ -7,17 +7,17 @@ const STAFF_TAG = getListTag('User');
 
 export const templatesApi = api.injectEndpoints({
   endpoints: build => ({
-    /** @returns {import('@api/generated/schema').TemplateResponse[]} */
+    /** @returns {import('./generated/schema').PageTemplateResponse} */
     listTemplates: buildPagedQuery(build, {
       query: params => ({url: '/templates', params}),
       providesTags: [getListTag('Template'), STAFF_TAG],
     }),
-    /** @returns {import('@api/generated/schema').TemplateCounts} */
+    /** @returns {import('./generated/schema').TemplateCounts} */
     getTemplateCounts: build.query({
       query: () => '/templates/counts',
       providesTags: [getListTag('Template'), getListTag('Request'), STAFF_TAG],
     }),
-    /** @returns {import('@api/generated/schema').TemplateResponse} */
+    /** @returns {import('./generated/schema').TemplateResponse} */
     getTemplate: build.query({
       query: templateId => `/templates/${templateId}`,
       providesTags: (_result, _error, id) => [
@@ -26,12 +26,12 @@ export const templatesApi = api.injectEndpoints({
       ],
     }),
     createTemplate: build.mutation({
-      /** @param {import('@api/generated/schema').TemplateCreate} body */
+      /** @param {import('./generated/schema').TemplateCreate} body */
       query: body => ({url: '/templates', method: 'POST', body}),
       invalidatesTags: [getListTag('Template')],
     }),
     updateTemplate: build.mutation({
-      /** @param {import('@api/generated/schema').TemplateUpdate & {id: string}} changes */
+      /** @param {{id: string} & import('./generated/schema').TemplateUpdate} args */
       query: ({id, ...body}) => ({
         url: `/templates/${id}`,
         method: 'PATCH',
@@ -48,9 +48,3 @@ export const templatesApi = api.injectEndpoints({
     }),
   }),
 });
-
-export const {
-  useCreateTemplateMutation,
-  useDeleteTemplateMutation,
-  useUpdateTemplateMutation,
-} = templatesApi;

@@ -15,20 +15,20 @@ const ACCESS_TAGS = [
 
 export const usersApi = api.injectEndpoints({
   endpoints: build => ({
-    /** Pages of {@link import('./generated/schema').StaffMember}. */
+    /** @returns {import('./generated/schema').PageStaffMember} */
     listUsers: buildPagedQuery(build, {
       query: params => ({url: '/users', params}),
       providesTags: [getListTag('User')],
     }),
     /** @returns {import('./generated/schema').StaffCounts} */
-    countUsers: build.query({
+    getStaffCounts: build.query({
       query: () => '/users/counts',
       providesTags: [getListTag('User')],
     }),
     /** @returns {import('./generated/schema').StaffMember} */
     getUser: build.query({
       query: userId => `/users/${userId}`,
-      providesTags: (result, error, id) => [{type: 'User', id}],
+      providesTags: (_result, _error, id) => [{type: 'User', id}],
     }),
     /** @returns {import('./generated/schema').OpenWork} */
     getOpenWork: build.query({
@@ -36,10 +36,10 @@ export const usersApi = api.injectEndpoints({
       providesTags: ['Project', 'Task', 'Template', 'Request'].map(getListTag),
     }),
     updateUser: build.mutation({
-      /** @param {{userId: string} & import('./generated/schema').StaffMemberUpdate} update */
+      /** @param {{userId: string} & import('./generated/schema').StaffMemberUpdate} args */
       query: ({userId, ...body}) => ({
-        method: 'PATCH',
         url: `/users/${userId}`,
+        method: 'PATCH',
         body,
       }),
       invalidatesTags: ACCESS_TAGS,
@@ -47,24 +47,24 @@ export const usersApi = api.injectEndpoints({
     /** @returns {import('./generated/schema').InvitationPreview} */
     previewInvitations: build.query({
       query: text => ({
-        method: 'POST',
         url: '/invitations/preview',
+        method: 'POST',
         body: {text},
       }),
       providesTags: [getListTag('User')],
     }),
     inviteUsers: build.mutation({
       /** @param {import('./generated/schema').InvitationCreate} body */
-      query: body => ({method: 'POST', url: '/invitations', body}),
+      query: body => ({url: '/invitations', method: 'POST', body}),
       invalidatesTags: STAFF_TAGS,
     }),
     resendInvitation: build.mutation({
-      query: userId => ({method: 'POST', url: `/invitations/${userId}/resend`}),
+      query: userId => ({url: `/invitations/${userId}/resend`, method: 'POST'}),
     }),
     revokeInvitation: build.mutation({
       query: ({userId, transferToId}) => ({
-        method: 'DELETE',
         url: `/invitations/${userId}`,
+        method: 'DELETE',
         params: {transferToId},
       }),
       invalidatesTags: ACCESS_TAGS,

@@ -14,6 +14,7 @@ const SUMMARIZED_TYPES = [
 
 export const workbenchApi = api.injectEndpoints({
   endpoints: build => ({
+    /** @returns {import('./generated/schema').Workbench} */
     getWorkbench: build.query({
       query: () => '/workbench',
       providesTags: SUMMARIZED_TYPES.map(getListTag),

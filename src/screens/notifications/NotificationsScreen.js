@@ -12,15 +12,14 @@ import {useOnlineAction} from '@hooks/useOnlineAction';
 import {ROUTES} from '@navigation/routeNames';
 import NotificationList from './NotificationList';
 
-const {countUnreadNotifications, markAllNotificationsRead} =
-  notificationsApi.endpoints;
+const {getUnreadCount, markAllNotificationsRead} = notificationsApi.endpoints;
 
 const NotificationsScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {notifier} = useAdapters();
   const runAction = useOnlineAction();
   const [segment, setSegment] = useState('all');
-  const unreadCount = useCachedQuery(countUnreadNotifications).data?.count;
+  const unreadCount = useCachedQuery(getUnreadCount).data?.count;
   const [markAllRead] = markAllNotificationsRead.useMutation();
 
   const handleMarkAllRead = () =>

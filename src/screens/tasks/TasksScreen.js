@@ -22,7 +22,7 @@ const TasksScreen = ({navigation, route}) => {
   const search = useSearch();
   const {sheetName, openSheet, closeSheet} = useSheet();
   const [filtersBySegment, setFiltersBySegment] = useState({});
-  const overdueCount = useCachedQuery(tasksApi.endpoints.countTasks, {
+  const overdueCount = useCachedQuery(tasksApi.endpoints.getTaskCounts, {
     segment: 'overdue',
   }).data?.overdue;
 

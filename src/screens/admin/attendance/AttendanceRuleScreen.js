@@ -30,7 +30,7 @@ const RuleForm = ({rule}) => {
   const navigation = useNavigation();
   const {showToast} = useToast();
   const {timezone} = useDateFormatter();
-  const [saveRule] = attendanceApi.useSaveAttendanceRuleMutation();
+  const [saveRule] = attendanceApi.endpoints.saveAttendanceRule.useMutation();
   const form = useForm({
     initialValues: buildRuleValues(rule, timezone),
     schema: RULE_SCHEMA,

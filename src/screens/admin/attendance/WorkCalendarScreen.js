@@ -33,7 +33,7 @@ const WorkCalendarScreen = () => {
   const query = useCachedQuery(attendanceApi.endpoints.getCalendarMonth, {
     month,
   });
-  const [setCalendarDay] = attendanceApi.useSetCalendarDayMutation();
+  const [setCalendarDay] = attendanceApi.endpoints.setCalendarDay.useMutation();
   const {days, workdayCount} = query.data ?? {};
   const overrides = days?.filter(day => OVERRIDE_TYPES.includes(day.type));
 

@@ -10,7 +10,7 @@ import {ROUTES} from '@navigation/routeNames';
 const StaffMenuRow = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: counts} = useCachedQuery(usersApi.endpoints.countUsers);
+  const {data: counts} = useCachedQuery(usersApi.endpoints.getStaffCounts);
   return (
     <ListRow
       leading={<IconTile icon={UsersRound} />}

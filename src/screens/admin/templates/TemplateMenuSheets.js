@@ -3,10 +3,7 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
-import {
-  useDeleteTemplateMutation,
-  useUpdateTemplateMutation,
-} from '@api/templatesApi';
+import {templatesApi} from '@api/templatesApi';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import MenuSheet from '@components/sheets/MenuSheet';
 import {useOnlineAction} from '@hooks/useOnlineAction';
@@ -17,8 +14,8 @@ const TemplateMenuSheets = ({sheet, onEdit}) => {
   const {t} = useTranslation();
   const {showToast} = useToast();
   const runAction = useOnlineAction();
-  const [updateTemplate] = useUpdateTemplateMutation();
-  const [deleteTemplate] = useDeleteTemplateMutation();
+  const [updateTemplate] = templatesApi.endpoints.updateTemplate.useMutation();
+  const [deleteTemplate] = templatesApi.endpoints.deleteTemplate.useMutation();
   const {sheetName, sheetData: template, openSheet, closeSheet} = sheet;
 
   if (sheetName === 'delete') {

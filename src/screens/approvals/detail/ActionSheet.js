@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {object} from 'yup';
-import {requestsApi, useSendRequestActionMutation} from '@api/requestsApi';
+import {requestsApi} from '@api/requestsApi';
 import TextField from '@components/inputs/TextField';
 import FormSheet from '@components/sheets/FormSheet';
 import {MAX_COMMENT_LENGTH} from '@constants/limits';
@@ -19,7 +19,8 @@ const ActionSheet = ({requestId, action, step, onFinish, onClose}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {showToast} = useToast();
-  const [sendRequestAction] = useSendRequestActionMutation();
+  const [sendRequestAction] =
+    requestsApi.endpoints.sendRequestAction.useMutation();
   const needsComment = action === 'reject';
   const schema = object({
     comment: buildTextSchema({

@@ -1,6 +1,6 @@
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import {useTranslation} from 'react-i18next';
-import {useReassignRequestStepMutation} from '@api/requestsApi';
+import {requestsApi} from '@api/requestsApi';
 import MenuSheet from '@components/sheets/MenuSheet';
 import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
 import {useOnlineAction} from '@hooks/useOnlineAction';
@@ -10,7 +10,8 @@ import {getPendingSteps} from './steps';
 const ReassignSheets = ({request, sheet}) => {
   const {t} = useTranslation();
   const runAction = useOnlineAction();
-  const [reassignRequestStep] = useReassignRequestStepMutation();
+  const [reassignRequestStep] =
+    requestsApi.endpoints.reassignRequestStep.useMutation();
   const {sheetName, sheetData: selectedStep, openSheet, closeSheet} = sheet;
 
   const reassignStep = ({id: approverId, name}) =>

@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useRemindApproverMutation} from '@api/requestsApi';
+import {requestsApi} from '@api/requestsApi';
 import Button from '@components/buttons/Button';
 import AppText from '@components/primitives/AppText';
 import {useDateFormatter} from '@hooks/useDateFormatter';
@@ -15,7 +15,8 @@ const RemindButton = ({request, style}) => {
   const currentTime = useCurrentTime();
   const isOffline = useIsOffline();
   const runAction = useOnlineAction();
-  const [remindApprover, {isLoading}] = useRemindApproverMutation();
+  const [remindApprover, {isLoading}] =
+    requestsApi.endpoints.remindApprover.useMutation();
   const {currentApprover, nextReminderAt} = request;
   const isRateLimited =
     nextReminderAt !== null && currentTime < Date.parse(nextReminderAt);

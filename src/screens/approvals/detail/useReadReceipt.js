@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {useMarkRequestReadMutation} from '@api/requestsApi';
+import {requestsApi} from '@api/requestsApi';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useIsOffline} from '@hooks/useIsOffline';
 
@@ -7,7 +7,7 @@ import {useIsOffline} from '@hooks/useIsOffline';
 export const useReadReceipt = request => {
   const user = useCurrentUser();
   const isOffline = useIsOffline();
-  const [markRequestRead] = useMarkRequestReadMutation();
+  const [markRequestRead] = requestsApi.endpoints.markRequestRead.useMutation();
   const requestId = request?.id;
   const hasReceipt = Boolean(
     request?.readStatuses.find(({userId}) => userId === user.id)?.firstReadAt,

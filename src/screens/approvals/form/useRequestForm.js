@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDispatch, useStore} from 'react-redux';
-import {useSubmitRequestMutation} from '@api/requestsApi';
+import {requestsApi} from '@api/requestsApi';
 import {useForm} from '@hooks/useForm';
 import {drafts, saveDraft, selectDraftValues} from '@offline/drafts';
 import {generateId} from '@utils/identifiers';
@@ -17,7 +17,7 @@ import {
 export const useRequestForm = ({template, sourceRequest, onSuccess}) => {
   const dispatch = useDispatch();
   const store = useStore();
-  const [submitRequest] = useSubmitRequestMutation();
+  const [submitRequest] = requestsApi.endpoints.submitRequest.useMutation();
   const {fields} = template;
   const draftId = getDraftId(template, sourceRequest);
 

@@ -8,7 +8,7 @@ import {useToast} from '@hooks/useToast';
 const ArchiveProjectSheet = ({project, onClose}) => {
   const {t} = useTranslation();
   const {showToast} = useToast();
-  const [archiveProject] = projectsApi.useArchiveProjectMutation();
+  const [archiveProject] = projectsApi.endpoints.archiveProject.useMutation();
   const openCount = project.taskCount - project.doneCount;
   return (
     <ConfirmSheet

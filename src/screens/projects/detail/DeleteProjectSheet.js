@@ -13,7 +13,7 @@ const DeleteProjectSheet = ({project, onClose}) => {
   const navigation = useNavigation();
   const {showToast} = useToast();
   const {archiveProject} = useArchiveActions(project.id);
-  const [deleteProject] = projectsApi.useDeleteProjectMutation();
+  const [deleteProject] = projectsApi.endpoints.deleteProject.useMutation();
 
   const handleDeleted = () => {
     showToast(t('projects.delete.success'));

@@ -6,8 +6,8 @@ import {useOnlineAction} from '@hooks/useOnlineAction';
 export const useArchiveActions = projectId => {
   const {t} = useTranslation();
   const runAction = useOnlineAction();
-  const [sendArchive] = projectsApi.useArchiveProjectMutation();
-  const [sendUnarchive] = projectsApi.useUnarchiveProjectMutation();
+  const [sendArchive] = projectsApi.endpoints.archiveProject.useMutation();
+  const [sendUnarchive] = projectsApi.endpoints.unarchiveProject.useMutation();
   return {
     archiveProject: () =>
       runAction(

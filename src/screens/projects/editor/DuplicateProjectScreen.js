@@ -21,7 +21,8 @@ const DuplicateProjectForm = ({project}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showToast} = useToast();
-  const [duplicateProject] = projectsApi.useDuplicateProjectMutation();
+  const [duplicateProject] =
+    projectsApi.endpoints.duplicateProject.useMutation();
 
   const openCopy = ({id, reassignedTaskCount: count}) => {
     if (count > 0) {

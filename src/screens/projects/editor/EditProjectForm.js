@@ -22,7 +22,7 @@ const EditProjectForm = ({project, fetchProject}) => {
   const navigation = useNavigation();
   const {showToast} = useToast();
   const {formatDate} = useDateFormatter();
-  const [updateProject] = projectsApi.useUpdateProjectMutation();
+  const [updateProject] = projectsApi.endpoints.updateProject.useMutation();
   const edit = useEditConflicts({
     record: project,
     getApiValues,

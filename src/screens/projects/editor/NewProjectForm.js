@@ -15,7 +15,7 @@ const NewProjectForm = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showToast} = useToast();
-  const [createProject] = projectsApi.useCreateProjectMutation();
+  const [createProject] = projectsApi.endpoints.createProject.useMutation();
   const form = useForm({
     initialValues: INITIAL_VALUES,
     schema: projectSchema,

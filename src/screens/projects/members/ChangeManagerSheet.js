@@ -7,7 +7,7 @@ import {useToast} from '@hooks/useToast';
 const ChangeManagerSheet = ({project, member: {id, name}, onClose}) => {
   const {t} = useTranslation();
   const {showToast} = useToast();
-  const [updateProject] = projectsApi.useUpdateProjectMutation();
+  const [updateProject] = projectsApi.endpoints.updateProject.useMutation();
 
   const changeManager = () =>
     updateProject({

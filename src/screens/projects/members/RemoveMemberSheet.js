@@ -14,7 +14,8 @@ const RemoveMemberSheet = ({project, member, onClose}) => {
   const {t} = useTranslation();
   const {showToast} = useToast();
   const {sheetName, openSheet, closeSheet} = useSheet();
-  const [removeProjectMember] = projectsApi.useRemoveProjectMemberMutation();
+  const [removeProjectMember] =
+    projectsApi.endpoints.removeProjectMember.useMutation();
   const candidates = project.members.filter(
     ({id, active}) => active && id !== member.id,
   );

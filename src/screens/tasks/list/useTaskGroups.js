@@ -32,7 +32,7 @@ const useGroups = ({params, definitions, getGroupKey, movesQueuedTasks}) => {
   const {today} = useDateFormatter();
   const userId = useCurrentUser().id;
   const overlays = useSelector(selectTaskOverlays);
-  const countsQuery = useCachedQuery(tasksApi.endpoints.countTasks, params);
+  const countsQuery = useCachedQuery(tasksApi.endpoints.getTaskCounts, params);
 
   const listQueries = [...new Set(definitions.map(({query}) => query))];
   const query = {

@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
-import {buildExportPath} from '@api/attendanceApi';
+import {getAttendanceExportPath} from '@api/attendanceApi';
 import IconButton from '@components/buttons/IconButton';
 import MenuSheet from '@components/sheets/MenuSheet';
 import {useDateFormatter} from '@hooks/useDateFormatter';
@@ -26,7 +26,7 @@ const ExportButton = ({month, department}) => {
     needsConnection: true,
     onPress: () =>
       shareDownload({
-        path: buildExportPath({
+        path: getAttendanceExportPath({
           month: exportMonth,
           departmentId: department?.id,
         }),
