@@ -1,25 +1,13 @@
-import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useLayoutEffect, useMemo, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {revalidateQueries} from '@api/api';
+import {useCurrentTime} from '@hooks/useCurrentTime';
 import {DateFormatterContext} from '@hooks/useDateFormatter';
-import {useOnForeground} from '@hooks/useOnForeground';
 import {selectTimezone} from '@redux/slices/sessionSlice';
 import {selectLocale} from '@redux/slices/settingsSlice';
 import {i18n} from '@translations/i18n';
 import {createDateFormatter} from '@utils/dateFormatter';
 import {getDateInTimezone} from '@utils/dates';
-
-const CLOCK_INTERVAL_MS = 30000;
-
-const useToday = timezone => {
-  const [now, setNow] = useState(Date.now);
-  useOnForeground(() => setNow(Date.now()));
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return getDateInTimezone(now, timezone);
-};
 
 /** Responses hold values that depend on the date, such as `isOverdue`. */
 const useRevalidationOnDateChange = today => {
@@ -37,7 +25,7 @@ const useRevalidationOnDateChange = today => {
 const LocaleProvider = ({children}) => {
   const locale = useSelector(selectLocale);
   const timezone = useSelector(selectTimezone);
-  const today = useToday(timezone);
+  const today = getDateInTimezone(useCurrentTime(), timezone);
   useRevalidationOnDateChange(today);
 
   useLayoutEffect(() => {

@@ -1,5 +1,6 @@
 import {string} from 'yup';
 import {MAX_NAME_LENGTH} from '@constants/limits';
+import {normalizeFullWidth} from './text';
 import {buildMessage, buildTextSchema} from './validation';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -8,11 +9,7 @@ const MAX_PASSWORD_LENGTH = 128;
 // Only catches typing mistakes; the server validates the address fully.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
-/** Converts the full-width forms of a Chinese keyboard to ASCII, and trims. */
-export const normalizeAddressText = text =>
-  text.normalize('NFKC').replace(/。/g, '.').trim();
-
-export const normalizeEmail = text => normalizeAddressText(text).toLowerCase();
+export const normalizeEmail = text => normalizeFullWidth(text).toLowerCase();
 
 export const EMAIL_SCHEMA = string()
   .transform(normalizeEmail)

@@ -1,8 +1,9 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import Notice from '@components/feedback/Notice';
 import Sheet from '@components/sheets/Sheet';
+import {useSheet} from '@hooks/useSheet';
 import {usePendingUploads} from '@offline/uploads';
 import PendingUploadRow from './PendingUploadRow';
 
@@ -10,7 +11,7 @@ import PendingUploadRow from './PendingUploadRow';
 const FailedUploadsBanner = () => {
   const {t} = useTranslation();
   const uploads = usePendingUploads('task');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {sheetName, openSheet, closeSheet} = useSheet();
   const sheetRef = useRef(null);
   const failedCount = uploads.filter(({status}) => status === 'failed').length;
 
@@ -30,16 +31,16 @@ const FailedUploadsBanner = () => {
           message={t('attachments.failedCount', {count: failedCount})}
           action={{
             label: t('offline.review'),
-            onPress: () => setIsSheetOpen(true),
+            onPress: () => openSheet('uploads'),
           }}
         />
       )}
-      {isSheetOpen && (
+      {sheetName === 'uploads' && (
         <Sheet
           ref={sheetRef}
           title={t('attachments.pendingTitle')}
           layout="rows"
-          onClose={() => setIsSheetOpen(false)}>
+          onClose={closeSheet}>
           {uploads.map(upload => (
             <PendingUploadRow key={upload.id} upload={upload} />
           ))}

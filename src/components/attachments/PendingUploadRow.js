@@ -14,6 +14,7 @@ import {
 } from '@offline/uploads';
 import {useThemedStyles} from '@theme';
 import {formatFileSize} from '@utils/attachments';
+import {joinDetails} from '@utils/text';
 import {getFileAppearance} from './fileAppearance';
 import {getUploadErrorMessage} from './uploadErrorMessage';
 
@@ -35,7 +36,7 @@ const PendingUploadRow = ({upload}) => {
         <AppText variant="caption" color={hasFailed ? 'red' : 'amber'}>
           {hasFailed
             ? getUploadErrorMessage(error)
-            : `${t('attachments.uploading')} · ${formatFileSize(size)}`}
+            : joinDetails([t('attachments.uploading'), formatFileSize(size)])}
         </AppText>
         {!hasFailed && <ProgressBar label={name} percent={progress * 100} />}
       </View>

@@ -1,7 +1,7 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import ListRow from '@components/lists/ListRow';
+import AddRow from '@components/lists/AddRow';
 import IconTile from '@components/primitives/IconTile';
 import {useToast} from '@hooks/useToast';
 import {queueTaskAttachments, usePendingUploads} from '@offline/uploads';
@@ -39,12 +39,10 @@ const TaskAttachments = ({taskId, attachments, canAdd}) => {
           <PendingUploadRow key={upload.id} upload={upload} />
         ))}
         {canAdd && (
-          <ListRow
+          <AddRow
             leading={<IconTile icon={Paperclip} size={36} />}
             title={t('attachments.add')}
-            titleColor="accent"
             value={count > 0 ? countText : undefined}
-            hasChevron={false}
             isDisabled={picker.isPicking}
             onPress={picker.openPicker}
           />

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DEVICE_ERRORS} from '@constants/deviceErrors';
 import {useAdapters} from '@hooks/useAdapters';
+import {useSheet} from '@hooks/useSheet';
 import {useToast} from '@hooks/useToast';
 import {
   MAX_ATTACHMENT_COUNT,
@@ -34,7 +35,7 @@ export const useAttachmentPicker = ({remainingCount, onPicked, onRejected}) => {
   const {t} = useTranslation();
   const {files, images, permissions} = useAdapters();
   const {showToast, showErrorToast} = useToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {sheetName, openSheet, closeSheet} = useSheet();
   const [isPicking, setIsPicking] = useState(false);
   const limitMessage = t('attachments.limitReached', {
     max: MAX_ATTACHMENT_COUNT,
@@ -101,16 +102,13 @@ export const useAttachmentPicker = ({remainingCount, onPicked, onRejected}) => {
   };
 
   const openPicker = () =>
-    remainingCount > 0 ? setIsSheetOpen(true) : onRejected(limitMessage);
+    remainingCount > 0 ? openSheet('source') : onRejected(limitMessage);
 
   return {
     openPicker,
     isPicking,
-    sheet: isSheetOpen && (
-      <AttachmentSourceSheet
-        onSelect={pickFromSource}
-        onClose={() => setIsSheetOpen(false)}
-      />
+    sheet: sheetName === 'source' && (
+      <AttachmentSourceSheet onSelect={pickFromSource} onClose={closeSheet} />
     ),
   };
 };

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {commentsApi} from '@api/commentsApi';
 import ListRow from '@components/lists/ListRow';
 import Avatar from '@components/primitives/Avatar';
-import SearchableList from '@components/sheets/SearchableList';
-import Sheet from '@components/sheets/Sheet';
+import SearchSheet from '@components/sheets/SearchSheet';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {useSearch} from '@hooks/useSearch';
 
@@ -32,23 +31,21 @@ const MentionPickerSheet = ({parent, onSelect, onClose}) => {
   );
 
   return (
-    <Sheet
+    <SearchSheet
       ref={sheetRef}
       title={t('comments.mention')}
-      layout="list"
-      onClose={onClose}>
-      <SearchableList
-        search={search}
-        searchPlaceholder={t('people.search')}
-        query={query}
-        renderItem={renderUser}
-        emptyState={{
-          icon: AtSign,
-          title: t('comments.nobodyToMention.title'),
-          message: t('comments.nobodyToMention.message'),
-        }}
-      />
-    </Sheet>
+
+      search={search}
+      searchPlaceholder={t('people.search')}
+      query={query}
+      renderItem={renderUser}
+      emptyState={{
+        icon: AtSign,
+        title: t('comments.nobodyToMention.title'),
+        message: t('comments.nobodyToMention.message'),
+      }}
+      onClose={onClose}
+    />
   );
 };
 export default MentionPickerSheet;

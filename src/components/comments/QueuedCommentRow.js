@@ -10,6 +10,7 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {discardWrite, retryWrite, writeQueue} from '@offline/writeQueue';
 import {useThemedStyles} from '@theme';
 import {getErrorMessage} from '@utils/errorMessages';
+import {joinDetails} from '@utils/text';
 import CommentRow from './CommentRow';
 
 const retryWithoutMentions =
@@ -60,7 +61,7 @@ const QueuedCommentRow = ({write}) => {
           <StatusMark
             icon={CircleAlert}
             color="red"
-            text={`${t('offline.notSent')} · ${getErrorMessage(error)}`}
+            text={joinDetails([t('offline.notSent'), getErrorMessage(error)])}
           />
           <View style={styles.actions}>
             <LinkButton

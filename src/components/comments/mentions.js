@@ -1,7 +1,7 @@
 /** @typedef {import('@api/generated/schema').Mention} Mention */
 
 // An at sign that follows one of these is part of an e-mail address.
-const ADDRESS_CHARACTER = /[\w.+-]/;
+const ADDRESS_CHARACTER_PATTERN = /[\w.+-]/;
 const AT_SIGNS = ['@', '＠'];
 
 const escapePattern = text => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
@@ -47,7 +47,7 @@ export const findTypedAtSign = (previousText, text) => {
     .findIndex((unit, unitIndex) => unit !== previousText[unitIndex]);
   const startsMention =
     AT_SIGNS.includes(text[index]) &&
-    !ADDRESS_CHARACTER.test(text[index - 1] ?? '');
+    !ADDRESS_CHARACTER_PATTERN.test(text[index - 1] ?? '');
   return startsMention ? index : null;
 };
 

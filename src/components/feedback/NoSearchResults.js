@@ -2,14 +2,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
 import EmptyState from './EmptyState';
 
-const NoSearchResults = ({searchQuery, isCompact}) => {
+const NoSearchResults = ({searchQuery}) => {
   const {t} = useTranslation();
   return (
     <EmptyState
       icon={SearchX}
       title={t('states.noResults.title')}
       message={t('states.noResults.message', {query: searchQuery})}
-      isCompact={isCompact}
     />
   );
 };

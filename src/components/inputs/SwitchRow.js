@@ -3,13 +3,7 @@ import ListRow from '@components/lists/ListRow';
 import {useTheme} from '@theme';
 
 /** A `ListRow` with the platform's switch. */
-const SwitchRow = ({
-  value,
-  onChange,
-  isDisabled,
-  accessibleName,
-  ...rowProps
-}) => {
+const SwitchRow = ({value, onChange, accessibleName, ...rowProps}) => {
   const {chartColors, colors} = useTheme();
   return (
     <ListRow
@@ -20,7 +14,7 @@ const SwitchRow = ({
           accessibilityLabel={accessibleName ?? rowProps.title}
           value={value}
           onValueChange={onChange}
-          disabled={isDisabled}
+
           thumbColor={colors.onFill}
           trackColor={{false: chartColors.grey, true: colors.primary}}
         />

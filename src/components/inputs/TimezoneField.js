@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Icon from '@components/primitives/Icon';
 import TimezoneSheet from '@components/sheets/TimezoneSheet';
 import {useSheet} from '@hooks/useSheet';
+import {joinDetails} from '@utils/text';
 import {describeTimezone} from '@utils/timezones';
 import SelectField from './SelectField';
 
@@ -16,7 +17,7 @@ const TimezoneField = ({value, onChange, ...fieldProps}) => {
       <SelectField
         label={t('timezones.label')}
         leading={<Icon icon={Globe} size={18} color="textMuted" />}
-        text={`${city} · ${offset}`}
+        text={joinDetails([city, offset])}
         onPress={() => openSheet('timezone')}
         {...fieldProps}
       />

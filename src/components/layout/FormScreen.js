@@ -7,15 +7,14 @@ import ScrollContent from './ScrollContent';
 
 /**
  * A full-screen form with a pinned submit button. It asks before it discards
- * changes, and then calls `onDiscard`. A form that stores its own draft turns
- * `confirmsDiscard` off. Other props go to `SubmitButton`.
+ * changes. A form that stores its own draft turns `confirmsDiscard` off.
+ * Other props go to `SubmitButton`.
  */
 const FormScreen = ({
   title,
   form,
   headerActions,
   confirmsDiscard = true,
-  onDiscard,
   children,
   ...submitProps
 }) => (
@@ -29,11 +28,7 @@ const FormScreen = ({
       </Footer>
     }>
     <ScrollContent>{children}</ScrollContent>
-    <DiscardGuard
-      form={form}
-      isEnabled={confirmsDiscard}
-      onDiscard={onDiscard}
-    />
+    <DiscardGuard form={form} isEnabled={confirmsDiscard} />
   </Screen>
 );
 export default FormScreen;

@@ -28,7 +28,6 @@ const Header = ({
   title,
   content,
   leading = 'back',
-  onLeadingPress,
   search,
   searchPlaceholder,
   actions,
@@ -60,7 +59,7 @@ const Header = ({
           icon={LEADING_ICONS[leading]}
           label={t(`common.${leading}`)}
           size={24}
-          onPress={onLeadingPress ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
           style={styles.leadingButton}
         />
       )}

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import LinkButton from '@components/buttons/LinkButton';
+import CardSegment from '@components/cards/CardSegment';
 import EmptyState from '@components/feedback/EmptyState';
 import NoSearchResults from '@components/feedback/NoSearchResults';
 import QueryFallback from '@components/feedback/QueryFallback';
@@ -41,6 +42,7 @@ const NextPageFooter = ({query}) => {
  * @param {object[]} [props.rows] Derived rows to show in place of `query.items`.
  * @param {object} props.emptyState The props of `EmptyState`.
  * @param {string} [props.searchQuery] Selects the "no results" state.
+ * @param {boolean} [props.isSingleCard] Joins the rows into one card.
  * @param {boolean} [props.hasSeparateCards] Puts a gap between the rows.
  */
 const QueryList = ({
@@ -50,6 +52,8 @@ const QueryList = ({
   searchQuery,
   skeleton,
   header,
+  renderItem,
+  isSingleCard = false,
   hasSeparateCards = false,
   hasFloatingButton = false,
   ...listProps
@@ -64,6 +68,12 @@ const QueryList = ({
     paddingTop: header ? spacing.sm : spacing.lg,
     paddingBottom: spacing.lg + floatingButtonInset + useBottomInset(),
   };
+
+  const renderSegment = ({item, index}) => (
+    <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+      {renderItem({item, index})}
+    </CardSegment>
+  );
 
   const renderEmptyList = () => {
     if (!rows) {
@@ -80,6 +90,7 @@ const QueryList = ({
     <FlashList
       data={rows ?? []}
       keyExtractor={getItemId}
+      renderItem={isSingleCard ? renderSegment : renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={

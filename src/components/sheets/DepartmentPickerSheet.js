@@ -4,8 +4,7 @@ import {departmentsApi} from '@api/departmentsApi';
 import OptionRow from '@components/lists/OptionRow';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {useSearch} from '@hooks/useSearch';
-import SearchableList from './SearchableList';
-import Sheet from './Sheet';
+import SearchSheet from './SearchSheet';
 
 /**
  * Picks a department or one of `extraOptions`, which are `{id, name}` rows such
@@ -26,25 +25,23 @@ const DepartmentPickerSheet = ({
   const leadingRows = search.query ? [] : extraOptions;
 
   return (
-    <Sheet
+    <SearchSheet
       ref={sheetRef}
       title={t('staff.department')}
-      layout="list"
-      onClose={onClose}>
-      <SearchableList
-        search={search}
-        searchPlaceholder={t('departments.search')}
-        query={query}
-        rows={query.items && [...leadingRows, ...query.items]}
-        renderItem={({item}) => (
-          <OptionRow
-            title={item.name}
-            isSelected={item.id === selectedId}
-            onPress={() => sheetRef.current.closeSheet(() => onChange(item))}
-          />
-        )}
-      />
-    </Sheet>
+
+      search={search}
+      searchPlaceholder={t('departments.search')}
+      query={query}
+      rows={query.items && [...leadingRows, ...query.items]}
+      renderItem={({item}) => (
+        <OptionRow
+          title={item.name}
+          isSelected={item.id === selectedId}
+          onPress={() => sheetRef.current.closeSheet(() => onChange(item))}
+        />
+      )}
+      onClose={onClose}
+    />
   );
 };
 export default DepartmentPickerSheet;

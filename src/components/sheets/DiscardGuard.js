@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import ConfirmSheet from './ConfirmSheet';
 
 /** Asks before its screen closes with unsaved changes in `form`. */
-const DiscardGuard = ({form, isEnabled = true, onDiscard}) => {
+const DiscardGuard = ({form, isEnabled = true}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -28,7 +28,7 @@ const DiscardGuard = ({form, isEnabled = true, onDiscard}) => {
         message={t('forms.discard.message')}
         confirmLabel={t('common.discard')}
         cancelLabel={t('forms.discard.keepEditing')}
-        onConfirm={onDiscard}
+
         onSuccess={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

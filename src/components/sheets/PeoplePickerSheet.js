@@ -7,9 +7,8 @@ import OptionRow from '@components/lists/OptionRow';
 import Avatar from '@components/primitives/Avatar';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {useSearch} from '@hooks/useSearch';
-import {matchesQuery} from '@utils/text';
-import SearchableList from './SearchableList';
-import Sheet from './Sheet';
+import {joinDetails, matchesQuery} from '@utils/text';
+import SearchSheet from './SearchSheet';
 
 /** @typedef {import('@api/generated/schema').UserSummary} UserSummary */
 
@@ -62,9 +61,7 @@ const PeoplePickerSheet = ({
     <OptionRow
       leading={<Avatar user={person} size={36} />}
       title={person.name}
-      subtitle={[person.departmentName, person.email]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([person.departmentName, person.email])}
       isMultiple={isMultiple}
       isSelected={isSelected(person)}
       onPress={() => (isMultiple ? togglePerson(person) : commitValue(person))}
@@ -82,25 +79,24 @@ const PeoplePickerSheet = ({
   );
 
   return (
-    <Sheet
+    <SearchSheet
       ref={sheetRef}
       title={title}
-      layout="list"
+
       footer={footer}
-      onClose={onClose}>
-      <SearchableList
-        search={search}
-        searchPlaceholder={t('people.search')}
-        query={query}
-        rows={query.items?.filter(({id}) => !excludedIds.includes(id))}
-        renderItem={renderPerson}
-        emptyState={{
-          icon: Users,
-          title: t('people.empty.title'),
-          message: t('people.empty.message'),
-        }}
-      />
-    </Sheet>
+
+      search={search}
+      searchPlaceholder={t('people.search')}
+      query={query}
+      rows={query.items?.filter(({id}) => !excludedIds.includes(id))}
+      renderItem={renderPerson}
+      emptyState={{
+        icon: Users,
+        title: t('people.empty.title'),
+        message: t('people.empty.message'),
+      }}
+      onClose={onClose}
+    />
   );
 };
 export default PeoplePickerSheet;

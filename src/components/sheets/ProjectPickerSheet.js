@@ -8,8 +8,7 @@ import IconTile from '@components/primitives/IconTile';
 import ProjectTile from '@components/primitives/ProjectTile';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {useSearch} from '@hooks/useSearch';
-import SearchableList from './SearchableList';
-import Sheet from './Sheet';
+import SearchSheet from './SearchSheet';
 
 /**
  * Picks an active project or none. `value` is a project id or null; `onChange`
@@ -38,28 +37,29 @@ const ProjectPickerSheet = ({title, value, onChange, onClose}) => {
   );
 
   return (
-    <Sheet ref={sheetRef} title={title} layout="list" onClose={onClose}>
-      <SearchableList
-        search={search}
-        searchPlaceholder={t('projects.search')}
-        query={query}
-        header={search.query ? null : noProjectRow}
-        emptyState={{
-          icon: Folder,
-          title: t('projects.empty.title'),
-          isCompact: true,
-        }}
-        renderItem={({item: project}) => (
-          <OptionRow
-            leading={<ProjectTile project={project} size={36} />}
-            title={project.name}
-            subtitle={project.manager.name}
-            isSelected={project.id === value}
-            onPress={() => selectProject(project)}
-          />
-        )}
-      />
-    </Sheet>
+    <SearchSheet
+      ref={sheetRef}
+      title={title}
+      search={search}
+      searchPlaceholder={t('projects.search')}
+      query={query}
+      header={search.query ? null : noProjectRow}
+      emptyState={{
+        icon: Folder,
+        title: t('projects.empty.title'),
+        isCompact: true,
+      }}
+      renderItem={({item: project}) => (
+        <OptionRow
+          leading={<ProjectTile project={project} size={36} />}
+          title={project.name}
+          subtitle={project.manager.name}
+          isSelected={project.id === value}
+          onPress={() => selectProject(project)}
+        />
+      )}
+      onClose={onClose}
+    />
   );
 };
 

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import OptionRow from '@components/lists/OptionRow';
 import {useSearch} from '@hooks/useSearch';
 import {searchTimezones} from '@utils/timezones';
-import SearchableList from './SearchableList';
-import Sheet from './Sheet';
+import SearchSheet from './SearchSheet';
 
 const TimezoneSheet = ({value, onChange, onClose}) => {
   const {t} = useTranslation();
@@ -15,25 +14,23 @@ const TimezoneSheet = ({value, onChange, onClose}) => {
     [search.query, t, value],
   );
   return (
-    <Sheet
+    <SearchSheet
       ref={sheetRef}
       title={t('timezones.label')}
-      layout="list"
-      onClose={onClose}>
-      <SearchableList
-        search={search}
-        searchPlaceholder={t('timezones.search')}
-        query={{items}}
-        renderItem={({item}) => (
-          <OptionRow
-            title={item.city}
-            subtitle={item.offset}
-            isSelected={item.id === value}
-            onPress={() => sheetRef.current.closeSheet(() => onChange(item.id))}
-          />
-        )}
-      />
-    </Sheet>
+
+      search={search}
+      searchPlaceholder={t('timezones.search')}
+      query={{items}}
+      renderItem={({item}) => (
+        <OptionRow
+          title={item.city}
+          subtitle={item.offset}
+          isSelected={item.id === value}
+          onPress={() => sheetRef.current.closeSheet(() => onChange(item.id))}
+        />
+      )}
+      onClose={onClose}
+    />
   );
 };
 export default TimezoneSheet;

@@ -4,6 +4,7 @@ import AppText from '@components/primitives/AppText';
 import Avatar from '@components/primitives/Avatar';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useThemedStyles} from '@theme';
+import {joinDetails} from '@utils/text';
 import StatusBadge from './StatusBadge';
 
 /** One person in an approver chain, with a connector line to the next one. */
@@ -24,7 +25,7 @@ const ChainItem = ({person, details, status, isLast, children}) => {
               {person.id === user.id ? t('common.you') : person.name}
             </AppText>
             <AppText variant="caption" color="textMuted">
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(details)}
             </AppText>
           </View>
           {status && <StatusBadge status={status} />}

@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {requestsApi} from '@api/requestsApi';
-import Header from '@components/layout/Header';
-import QueryContent from '@components/layout/QueryContent';
-import Screen from '@components/layout/Screen';
+import QueryFallbackScreen from '@components/layout/QueryFallbackScreen';
 import {useCachedQuery} from '@hooks/useCachedQuery';
 import RequestForm from './form/RequestForm';
 import {useTemplate} from './useTemplate';
@@ -23,10 +21,11 @@ const NewRequestScreen = ({route}) => {
 
   if (!template || (sourceRequestId && !sourceQuery.data)) {
     return (
-      <Screen
-        header={<Header title={t('approvals.newRequest')} leading="close" />}>
-        <QueryContent query={template ? sourceQuery : templateQuery} />
-      </Screen>
+      <QueryFallbackScreen
+        title={t('approvals.newRequest')}
+        leading="close"
+        query={template ? sourceQuery : templateQuery}
+      />
     );
   }
   // An edit of the template's fields remounts the form, which restores its draft.

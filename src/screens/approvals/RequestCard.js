@@ -10,6 +10,7 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {ROUTES} from '@navigation/routeNames';
 import {useThemedStyles} from '@theme';
+import {joinDetails} from '@utils/text';
 import StatusBadge from './StatusBadge';
 import TemplateIcon from './TemplateIcon';
 import {useValueFormatter} from './useValueFormatter';
@@ -24,9 +25,9 @@ const RequestCard = ({request}) => {
   const {formatTimestamp} = useDateFormatter();
   const {currentApprover, currentStep, stepCount, submitter} = request;
 
-  const summary = request.summary
-    .map(({type, value}) => formatValue(type, value))
-    .join(' · ');
+  const summary = joinDetails(
+    request.summary.map(({type, value}) => formatValue(type, value)),
+  );
   const progress =
     currentApprover &&
     t(
@@ -79,7 +80,7 @@ const RequestCard = ({request}) => {
           color="textMuted"
           numberOfLines={1}
           style={styles.fill}>
-          {[submitter.name, progress].filter(Boolean).join(' · ')}
+          {joinDetails([submitter.name, progress])}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {formatTimestamp(request.updatedAt)}

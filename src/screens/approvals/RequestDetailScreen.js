@@ -9,11 +9,12 @@ import CommentComposer from '@components/comments/CommentComposer';
 import CommentList from '@components/comments/CommentList';
 import Footer from '@components/layout/Footer';
 import Header from '@components/layout/Header';
-import QueryContent from '@components/layout/QueryContent';
+import QueryFallbackScreen from '@components/layout/QueryFallbackScreen';
 import Screen from '@components/layout/Screen';
 import ScrollContent from '@components/layout/ScrollContent';
 import {useCachedQuery} from '@hooks/useCachedQuery';
 import {useSheet} from '@hooks/useSheet';
+import {joinDetails} from '@utils/text';
 import ActionSheet from './detail/ActionSheet';
 import ReadStatusList from './detail/ReadStatusList';
 import ReassignSheets from './detail/ReassignSheets';
@@ -37,9 +38,7 @@ const RequestDetailScreen = ({route}) => {
 
   if (!request) {
     return (
-      <Screen header={<Header title={t('approvals.detail.title')} />}>
-        <QueryContent query={query} />
-      </Screen>
+      <QueryFallbackScreen title={t('approvals.detail.title')} query={query} />
     );
   }
 
@@ -78,7 +77,7 @@ const RequestDetailScreen = ({route}) => {
     <Screen
       header={
         <Header
-          title={`${request.title} · ${request.submitter.name}`}
+          title={joinDetails([request.title, request.submitter.name])}
           actions={reassignButton}
         />
       }

@@ -1,3 +1,5 @@
+import {normalizeNumberText} from '@utils/text';
+
 // Numbers stay strings throughout, because a float would round them.
 
 export const MAX_INTEGER_DIGITS = 15;
@@ -8,10 +10,7 @@ const SINGLE_COMMA_PATTERN = /^[+-]?\d+,\d+$/;
 
 /** Converts full-width forms to ASCII and removes a yuan sign. */
 const normalizeText = text =>
-  text
-    .normalize('NFKC')
-    .replace('。', '.')
-    .replace('−', '-')
+  normalizeNumberText(text)
     .replace(/^\s*¥|元\s*$/g, '')
     .trim();
 

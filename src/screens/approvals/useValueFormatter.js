@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {countDaysBetween} from '@utils/dates';
+import {joinDetails} from '@utils/text';
 import {formatDecimal} from './decimals';
 
 /** Returns `formatValue(type, value)` for text, number and date range fields. */
@@ -11,7 +12,7 @@ export const useValueFormatter = () => {
   const formatDateRange = ({start, end}) => {
     const dates = [...new Set([start, end])].map(formatDate).join(' – ');
     const count = countDaysBetween(start, end) + 1;
-    return `${dates} · ${t('approvals.dayCount', {count})}`;
+    return joinDetails([dates, t('approvals.dayCount', {count})]);
   };
 
   const formatters = {

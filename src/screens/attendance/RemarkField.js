@@ -25,7 +25,7 @@ const RemarkField = ({form, isRequired}) => {
           ? t('attendance.remark.outsidePlaceholder')
           : t('attendance.remark.placeholder')
       }
-      returnKeyType="done"
+      enterKeyHint="done"
       {...form.bindField('remark')}
     />
   );

@@ -38,5 +38,3 @@ export const formatRecordTime = record => {
   const {date, time} = splitTimestamp(record.at);
   return date === record.date ? time : t('attendance.nextDayTime', {time});
 };
-
-export const joinDetails = details => details.filter(Boolean).join(' · ');

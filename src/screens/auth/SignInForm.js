@@ -14,6 +14,7 @@ import {ROUTES} from '@navigation/routeNames';
 import {selectLastEmail} from '@redux/slices/sessionSlice';
 import {useThemedStyles} from '@theme';
 import {EMAIL_SCHEMA, normalizeEmail} from '@utils/accountValidation';
+import {buildOptions} from '@utils/options';
 import {buildMessage} from '@utils/validation';
 import EmailField from './EmailField';
 import {useCodeRequest} from './useCodeRequest';
@@ -64,10 +65,11 @@ const SignInForm = () => {
     <View style={styles.form}>
       <SegmentedControl
         label={t('signIn.method')}
-        options={Object.keys(SCHEMAS_BY_METHOD).map(value => ({
-          value,
-          label: t(`signIn.methods.${value}`),
-        }))}
+        options={buildOptions(
+          t,
+          Object.keys(SCHEMAS_BY_METHOD),
+          'signIn.methods',
+        )}
         value={method}
         onChange={changeMethod}
       />

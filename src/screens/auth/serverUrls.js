@@ -1,4 +1,4 @@
-import {normalizeAddressText} from '@utils/accountValidation';
+import {normalizeFullWidth} from '@utils/text';
 
 const EMBEDDED_URL_PATTERN = /https?:\/\/[^\s<>"'(),;]+/gi;
 const ADDRESS_PATTERN =
@@ -11,7 +11,7 @@ const MAX_PORT = 65535;
  * URL. Returns null when there is no address or more than one.
  */
 export const parseServerUrl = text => {
-  const normalizedText = normalizeAddressText(text);
+  const normalizedText = normalizeFullWidth(text);
   const addresses = normalizedText.match(EMBEDDED_URL_PATTERN) ?? [
     normalizedText,
   ];

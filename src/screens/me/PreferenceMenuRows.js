@@ -6,14 +6,15 @@ import {changeLocale} from '@api/accountApi';
 import ListRow from '@components/lists/ListRow';
 import IconTile from '@components/primitives/IconTile';
 import OptionSheet from '@components/sheets/OptionSheet';
+import {LOCALES} from '@constants/locales';
 import {useSheet} from '@hooks/useSheet';
 import {
   selectAppearance,
   selectLocale,
   settingsChanged,
 } from '@redux/slices/settingsSlice';
+import {buildOptions} from '@utils/options';
 
-const LOCALES = ['zh', 'en'];
 const APPEARANCES = ['system', 'light', 'dark'];
 
 const PreferenceMenuRow = ({leading, title, options, value, onChange}) => {
@@ -47,7 +48,7 @@ export const LanguageMenuRow = () => {
     <PreferenceMenuRow
       leading={<IconTile icon={Languages} />}
       title={t('me.language')}
-      options={LOCALES.map(value => ({value, label: t(`languages.${value}`)}))}
+      options={buildOptions(t, LOCALES, 'languages')}
       value={locale}
       onChange={value => dispatch(changeLocale(value))}
     />
@@ -62,10 +63,7 @@ export const AppearanceMenuRow = () => {
     <PreferenceMenuRow
       leading={<IconTile icon={Moon} variant="violet" />}
       title={t('me.appearance')}
-      options={APPEARANCES.map(value => ({
-        value,
-        label: t(`me.appearances.${value}`),
-      }))}
+      options={buildOptions(t, APPEARANCES, 'me.appearances')}
       value={appearance}
       onChange={value => dispatch(settingsChanged({appearance: value}))}
     />

@@ -9,6 +9,7 @@ import Badge from '@components/primitives/Badge';
 import Icon from '@components/primitives/Icon';
 import {ROUTES} from '@navigation/routeNames';
 import {useThemedStyles} from '@theme';
+import {joinDetails} from '@utils/text';
 
 /** @param {{user: import('@api/generated/schema').ProfileResponse}} props */
 const ProfileCard = ({user}) => {
@@ -32,7 +33,7 @@ const ProfileCard = ({user}) => {
           )}
         </View>
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {[user.departmentName, user.company.name].filter(Boolean).join(' · ')}
+          {joinDetails([user.departmentName, user.company.name])}
         </AppText>
       </View>
       <Icon icon={ChevronRight} size={18} color="textMuted" />

@@ -2,7 +2,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import {useTranslation} from 'react-i18next';
 import {notificationsApi} from '@api/notificationsApi';
-import CardSegment from '@components/cards/CardSegment';
 import QueryList from '@components/lists/QueryList';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {getDestination} from './getDestination';
@@ -21,21 +20,18 @@ const NotificationList = ({segment}) => {
 
   return (
     <QueryList
+      isSingleCard
       query={query}
       emptyState={{
         icon: EMPTY_ICONS[segment],
         title: t(`notifications.empty.${segment}.title`),
         message: t(`notifications.empty.${segment}.message`),
       }}
-      renderItem={({item, index}) => (
-        <CardSegment
-          isFirst={index === 0}
-          isLast={index === query.items.length - 1}>
-          <NotificationRow
-            notification={item}
-            onPress={() => openNotification(item.id, getDestination(item))}
-          />
-        </CardSegment>
+      renderItem={({item}) => (
+        <NotificationRow
+          notification={item}
+          onPress={() => openNotification(item.id, getDestination(item))}
+        />
       )}
     />
   );

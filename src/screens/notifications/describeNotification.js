@@ -1,16 +1,17 @@
+import {joinDetails} from '@utils/text';
+
 const summarizeReminder = (t, {recordCount, overdueCount}) =>
-  [
-    ['notifications.dueToday', recordCount - overdueCount],
-    ['notifications.overdue', overdueCount],
-  ]
-    .filter(([, count]) => count > 0)
-    .map(([key, count]) => t(key, {count}))
-    .join(' · ');
+  joinDetails(
+    [
+      ['notifications.dueToday', recordCount - overdueCount],
+      ['notifications.overdue', overdueCount],
+    ]
+      .filter(([, count]) => count > 0)
+      .map(([key, count]) => t(key, {count})),
+  );
 
 const summarizeTarget = (t, {targetTitle, submitterName, recordCount}) => {
-  const title = submitterName
-    ? `${targetTitle} · ${submitterName}`
-    : targetTitle;
+  const title = joinDetails([targetTitle, submitterName]);
   return recordCount === 1
     ? title
     : t('notifications.titleAndMore', {

@@ -5,6 +5,7 @@ import {useLiveUpdates} from '@api/liveUpdates/useLiveUpdates';
 import {notificationsApi} from '@api/notificationsApi';
 import {useAdapters} from '@hooks/useAdapters';
 import {ROUTES} from '@navigation/routeNames';
+import {joinDetails} from '@utils/text';
 import {describeNotification} from './describeNotification';
 import {getDestination, getRecordId} from './getDestination';
 import {useOpenNotification} from './useOpenNotification';
@@ -15,7 +16,7 @@ const buildMessage = (t, notification) => {
   return {
     id: notification.id,
     title: headline,
-    body: [summary, notification.excerpt].filter(Boolean).join(' · '),
+    body: joinDetails([summary, notification.excerpt]),
     data: {destination: JSON.stringify(getDestination(notification))},
   };
 };

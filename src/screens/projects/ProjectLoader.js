@@ -1,7 +1,5 @@
 import {projectsApi} from '@api/projectsApi';
-import Header from '@components/layout/Header';
-import QueryContent from '@components/layout/QueryContent';
-import Screen from '@components/layout/Screen';
+import QueryFallbackScreen from '@components/layout/QueryFallbackScreen';
 import {useCachedQuery} from '@hooks/useCachedQuery';
 
 /**
@@ -13,11 +11,7 @@ const ProjectLoader = ({projectId, title, children}) => {
   if (query.data) {
     return children(query.data, query);
   }
-  return (
-    <Screen header={<Header title={title} />}>
-      <QueryContent query={query} />
-    </Screen>
-  );
+  return <QueryFallbackScreen title={title} query={query} />;
 };
 
 export default ProjectLoader;

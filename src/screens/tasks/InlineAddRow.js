@@ -5,7 +5,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import LinkButton from '@components/buttons/LinkButton';
 import {buildInputStyles} from '@components/inputs/buildInputStyles';
 import Field from '@components/inputs/Field';
-import ListRow from '@components/lists/ListRow';
+import AddRow from '@components/lists/AddRow';
 import Icon from '@components/primitives/Icon';
 import {useTheme, useThemedStyles} from '@theme';
 import {getErrorMessage} from '@utils/errorMessages';
@@ -73,11 +73,9 @@ const InlineAddRow = ({
   const icon = <Icon icon={Plus} color="accent" />;
   if (!isOpen) {
     return (
-      <ListRow
+      <AddRow
         leading={icon}
         title={label}
-        titleColor="accent"
-        hasChevron={false}
         onPress={() => onChangeOpen(true)}
         style={styles.row}
       />

@@ -5,6 +5,7 @@ import ProgressRow from '@components/lists/ProgressRow';
 import ProjectTile, {getProjectColor} from '@components/primitives/ProjectTile';
 import {ROUTES} from '@navigation/routeNames';
 import {useThemedStyles} from '@theme';
+import {joinDetails} from '@utils/text';
 
 /** @param {{project: import('@api/generated/schema').ProjectSummary}} props */
 const ProjectRow = ({project}) => {
@@ -18,7 +19,7 @@ const ProjectRow = ({project}) => {
       title={project.name}
       detail={
         project.status === 'archived'
-          ? `${t('projects.statuses.archived')} · ${percentLabel}`
+          ? joinDetails([t('projects.statuses.archived'), percentLabel])
           : percentLabel
       }
       percent={project.progressPercent}

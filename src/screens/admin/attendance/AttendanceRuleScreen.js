@@ -4,11 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {attendanceApi} from '@api/attendanceApi';
 import Card from '@components/cards/Card';
 import Notice from '@components/feedback/Notice';
-import QueryFallback from '@components/feedback/QueryFallback';
 import FormScreen from '@components/layout/FormScreen';
-import Header from '@components/layout/Header';
-import Screen from '@components/layout/Screen';
-import ScrollContent from '@components/layout/ScrollContent';
+import QueryFallbackScreen from '@components/layout/QueryFallbackScreen';
 import ListRow from '@components/lists/ListRow';
 import SectionHeader from '@components/lists/SectionHeader';
 import IconTile from '@components/primitives/IconTile';
@@ -66,12 +63,11 @@ const AttendanceRuleScreen = () => {
     return <RuleForm rule={query.data.rule} />;
   }
   return (
-    <Screen
-      header={<Header leading="close" title={t('attendance.rule.title')} />}>
-      <ScrollContent>
-        <QueryFallback query={query} skeleton="detail" />
-      </ScrollContent>
-    </Screen>
+    <QueryFallbackScreen
+      leading="close"
+      title={t('attendance.rule.title')}
+      query={query}
+    />
   );
 };
 export default AttendanceRuleScreen;

@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {departmentsApi} from '@api/departmentsApi';
 import FloatingButton from '@components/buttons/FloatingButton';
-import CardSegment from '@components/cards/CardSegment';
 import Header from '@components/layout/Header';
 import Screen from '@components/layout/Screen';
 import ListRow from '@components/lists/ListRow';
@@ -32,28 +31,21 @@ const DepartmentsScreen = () => {
     onPress: () => openSheet('form'),
   };
 
-  const renderDepartment = ({item, index}) => (
-    <CardSegment
-      isFirst={index === 0}
-      isLast={index === query.items.length - 1}>
-      <ListRow
-        leading={
-          <IconTile
-            icon={Network}
-            variant={getColorVariant(item.id)}
-            size={40}
-          />
-        }
-        title={item.name}
-        subtitle={t('departments.memberCount', {count: item.memberCount})}
-        onPress={() => openSheet('menu', item)}
-      />
-    </CardSegment>
+  const renderDepartment = ({item}) => (
+    <ListRow
+      leading={
+        <IconTile icon={Network} variant={getColorVariant(item.id)} size={40} />
+      }
+      title={item.name}
+      subtitle={t('departments.memberCount', {count: item.memberCount})}
+      onPress={() => openSheet('menu', item)}
+    />
   );
 
   return (
     <Screen header={<Header title={t('departments.title')} />}>
       <QueryList
+        isSingleCard
         query={query}
         renderItem={renderDepartment}
         hasFloatingButton

@@ -9,6 +9,7 @@ import CardGroup from '@components/cards/CardGroup';
 import Field from '@components/inputs/Field';
 import ListRow from '@components/lists/ListRow';
 import IconTile from '@components/primitives/IconTile';
+import {joinDetails} from '@utils/text';
 
 const PAGE_SIZE = 25;
 
@@ -43,9 +44,10 @@ const InvitationPreview = ({entries}) => {
             key={index}
             leading={<IconTile {...STATUS_ICONS[entry.status]} />}
             title={entry.email ?? entry.text}
-            subtitle={[entry.name, t(`invitations.statuses.${entry.status}`)]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([
+              entry.name,
+              t(`invitations.statuses.${entry.status}`),
+            ])}
           />
         ))}
       </CardGroup>

@@ -1,23 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usersApi} from '@api/usersApi';
-import Field from '@components/inputs/Field';
-import SegmentedControl from '@components/inputs/SegmentedControl';
+import SegmentedField from '@components/inputs/SegmentedField';
 import SelectField from '@components/inputs/SelectField';
 import TextField from '@components/inputs/TextField';
 import FormScreen from '@components/layout/FormScreen';
 import DepartmentPickerSheet from '@components/sheets/DepartmentPickerSheet';
 import OptionSheet from '@components/sheets/OptionSheet';
+import {LOCALES} from '@constants/locales';
 import {useDebouncedValue} from '@hooks/useDebouncedValue';
 import {useSheet} from '@hooks/useSheet';
 import {useThemedStyles} from '@theme';
 import {getErrorMessage} from '@utils/errorMessages';
+import {buildOptions} from '@utils/options';
 import InvitationPreview, {isValidEntry} from './InvitationPreview';
 import {buildRoleOptions} from './roles';
 import {useInvitationForm} from './useInvitationForm';
 
 const PREVIEW_DELAY_MS = 500;
-const LOCALES = ['zh', 'en'];
 
 const useInvitationPreview = text => {
   const debouncedText = useDebouncedValue(text, PREVIEW_DELAY_MS);
@@ -85,16 +85,11 @@ const InviteStaffScreen = () => {
           style={styles.column}
         />
       </View>
-      <Field label={t('invitations.language')}>
-        <SegmentedControl
-          label={t('invitations.language')}
-          options={LOCALES.map(value => ({
-            value,
-            label: t(`languages.${value}`),
-          }))}
-          {...form.bindField('locale')}
-        />
-      </Field>
+      <SegmentedField
+        label={t('invitations.language')}
+        options={buildOptions(t, LOCALES, 'languages')}
+        {...form.bindField('locale')}
+      />
       {entries.length > 0 && <InvitationPreview entries={entries} />}
 
       {sheetName === 'role' && (

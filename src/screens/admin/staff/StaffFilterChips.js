@@ -5,6 +5,7 @@ import ChipGroup from '@components/buttons/ChipGroup';
 import DepartmentPickerSheet from '@components/sheets/DepartmentPickerSheet';
 import OptionSheet from '@components/sheets/OptionSheet';
 import {useSheet} from '@hooks/useSheet';
+import {buildOptions} from '@utils/options';
 import {buildRoleOptions} from './roles';
 
 const STATUSES = ['active', 'invited', 'deactivated'];
@@ -21,10 +22,7 @@ const StaffFilterChips = ({filters, onChange}) => {
   const {sheetName, openSheet, closeSheet} = useSheet();
   const options = {
     role: buildRoleOptions(t),
-    status: STATUSES.map(value => ({
-      value,
-      label: t(`staff.statuses.${value}`),
-    })),
+    status: buildOptions(t, STATUSES, 'staff.statuses'),
   };
   const selectedLabels = {
     department: filters.department?.name,

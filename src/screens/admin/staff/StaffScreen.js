@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {usersApi} from '@api/usersApi';
 import FloatingButton from '@components/buttons/FloatingButton';
 import IconButton from '@components/buttons/IconButton';
-import CardSegment from '@components/cards/CardSegment';
 import Header from '@components/layout/Header';
 import Screen from '@components/layout/Screen';
 import ListRow from '@components/lists/ListRow';
@@ -27,25 +26,21 @@ const StaffScreen = ({navigation}) => {
     query: search.query,
   });
 
-  const renderMember = ({item: member, index}) => (
-    <CardSegment
-      isFirst={index === 0}
-      isLast={index === query.items.length - 1}>
-      <ListRow
-        leading={<Avatar user={member} size={40} />}
-        title={member.name}
-        titleColor={member.active ? 'text' : 'textMuted'}
-        subtitle={
-          member.status === 'invited'
-            ? member.email
-            : (member.departmentName ?? member.email)
-        }
-        trailing={<StaffBadge member={member} />}
-        onPress={() =>
-          navigation.navigate(ROUTES.staffDetail, {userId: member.id})
-        }
-      />
-    </CardSegment>
+  const renderMember = ({item: member}) => (
+    <ListRow
+      leading={<Avatar user={member} size={40} />}
+      title={member.name}
+      titleColor={member.active ? 'text' : 'textMuted'}
+      subtitle={
+        member.status === 'invited'
+          ? member.email
+          : (member.departmentName ?? member.email)
+      }
+      trailing={<StaffBadge member={member} />}
+      onPress={() =>
+        navigation.navigate(ROUTES.staffDetail, {userId: member.id})
+      }
+    />
   );
 
   return (
@@ -65,6 +60,7 @@ const StaffScreen = ({navigation}) => {
         />
       }>
       <QueryList
+        isSingleCard
         query={query}
         searchQuery={search.query}
         header={<StaffFilterChips filters={filters} onChange={setFilters} />}

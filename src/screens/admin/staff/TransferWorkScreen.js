@@ -4,14 +4,11 @@ import {usersApi} from '@api/usersApi';
 import LinkButton from '@components/buttons/LinkButton';
 import QueryFallback from '@components/feedback/QueryFallback';
 import Field from '@components/inputs/Field';
-import SelectField from '@components/inputs/SelectField';
+import PersonField from '@components/inputs/PersonField';
 import FormScreen from '@components/layout/FormScreen';
 import AppText from '@components/primitives/AppText';
-import Avatar from '@components/primitives/Avatar';
-import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
 import {useCachedQuery} from '@hooks/useCachedQuery';
 import {useForm} from '@hooks/useForm';
-import {useSheet} from '@hooks/useSheet';
 import {useToast} from '@hooks/useToast';
 import {ROUTES} from '@navigation/routeNames';
 import {buildMessage} from '@utils/validation';
@@ -23,36 +20,26 @@ const RECIPIENT_SCHEMA = object({
 
 const RecipientField = ({userId, isOptional, value, onChange, error}) => {
   const {t} = useTranslation();
-  const {sheetName, openSheet, closeSheet} = useSheet();
   return (
     <>
-      <SelectField
+      <PersonField
         label={t('staff.transfer.recipient')}
         labelDetail={isOptional && t('common.optional')}
         placeholder={t('staff.transfer.placeholder')}
-        text={value?.name}
-        leading={value && <Avatar user={value} size={24} />}
+        excludedIds={[userId]}
+        value={value}
         hint={t(
           isOptional && !value
             ? 'staff.transfer.hintWithoutRecipient'
             : 'staff.transfer.hint',
         )}
         error={error}
-        onPress={() => openSheet('people')}
+        onChange={onChange}
       />
       {isOptional && value && (
         <LinkButton
           label={t('staff.transfer.clear')}
           onPress={() => onChange(null)}
-        />
-      )}
-      {sheetName === 'people' && (
-        <PeoplePickerSheet
-          title={t('staff.transfer.recipient')}
-          excludedIds={[userId]}
-          value={value}
-          onChange={onChange}
-          onClose={closeSheet}
         />
       )}
     </>

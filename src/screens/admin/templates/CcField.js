@@ -1,12 +1,12 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import SelectField from '@components/inputs/SelectField';
 import AvatarStack from '@components/primitives/AvatarStack';
 import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
+import {useSheet} from '@hooks/useSheet';
 
 const CcField = ({value, error, onChange}) => {
   const {t} = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const {sheetName, openSheet, closeSheet} = useSheet();
   const label = t('templates.editor.cc');
   return (
     <>
@@ -18,15 +18,15 @@ const CcField = ({value, error, onChange}) => {
         placeholder={t('templates.editor.ccPlaceholder')}
         leading={value.length > 0 && <AvatarStack users={value} />}
         text={value.map(({name}) => name).join(t('common.listSeparator'))}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={() => openSheet('people')}
       />
-      {isPickerOpen && (
+      {sheetName === 'people' && (
         <PeoplePickerSheet
           isMultiple
           title={label}
           value={value}
           onChange={onChange}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </>

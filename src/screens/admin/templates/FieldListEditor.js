@@ -2,10 +2,11 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Hash from 'lucide-react-native/icons/hash';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Type from 'lucide-react-native/icons/type';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import IconTile from '@components/primitives/IconTile';
+import {useSheet} from '@hooks/useSheet';
 import {generateId} from '@utils/identifiers';
+import {joinDetails} from '@utils/text';
 import FieldSheet from './FieldSheet';
 import OrderedListField, {upsertItem} from './OrderedListField';
 import {MAX_FIELD_COUNT} from './templateValues';
@@ -26,15 +27,15 @@ const buildNewField = () => ({
 
 const FieldListEditor = props => {
   const {t} = useTranslation();
-  const [editedField, setEditedField] = useState(null);
+  const {sheetName, sheetData: editedField, openSheet, closeSheet} = useSheet();
 
   const describeField = ({label, type, required}) => ({
     leading: <IconTile icon={FIELD_TYPE_ICONS[type]} variant="grey" />,
     title: label,
-    subtitle: [
+    subtitle: joinDetails([
       t(`templates.fieldTypes.${type}`),
       t(required ? 'templates.field.required' : 'templates.field.optional'),
-    ].join(' · '),
+    ]),
   });
 
   return (
@@ -43,14 +44,14 @@ const FieldListEditor = props => {
       addLabel={t('templates.editor.addField')}
       maxCount={MAX_FIELD_COUNT}
       describeItem={describeField}
-      onAdd={() => setEditedField(buildNewField())}
-      onEdit={field => setEditedField(field)}
+      onAdd={() => openSheet('field', buildNewField())}
+      onEdit={field => openSheet('field', field)}
       {...props}>
-      {editedField && (
+      {sheetName === 'field' && (
         <FieldSheet
           field={editedField}
           onChange={field => props.onChange(upsertItem(props.value, field))}
-          onClose={() => setEditedField(null)}
+          onClose={closeSheet}
         />
       )}
     </OrderedListField>

@@ -1,20 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import Card from '@components/cards/Card';
-import Field from '@components/inputs/Field';
-import SegmentedControl from '@components/inputs/SegmentedControl';
+import SegmentedField from '@components/inputs/SegmentedField';
 import SwitchRow from '@components/inputs/SwitchRow';
 import TextField from '@components/inputs/TextField';
 import FormSheet from '@components/sheets/FormSheet';
 import {FIELD_TYPES} from '@screens/approvals/form/requestValues';
+import {buildOptions} from '@utils/options';
 import {FIELD_SCHEMA} from './templateValues';
 
 /** @param {{field: import('@api/generated/schema').TemplateField}} props */
 const FieldSheet = ({field, onChange, onClose}) => {
   const {t} = useTranslation();
-  const typeOptions = Object.keys(FIELD_TYPES).map(type => ({
-    value: type,
-    label: t(`templates.fieldTypes.${type}`),
-  }));
+  const typeOptions = buildOptions(
+    t,
+    Object.keys(FIELD_TYPES),
+    'templates.fieldTypes',
+  );
 
   const renderInputs = form => (
     <>
@@ -23,13 +24,11 @@ const FieldSheet = ({field, onChange, onClose}) => {
         placeholder={t('templates.field.labelPlaceholder')}
         {...form.bindField('label')}
       />
-      <Field label={t('templates.field.type')}>
-        <SegmentedControl
-          label={t('templates.field.type')}
-          options={typeOptions}
-          {...form.bindField('type')}
-        />
-      </Field>
+      <SegmentedField
+        label={t('templates.field.type')}
+        options={typeOptions}
+        {...form.bindField('type')}
+      />
       <Card isPadded={false}>
         <SwitchRow
           title={t('templates.field.required')}

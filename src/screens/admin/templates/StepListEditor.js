@@ -1,28 +1,27 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Avatar from '@components/primitives/Avatar';
 import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
+import {useSheet} from '@hooks/useSheet';
+import {joinDetails} from '@utils/text';
 import OrderedListField, {upsertItem} from './OrderedListField';
 import {buildStep, MAX_STEP_COUNT} from './templateValues';
 
 const StepListEditor = props => {
   const {t} = useTranslation();
   const {value: steps, onChange} = props;
-  // Equal to `steps.length` for a new step.
-  const [editedIndex, setEditedIndex] = useState(null);
+  // `editedIndex` equals `steps.length` for a new step.
+  const {sheetName, sheetData: editedIndex, openSheet, closeSheet} = useSheet();
 
   const describeStep = ({approver}, index) => ({
     leading: <Avatar user={approver} />,
     title: approver.name,
     titleColor: approver.active ? 'text' : 'red',
-    subtitle: [
+    subtitle: joinDetails([
       t('approvals.step', {order: index + 1}),
       approver.active
         ? approver.departmentName
         : t('approvals.statuses.deactivated'),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
   });
 
   const setApprover = approver =>
@@ -37,15 +36,15 @@ const StepListEditor = props => {
       addLabel={t('templates.editor.addStep')}
       maxCount={MAX_STEP_COUNT}
       describeItem={describeStep}
-      onAdd={() => setEditedIndex(steps.length)}
-      onEdit={(_step, index) => setEditedIndex(index)}
+      onAdd={() => openSheet('approver', steps.length)}
+      onEdit={(_step, index) => openSheet('approver', index)}
       {...props}>
-      {editedIndex !== null && (
+      {sheetName === 'approver' && (
         <PeoplePickerSheet
           title={t('approvals.stepApprover', {order: editedIndex + 1})}
           value={steps[editedIndex]?.approver}
           onChange={setApprover}
-          onClose={() => setEditedIndex(null)}
+          onClose={closeSheet}
         />
       )}
     </OrderedListField>

@@ -1,7 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import Header from '@components/layout/Header';
-import QueryContent from '@components/layout/QueryContent';
-import Screen from '@components/layout/Screen';
+import QueryFallbackScreen from '@components/layout/QueryFallbackScreen';
 import {useTemplate} from '@screens/approvals/useTemplate';
 import {buildPresetValues} from './presets';
 import TemplateForm from './TemplateForm';
@@ -29,9 +27,7 @@ const TemplateEditorScreen = ({route}) => {
       initialValues={buildTemplateValues(query.data)}
     />
   ) : (
-    <Screen header={<Header title={title} leading="close" />}>
-      <QueryContent query={query} />
-    </Screen>
+    <QueryFallbackScreen title={title} leading="close" query={query} />
   );
 };
 export default TemplateEditorScreen;

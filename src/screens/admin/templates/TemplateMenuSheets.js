@@ -1,7 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {templatesApi} from '@api/templatesApi';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
@@ -22,7 +22,7 @@ const TemplateMenuSheets = ({sheet, onEdit}) => {
     return (
       <ConfirmSheet
         isDestructive
-        icon={Trash2}
+        icon={Trash}
         title={t('templates.delete.title', {name: template.name})}
         message={t('templates.delete.message')}
         confirmLabel={t('templates.delete.confirm')}
@@ -54,7 +54,7 @@ const TemplateMenuSheets = ({sheet, onEdit}) => {
     },
     !template.isInUse && {
       label: t('common.delete'),
-      icon: Trash2,
+      icon: Trash,
       isDestructive: true,
       needsConnection: true,
       onPress: () => openSheet('delete', template),

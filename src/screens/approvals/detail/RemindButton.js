@@ -4,10 +4,10 @@ import {StyleSheet} from 'react-native';
 import {requestsApi} from '@api/requestsApi';
 import Button from '@components/buttons/Button';
 import AppText from '@components/primitives/AppText';
+import {useCurrentTime} from '@hooks/useCurrentTime';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {useIsOffline} from '@hooks/useIsOffline';
 import {useOnlineAction} from '@hooks/useOnlineAction';
-import {useCurrentTime} from './useCurrentTime';
 
 const RemindButton = ({request, style}) => {
   const {t} = useTranslation();

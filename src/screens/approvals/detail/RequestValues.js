@@ -5,6 +5,7 @@ import Card from '@components/cards/Card';
 import Section from '@components/lists/Section';
 import AppText from '@components/primitives/AppText';
 import {useThemedStyles} from '@theme';
+import {joinDetails} from '@utils/text';
 import {getFieldAttachments} from '../form/requestValues';
 import StatusBadge from '../StatusBadge';
 import {useValueFormatter} from '../useValueFormatter';
@@ -43,12 +44,10 @@ const RequestValues = ({request}) => {
         <View>
           <View style={styles.headlineLabel}>
             <AppText variant="caption" color="textMuted" style={styles.fill}>
-              {[
+              {joinDetails([
                 headlineField?.label ?? t('approvals.detail.title'),
                 workdayLabel,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+              ])}
             </AppText>
             <StatusBadge status={request.state} />
           </View>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '@components/primitives/AppText';
 import Icon from '@components/primitives/Icon';
+import {useCurrentTime} from '@hooks/useCurrentTime';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {useThemedStyles} from '@theme';
@@ -10,7 +11,6 @@ import {moment} from '@utils/dates';
 import ChainItem from '../ChainItem';
 import ActionComment from './ActionComment';
 import {isPendingStep} from './steps';
-import {useCurrentTime} from './useCurrentTime';
 
 const WAITING_UNITS = ['days', 'hours', 'minutes'];
 

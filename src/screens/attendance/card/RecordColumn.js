@@ -5,7 +5,8 @@ import AppText from '@components/primitives/AppText';
 import Badge from '@components/primitives/Badge';
 import Icon from '@components/primitives/Icon';
 import {useThemedStyles} from '@theme';
-import {joinDetails, splitTimestamp} from '../formatting';
+import {joinDetails} from '@utils/text';
+import {splitTimestamp} from '../formatting';
 import {buildStatusBadge} from '../statusAppearance';
 
 const EMPTY_TIME = '--:--';

@@ -10,7 +10,8 @@ import LinkButton from '@components/buttons/LinkButton';
 import AppText from '@components/primitives/AppText';
 import Icon from '@components/primitives/Icon';
 import {useTheme, useThemedStyles} from '@theme';
-import {formatDistance, joinDetails} from '../formatting';
+import {joinDetails} from '@utils/text';
+import {formatDistance} from '../formatting';
 import {
   computeDistanceM,
   hasLowAccuracy,

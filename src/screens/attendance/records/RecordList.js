@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {usePhotoViewer} from '@components/attachments/usePhotoViewer';
 import CardGroup from '@components/cards/CardGroup';
-import {formatRecordTime, joinDetails} from '../formatting';
+import {joinDetails} from '@utils/text';
+import {formatRecordTime} from '../formatting';
 import RecordRow from './RecordRow';
 
 /** One day's `records`, stored or pending, whose photos open in the viewer. */

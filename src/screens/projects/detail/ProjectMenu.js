@@ -7,14 +7,12 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {getProjectExportPath} from '@api/projectsApi';
 import IconButton from '@components/buttons/IconButton';
 import MenuSheet from '@components/sheets/MenuSheet';
 import {useShareDownload} from '@hooks/useShareDownload';
 import {useSheet} from '@hooks/useSheet';
 import {ROUTES} from '@navigation/routeNames';
-import {useTheme} from '@theme';
 import ArchiveProjectSheet from './ArchiveProjectSheet';
 import {useArchiveActions} from './useArchiveActions';
 
@@ -25,7 +23,6 @@ import {useArchiveActions} from './useArchiveActions';
 const ProjectMenu = ({project, onDelete}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {colors, sizes} = useTheme();
   const {sheetName, openSheet, closeSheet} = useSheet();
   const {shareDownload, isDownloading} = useShareDownload();
   const {unarchiveProject} = useArchiveActions(project.id);
@@ -72,19 +69,12 @@ const ProjectMenu = ({project, onDelete}) => {
 
   return (
     <>
-      {isDownloading ? (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.accent}
-          style={{width: sizes.touchTarget}}
-        />
-      ) : (
-        <IconButton
-          icon={Ellipsis}
-          label={t('common.moreActions')}
-          onPress={() => openSheet('menu')}
-        />
-      )}
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreActions')}
+        isBusy={isDownloading}
+        onPress={() => openSheet('menu')}
+      />
       {sheetName === 'menu' && (
         <MenuSheet
           title={project.name}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import IconButton from '@components/buttons/IconButton';
 import CardGroup from '@components/cards/CardGroup';
 import Field from '@components/inputs/Field';
+import AddRow from '@components/lists/AddRow';
 import ListRow from '@components/lists/ListRow';
 import Avatar from '@components/primitives/Avatar';
 import Badge from '@components/primitives/Badge';
@@ -24,10 +25,9 @@ const MembersField = ({value: members, onChange, error}) => {
       hint={t('projects.editor.membersHint')}
       error={error}>
       <CardGroup>
-        <ListRow
+        <AddRow
           leading={<IconTile icon={UserPlus} />}
           title={t('projects.members.add')}
-          titleColor="accent"
           onPress={() => openSheet('members')}
         />
         <ListRow

@@ -8,6 +8,7 @@ import AvatarStack from '@components/primitives/AvatarStack';
 import ProjectTile, {getProjectColor} from '@components/primitives/ProjectTile';
 import {ROUTES} from '@navigation/routeNames';
 import {useThemedStyles} from '@theme';
+import {joinDetails} from '@utils/text';
 import {useProjectLabels} from '../useProjectLabels';
 import ProjectBadge from './ProjectBadge';
 
@@ -31,7 +32,7 @@ const ProjectCard = ({project}) => {
             {project.name}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {`${project.manager.name} · ${dueDateLabel}`}
+            {joinDetails([project.manager.name, dueDateLabel])}
           </AppText>
         </View>
         <AppText variant="heading">{`${project.progressPercent}%`}</AppText>

@@ -10,6 +10,7 @@ import TabbedScreen from '@components/layout/TabbedScreen';
 import OptionSheet from '@components/sheets/OptionSheet';
 import {useSearch} from '@hooks/useSearch';
 import {useSheet} from '@hooks/useSheet';
+import {buildOptions} from '@utils/options';
 import {useCreateProjectAction} from '../useCreateProjectAction';
 import ProjectList from './ProjectList';
 
@@ -69,10 +70,7 @@ const ProjectsScreen = () => {
       {sheetName === 'sort' && (
         <OptionSheet
           title={t('common.sort')}
-          options={SORT_KEYS.map(value => ({
-            value,
-            label: t(`projects.sort.${value}`),
-          }))}
+          options={buildOptions(t, SORT_KEYS, 'projects.sort')}
           value={sort}
           onChange={setSort}
           onClose={closeSheet}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ListRow from '@components/lists/ListRow';
 import Avatar from '@components/primitives/Avatar';
 import Badge from '@components/primitives/Badge';
+import {joinDetails} from '@utils/text';
 
 /** @param {{member: import('@api/generated/schema').ProjectMemberResponse}} props */
 const MemberRow = ({member, isManager, onPress}) => {
@@ -16,7 +17,7 @@ const MemberRow = ({member, isManager, onPress}) => {
     <ListRow
       leading={<Avatar user={member} size={40} />}
       title={member.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={
         isManager && (
           <Badge variant="blue" label={t('projects.fields.manager')} />

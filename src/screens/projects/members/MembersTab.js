@@ -2,7 +2,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {projectsApi} from '@api/projectsApi';
-import CardSegment from '@components/cards/CardSegment';
 import SearchField from '@components/inputs/SearchField';
 import QueryList from '@components/lists/QueryList';
 import SectionHeader from '@components/lists/SectionHeader';
@@ -67,19 +66,18 @@ const MembersTab = ({project, onShowTasks, onRefresh}) => {
     </>
   );
 
-  const renderMember = ({item: member, index}) => (
-    <CardSegment isFirst={index === 0} isLast={index === members.length - 1}>
-      <MemberRow
-        member={member}
-        isManager={member.id === project.managerId}
-        onPress={() => openSheet('menu', member)}
-      />
-    </CardSegment>
+  const renderMember = ({item: member}) => (
+    <MemberRow
+      member={member}
+      isManager={member.id === project.managerId}
+      onPress={() => openSheet('menu', member)}
+    />
   );
 
   return (
     <>
       <QueryList
+        isSingleCard
         query={{items: members, refetch: onRefresh}}
         searchQuery={search.query}
         header={header}

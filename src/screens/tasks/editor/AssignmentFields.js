@@ -2,12 +2,12 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Notice from '@components/feedback/Notice';
+import PersonField from '@components/inputs/PersonField';
 import SelectField from '@components/inputs/SelectField';
 import ProjectPickerSheet from '@components/sheets/ProjectPickerSheet';
 import {useSheet} from '@hooks/useSheet';
 import {useThemedStyles} from '@theme';
 import {getAssignee} from '@utils/tasks';
-import AssigneeField from '../AssigneeField';
 import {useAssigneeCandidates} from '../useAssigneeCandidates';
 
 /**
@@ -59,7 +59,8 @@ const AssignmentFields = ({form, task}) => {
           onPress={() => openSheet('project')}
           style={styles.column}
         />
-        <AssigneeField
+        <PersonField
+          label={t('tasks.fields.assignee')}
           people={people}
           value={getAssignee(form.values)}
           error={form.errors.assigneeId}

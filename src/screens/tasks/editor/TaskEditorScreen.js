@@ -1,9 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {tasksApi} from '@api/tasksApi';
-import Header from '@components/layout/Header';
-import QueryContent from '@components/layout/QueryContent';
-import Screen from '@components/layout/Screen';
+import QueryFallbackScreen from '@components/layout/QueryFallbackScreen';
 import {useCachedQuery} from '@hooks/useCachedQuery';
 import TaskForm from './TaskForm';
 
@@ -23,11 +21,12 @@ const TaskEditorScreen = ({route}) => {
 
   if (taskId && !task) {
     return (
-      <Screen
+      <QueryFallbackScreen
         background="surface"
-        header={<Header title={t('tasks.editTask')} leading="close" />}>
-        <QueryContent query={query} />
-      </Screen>
+        title={t('tasks.editTask')}
+        leading="close"
+        query={query}
+      />
     );
   }
   return (

@@ -4,8 +4,7 @@ import {useDispatch} from 'react-redux';
 import {tasksApi} from '@api/tasksApi';
 import AttachmentField from '@components/attachments/AttachmentField';
 import DueDateField from '@components/inputs/DueDateField';
-import Field from '@components/inputs/Field';
-import SegmentedControl from '@components/inputs/SegmentedControl';
+import SegmentedField from '@components/inputs/SegmentedField';
 import TextField from '@components/inputs/TextField';
 import FormScreen from '@components/layout/FormScreen';
 import {MAX_NAME_LENGTH} from '@constants/limits';
@@ -14,6 +13,7 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useEditConflicts} from '@hooks/useEditConflicts';
 import {useForm} from '@hooks/useForm';
 import {useToast} from '@hooks/useToast';
+import {buildOptions} from '@utils/options';
 import AssignmentFields from './AssignmentFields';
 import {queueUnsentAttachments, saveNewTask} from './saveNewTask';
 import TaskConflicts from './TaskConflicts';
@@ -74,16 +74,11 @@ const TaskForm = ({task, defaults, fetchTask}) => {
       />
       <AssignmentFields form={form} task={task} />
       <DueDateField {...form.bindField('dueDate')} />
-      <Field label={t('tasks.fields.priority')}>
-        <SegmentedControl
-          label={t('tasks.fields.priority')}
-          options={TASK_PRIORITIES.map(value => ({
-            value,
-            label: t(`tasks.priorities.${value}`),
-          }))}
-          {...form.bindField('priority')}
-        />
-      </Field>
+      <SegmentedField
+        label={t('tasks.fields.priority')}
+        options={buildOptions(t, TASK_PRIORITIES, 'tasks.priorities')}
+        {...form.bindField('priority')}
+      />
       <AttachmentField {...form.bindField('attachments')} />
     </FormScreen>
   );

@@ -5,11 +5,12 @@ import Button from '@components/buttons/Button';
 import Chip from '@components/buttons/Chip';
 import ChipGroup from '@components/buttons/ChipGroup';
 import Field from '@components/inputs/Field';
-import SegmentedControl from '@components/inputs/SegmentedControl';
+import PersonField from '@components/inputs/PersonField';
+import SegmentedField from '@components/inputs/SegmentedField';
 import Sheet from '@components/sheets/Sheet';
 import {TASK_PRIORITIES} from '@constants/tasks';
 import {useThemedStyles} from '@theme';
-import AssigneeField from '../AssigneeField';
+import {buildOptions} from '@utils/options';
 import {DUE_FILTERS, TASK_SORTS} from './taskFilters';
 
 /** One of `values`, or undefined for "Any". */
@@ -80,7 +81,8 @@ const TaskFilterSheet = ({
       footer={footer}
       onClose={onClose}>
       {hasAssigneeFilter && (
-        <AssigneeField
+        <PersonField
+          label={t('tasks.fields.assignee')}
           people={people}
           placeholder={t('tasks.filters.anyone')}
           value={assignee}
@@ -106,17 +108,12 @@ const TaskFilterSheet = ({
         value={draft.due}
         onChange={due => changeDraft({due})}
       />
-      <Field label={t('common.sort')}>
-        <SegmentedControl
-          label={t('common.sort')}
-          options={TASK_SORTS.map(value => ({
-            value,
-            label: t(`tasks.filters.sorts.${value}`),
-          }))}
-          value={draft.sort ?? TASK_SORTS[0]}
-          onChange={sort => changeDraft({sort})}
-        />
-      </Field>
+      <SegmentedField
+        label={t('common.sort')}
+        options={buildOptions(t, TASK_SORTS, 'tasks.filters.sorts')}
+        value={draft.sort ?? TASK_SORTS[0]}
+        onChange={sort => changeDraft({sort})}
+      />
     </Sheet>
   );
 };

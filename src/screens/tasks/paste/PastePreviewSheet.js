@@ -5,12 +5,12 @@ import SubmitButton from '@components/buttons/SubmitButton';
 import CardGroup from '@components/cards/CardGroup';
 import Notice from '@components/feedback/Notice';
 import DueDateField from '@components/inputs/DueDateField';
+import PersonField from '@components/inputs/PersonField';
 import Sheet from '@components/sheets/Sheet';
 import {MAX_BULK_TASK_COUNT} from '@constants/tasks';
 import {useForm} from '@hooks/useForm';
 import {useToast} from '@hooks/useToast';
 import {generateId} from '@utils/identifiers';
-import AssigneeField from '../AssigneeField';
 import {getListError, getTitleError} from './lineErrors';
 import PastedLineRow from './PastedLineRow';
 
@@ -93,7 +93,8 @@ const PastePreviewSheet = ({
       footer={footer}
       isDismissible={!form.dirty && !form.isSubmitting}
       onClose={onClose}>
-      <AssigneeField
+      <PersonField
+        label={t('tasks.fields.assignee')}
         people={project.members.filter(({active}) => active)}
         {...form.bindField('assignee')}
       />

@@ -7,6 +7,7 @@ import TextField from '@components/inputs/TextField';
 import FormSheet from '@components/sheets/FormSheet';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {addDays} from '@utils/dates';
+import {buildOptions} from '@utils/options';
 import {buildMessage} from '@utils/validation';
 
 const MAX_DAY_COUNT = 365;
@@ -65,10 +66,11 @@ const ShiftDatesSheet = ({tasks, saveChanges, onSuccess, onClose}) => {
         <>
           <SegmentedControl
             label={t('tasks.shift.direction')}
-            options={Object.keys(DIRECTION_SIGNS).map(value => ({
-              value,
-              label: t(`tasks.shift.${value}`),
-            }))}
+            options={buildOptions(
+              t,
+              Object.keys(DIRECTION_SIGNS),
+              'tasks.shift',
+            )}
             {...form.bindField('direction')}
           />
           <TextField

@@ -1,5 +1,4 @@
 import {tasksApi} from '@api/tasksApi';
-import CardSegment from '@components/cards/CardSegment';
 import TaskRow from '@components/cards/TaskRow';
 import QueryList from '@components/lists/QueryList';
 import {usePagedQuery} from '@hooks/usePagedQuery';
@@ -11,15 +10,10 @@ const TaskMatches = ({searchQuery}) => {
   });
   return (
     <QueryList
+      isSingleCard
       query={query}
       searchQuery={searchQuery}
-      renderItem={({item, index}) => (
-        <CardSegment
-          isFirst={index === 0}
-          isLast={index === query.items.length - 1}>
-          <TaskRow task={item} showProject showAssignee />
-        </CardSegment>
-      )}
+      renderItem={({item}) => <TaskRow task={item} showProject showAssignee />}
     />
   );
 };

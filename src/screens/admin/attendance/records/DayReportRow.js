@@ -1,15 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
 import Badge from '@components/primitives/Badge';
-import {
-  formatDistance,
-  formatRecordTime,
-  joinDetails,
-} from '@screens/attendance/formatting';
+import {formatDistance, formatRecordTime} from '@screens/attendance/formatting';
 import {
   buildMinutesBadge,
   buildStatusBadge,
 } from '@screens/attendance/statusAppearance';
+import {joinDetails} from '@utils/text';
 import ReportRow from './ReportRow';
 
 const buildDayBadge = ({status, records}) => {

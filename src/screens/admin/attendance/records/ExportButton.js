@@ -1,7 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {getAttendanceExportPath} from '@api/attendanceApi';
 import IconButton from '@components/buttons/IconButton';
 import MenuSheet from '@components/sheets/MenuSheet';
@@ -9,12 +8,10 @@ import {useDateFormatter} from '@hooks/useDateFormatter';
 import {useShareDownload} from '@hooks/useShareDownload';
 import {useSheet} from '@hooks/useSheet';
 import {addMonths} from '@screens/attendance/months';
-import {useTheme} from '@theme';
 
 /** Also offers the month before `month`, because payroll runs after a month ends. */
 const ExportButton = ({month, department}) => {
   const {t} = useTranslation();
-  const {colors, sizes} = useTheme();
   const {formatMonth} = useDateFormatter();
   const {shareDownload, isDownloading} = useShareDownload();
   const {sheetName, openSheet, closeSheet} = useSheet();
@@ -34,20 +31,12 @@ const ExportButton = ({month, department}) => {
       }),
   });
 
-  if (isDownloading) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.accent}
-        style={{width: sizes.touchTarget}}
-      />
-    );
-  }
   return (
     <>
       <IconButton
         icon={Share}
         label={t('attendance.reports.export')}
+        isBusy={isDownloading}
         onPress={() => openSheet('months')}
       />
       {sheetName === 'months' && (

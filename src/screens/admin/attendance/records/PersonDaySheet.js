@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
 import Sheet from '@components/sheets/Sheet';
 import {useDateFormatter} from '@hooks/useDateFormatter';
-import {joinDetails} from '@screens/attendance/formatting';
 import DayRecords from '@screens/attendance/records/DayRecords';
+import {joinDetails} from '@utils/text';
 
 /** @param {{row: import('@api/generated/schema').DayReportRow}} props */
 const PersonDaySheet = ({row, date, onOpenCalendar, onClose}) => {

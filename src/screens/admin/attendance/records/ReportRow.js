@@ -4,8 +4,8 @@ import ListRow from '@components/lists/ListRow';
 import AppText from '@components/primitives/AppText';
 import Avatar from '@components/primitives/Avatar';
 import Badge from '@components/primitives/Badge';
-import {joinDetails} from '@screens/attendance/formatting';
 import {useThemedStyles} from '@theme';
+import {joinDetails} from '@utils/text';
 
 const AVATAR_SIZE = 38;
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import Field from '@components/inputs/Field';
-import SegmentedControl from '@components/inputs/SegmentedControl';
+import SegmentedField from '@components/inputs/SegmentedField';
 import TextField from '@components/inputs/TextField';
+import {buildOptions} from '@utils/options';
 import CurrentLocationButton from './CurrentLocationButton';
 import FieldRow from './FieldRow';
 import {buildCoordinateValues} from './ruleFormValues';
@@ -15,11 +15,11 @@ const SIGNED_DECIMAL_KEYBOARD = Platform.select({
 
 const AreaFields = ({form}) => {
   const {t} = useTranslation();
-  const sourceLabel = t('attendance.rule.source');
-  const sourceOptions = ['wgs84', 'gcj02'].map(value => ({
-    value,
-    label: t(`attendance.rule.sources.${value}`),
-  }));
+  const sourceOptions = buildOptions(
+    t,
+    ['wgs84', 'gcj02'],
+    'attendance.rule.sources',
+  );
 
   const applyPosition = position =>
     form.setValues(
@@ -41,13 +41,12 @@ const AreaFields = ({form}) => {
           />
         )}
       />
-      <Field label={sourceLabel} hint={t('attendance.rule.sourceHint')}>
-        <SegmentedControl
-          label={sourceLabel}
-          options={sourceOptions}
-          {...form.bindField('coordinateSource')}
-        />
-      </Field>
+      <SegmentedField
+        label={t('attendance.rule.source')}
+        hint={t('attendance.rule.sourceHint')}
+        options={sourceOptions}
+        {...form.bindField('coordinateSource')}
+      />
       <TextField
         label={t('attendance.rule.radius')}
         hint={t('attendance.rule.radiusHint')}

@@ -1,17 +1,12 @@
 import gcoord from 'gcoord';
+import {normalizeNumberText} from '@utils/text';
 
 const MAX_DEGREES = {lat: 90, lng: 180};
 const HEMISPHERE_SIGNS = {lat: {N: 1, S: -1}, lng: {E: 1, W: -1}};
 const DEGREES_PATTERN = /^([+-]?\d+(?:[.,]\d+)?)\s*°?\s*([NSEW])?$/;
 const PAIR_PATTERN = /^([+-]?\d+\.\d+)[\s,;、]+([+-]?\d+\.\d+)$/;
 
-const normalizeText = text =>
-  text
-    .normalize('NFKC')
-    .replaceAll('。', '.')
-    .replaceAll('−', '-')
-    .trim()
-    .toUpperCase();
+const normalizeText = text => normalizeNumberText(text).toUpperCase();
 
 const parseDegrees = (text, axis) => {
   const [, number, hemisphere] = text.match(DEGREES_PATTERN) ?? [];

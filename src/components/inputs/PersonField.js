@@ -1,14 +1,18 @@
-import {useTranslation} from 'react-i18next';
-import SelectField from '@components/inputs/SelectField';
 import Avatar from '@components/primitives/Avatar';
 import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
 import {useSheet} from '@hooks/useSheet';
+import SelectField from './SelectField';
 
 /** Picks a `{id, name}` value from `people`, or else from all active staff. */
-const AssigneeField = ({people, value, onChange, ...fieldProps}) => {
-  const {t} = useTranslation();
+const PersonField = ({
+  label,
+  people,
+  excludedIds,
+  value,
+  onChange,
+  ...fieldProps
+}) => {
   const {sheetName, openSheet, closeSheet} = useSheet();
-  const label = t('tasks.fields.assignee');
   return (
     <>
       <SelectField
@@ -22,6 +26,7 @@ const AssigneeField = ({people, value, onChange, ...fieldProps}) => {
         <PeoplePickerSheet
           title={label}
           people={people}
+          excludedIds={excludedIds}
           value={value}
           onChange={onChange}
           onClose={closeSheet}
@@ -30,4 +35,4 @@ const AssigneeField = ({people, value, onChange, ...fieldProps}) => {
     </>
   );
 };
-export default AssigneeField;
+export default PersonField;
