@@ -72,7 +72,7 @@ export const accountApi = api.injectEndpoints({
 });
 
 /**
- * Enters the app in the account's language, unless the user has just chosen one.
+ * Starts the session in the account's language, unless the user has just chosen one.
  * @param {import('./generated/schema').SignInResponse} response
  */
 export const startSession =
@@ -83,7 +83,7 @@ export const startSession =
     dispatch(sessionStarted({token, user, isResettingPassword}));
   };
 
-/** Relabels the app at once. The server, for its e-mail, follows when it can. */
+/** Applies `locale` at once, and sends it to the server when it is reachable. */
 export const changeLocale = locale => dispatch => {
   dispatch(settingsChanged({locale}));
   dispatch(localeChosen(locale));

@@ -46,8 +46,8 @@ export const createDurableList = name => {
   let lastUpdate = Promise.resolve();
 
   const updateEntries =
-    (transform, givenAccountKey) => (dispatch, getState) => {
-      const accountKey = givenAccountKey ?? selectAccountKey(getState());
+    (transform, explicitAccountKey) => (dispatch, getState) => {
+      const accountKey = explicitAccountKey ?? selectAccountKey(getState());
       const applyUpdate = async () => {
         const previousEntries =
           getState()[name][accountKey] ?? (await readEntries(accountKey));

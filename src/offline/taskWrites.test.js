@@ -16,7 +16,7 @@ const setFirstWriteStatus = (store, status) => {
   return store.dispatch(writeQueue.changeEntry(write.id, {status}));
 };
 
-const queueTwoStatusChanges = async () => {
+const enqueueTwoStatusChanges = async () => {
   const store = createTestStore();
   await store.dispatch(enqueueStatusChange(task, 'doing'));
   await store.dispatch(enqueueStatusChange({...task, status: 'doing'}, 'done'));
@@ -24,7 +24,7 @@ const queueTwoStatusChanges = async () => {
 };
 
 test('the overlay has the last queued status', async () => {
-  const store = await queueTwoStatusChanges();
+  const store = await enqueueTwoStatusChanges();
 
   expect(getOverlay(store)).toMatchObject({
     status: 'done',
@@ -33,7 +33,7 @@ test('the overlay has the last queued status', async () => {
 });
 
 test('the overlay ignores a failed write and the writes after it', async () => {
-  const store = await queueTwoStatusChanges();
+  const store = await enqueueTwoStatusChanges();
 
   await setFirstWriteStatus(store, 'failed');
 

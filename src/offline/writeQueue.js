@@ -8,7 +8,7 @@ import {createDurableList} from './durableList';
  *   API mutation that sends the write. With `args`, it is a stored format.
  * @property {object} args The mutation's argument. Sending it twice is safe.
  * @property {string} recordId The task. Its writes are sent in order, and a
- *   failed one holds back those after it.
+ *   failed one blocks those after it.
  * @property {string} text What the user wrote, or the title of the task.
  * @property {object} [preview] What screens need to show the unsent write.
  * @property {'pending' | 'failed' | 'sent'} status A sent write stays until the
@@ -26,7 +26,11 @@ export const selectQueuedWrites = writeQueue.selectEntries;
 export const selectSentWrites = state =>
   selectQueuedWrites(state).filter(write => write.status === 'sent');
 
-const UNTRIED_STATE = {status: 'pending', error: null, serverErrorCount: 0};
+const INITIAL_RETRY_STATE = {
+  status: 'pending',
+  error: null,
+  serverErrorCount: 0,
+};
 
 /** The thunk resolves once the write is stored on the device. */
 export const enqueueWrite = ({endpointName, args, recordId, text, preview}) =>
@@ -38,14 +42,14 @@ export const enqueueWrite = ({endpointName, args, recordId, text, preview}) =>
     text,
     preview,
     createdAt: new Date().toISOString(),
-    ...UNTRIED_STATE,
+    ...INITIAL_RETRY_STATE,
   });
 
-export const retryWrite = id => writeQueue.changeEntry(id, UNTRIED_STATE);
+export const retryWrite = id => writeQueue.changeEntry(id, INITIAL_RETRY_STATE);
 
 /** Sends a stale edit again, this time replacing the colleague's value. */
 export const forceWrite = ({id, args: {expectedValues, ...args}}) =>
-  writeQueue.changeEntry(id, {...UNTRIED_STATE, args});
+  writeQueue.changeEntry(id, {...INITIAL_RETRY_STATE, args});
 
 /** Discarding a new task also discards the writes that depend on it. */
 export const discardWrite = ({id, endpointName, recordId}) =>
@@ -55,7 +59,7 @@ export const discardWrite = ({id, endpointName, recordId}) =>
       )
     : writeQueue.removeEntry(id);
 
-/** Returns the oldest pending write that no failed write holds back. */
+/** Returns the oldest pending write that no failed write blocks. */
 export const selectNextWrite = state => {
   const blockedRecordIds = new Set();
   for (const write of selectQueuedWrites(state)) {

@@ -167,7 +167,7 @@ describe('when the connection drops between a write and its refetch', () => {
   });
 });
 
-test('a rejected write holds back its own record only', async () => {
+test('a rejected write blocks its own record only', async () => {
   const store = await createStoreWithWrite();
   await enqueueStatusChange(store, 'a', 'done');
   await enqueueStatusChange(store, 'b', 'done');

@@ -23,10 +23,10 @@ const ToastProvider = ({children}) => {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const isBrief = toast.tone === 'success' && !toast.action;
+    const hasShortDuration = toast.tone === 'success' && !toast.action;
     const timer = setTimeout(
       () => setToast(null),
-      isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+      hasShortDuration ? SHORT_DURATION_MS : LONG_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);

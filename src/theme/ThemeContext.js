@@ -7,7 +7,7 @@ export const useTheme = () => useContext(ThemeContext);
 
 const styleCaches = {light: new WeakMap(), dark: new WeakMap()};
 
-/** Returns `buildStyles(theme)`, computed once a theme for all instances. */
+/** Returns `buildStyles(theme)`, computed once per theme for all instances. */
 export const useThemedStyles = buildStyles => {
   const theme = useTheme();
   const cache = styleCaches[theme.colorScheme];

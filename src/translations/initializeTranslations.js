@@ -1,5 +1,5 @@
 /**
- * Initializes an i18next `instance` from a list of catalogs a locale. The
+ * Initializes an i18next `instance` from a list of catalogs per locale. The
  * catalogs merge deeply, so each feature can add keys under `errors`.
  */
 export const initializeTranslations = (instance, catalogsByLocale) => {

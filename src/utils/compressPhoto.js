@@ -15,8 +15,8 @@ const ENCODING_STEPS = [
 /**
  * Encodes the photo at `uri` as a JPEG within 1280 px and 500,000 bytes.
  *
- * @param {import('../adapters/contract').Images} images
- * @returns {Promise<import('../adapters/contract').EncodedImage>}
+ * @param {import('@adapters/contract').Images} images
+ * @returns {Promise<import('@adapters/contract').EncodedImage>}
  */
 export const compressPhoto = async (images, uri) => {
   for (const options of ENCODING_STEPS) {

@@ -2,7 +2,7 @@ import {i18n} from '@translations/i18n';
 import {searchTimezones} from './timezones';
 
 const searchIds = (query, selectedTimezone = 'Asia/Shanghai') =>
-  searchTimezones(query, selectedTimezone, i18n.getFixedT('zh')).map(
+  searchTimezones(i18n.getFixedT('zh'), query, selectedTimezone).map(
     timezone => timezone.id,
   );
 

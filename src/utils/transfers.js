@@ -29,13 +29,13 @@ export const runTransfer = (
 
     let idleTimer;
     let isSettled = false;
-    const removeWatchers = () => {
+    const removeTimerAndListener = () => {
       isSettled = true;
       clearTimeout(idleTimer);
       signal?.removeEventListener('abort', handleAbort);
     };
     const cancelTransfer = code => {
-      removeWatchers();
+      removeTimerAndListener();
       reject(new DeviceError(code));
       transfer.cancel();
     };
@@ -59,7 +59,7 @@ export const runTransfer = (
     restartIdleTimer(firstByteTimeoutMs);
     signal?.addEventListener('abort', handleAbort);
     transfer.result
-      .finally(removeWatchers)
+      .finally(removeTimerAndListener)
       .then(resolve, error =>
         reject(new DeviceError(DEVICE_ERRORS.transferFailed, error.message)),
       );

@@ -63,7 +63,7 @@ const getMediaSource = async ({url, headers}) => {
   return {uri: mediaUrisByUrl.get(url) ?? INVALID_IMAGE_URI};
 };
 
-const saveToComputer = async ({uri, name}) => {
+const saveAsDownload = async ({uri, name}) => {
   const link = document.createElement('a');
   link.href = (await getLocalSource(uri)).uri;
   link.download = name;
@@ -82,6 +82,6 @@ export const fakeFiles = {
   downloadFile,
   getLocalSource,
   getMediaSource,
-  openFile: saveToComputer,
-  shareFile: saveToComputer,
+  openFile: saveAsDownload,
+  shareFile: saveAsDownload,
 };

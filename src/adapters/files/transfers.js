@@ -53,7 +53,7 @@ export const uploadFile = async ({url, headers, file, ...options}) => {
 };
 
 export const downloadFile = async ({url, headers, name, ...options}) => {
-  // One directory a download keeps the name that viewers and recipients see.
+  // One directory per download keeps the name that viewers and recipients see.
   const path = `${getDownloadDirectory()}/${uuid.v4()}/${sanitizeFileName(name)}`;
   const uri = buildFileUri(path);
   const response = await runTransfer(

@@ -70,7 +70,8 @@ const AttachmentField = ({
     current: value.length,
     max: maxCount,
   });
-  const isWaiting = !uploads.isConnected && hasUnsentAttachments(value);
+  const isAwaitingConnection =
+    !uploads.isConnected && hasUnsentAttachments(value);
 
   return (
     <Field
@@ -78,7 +79,7 @@ const AttachmentField = ({
       labelDetail={
         value.length > 0 ? countText : isOptional && t('common.optional')
       }
-      hint={isWaiting && t('attachments.waitingForConnection')}
+      hint={isAwaitingConnection && t('attachments.waitingForConnection')}
       error={
         rejection || (uploadError ? getUploadErrorMessage(uploadError) : error)
       }>

@@ -4,7 +4,7 @@ import {useDispatch} from 'react-redux';
 import AddRow from '@components/lists/AddRow';
 import IconTile from '@components/primitives/IconTile';
 import {useToast} from '@hooks/useToast';
-import {queueTaskAttachments, usePendingUploads} from '@offline/uploads';
+import {enqueueTaskAttachments, usePendingUploads} from '@offline/uploads';
 import {getAttachmentKeys, MAX_ATTACHMENT_COUNT} from '@utils/attachments';
 import AttachmentList from './AttachmentList';
 import PendingUploadRow from './PendingUploadRow';
@@ -25,7 +25,8 @@ const TaskAttachments = ({taskId, attachments, canAdd}) => {
   const count = attachments.length + uploads.length;
   const picker = useAttachmentPicker({
     remainingCount: MAX_ATTACHMENT_COUNT - count,
-    onPicked: picked => dispatch(queueTaskAttachments(taskId, picked)),
+    onPicked: newAttachments =>
+      dispatch(enqueueTaskAttachments(taskId, newAttachments)),
     onRejected: message => showToast(message, {tone: 'error'}),
   });
   const countText = t('attachments.count', {

@@ -30,7 +30,7 @@ import TaskSwipeable from './TaskSwipeable';
  */
 const TaskRow = ({
   task,
-  showAssignee = false,
+  showsAssignee = false,
   isSelecting = false,
   isSelected = false,
   onToggleSelection,
@@ -101,7 +101,7 @@ const TaskRow = ({
               <Icon icon={CloudUpload} size={16} color="amber" />
             </View>
           )}
-          {showAssignee && (
+          {showsAssignee && (
             <View role="img" aria-label={task.assigneeName}>
               <Avatar user={getAssignee(task)} size={28} />
             </View>

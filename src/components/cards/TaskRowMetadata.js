@@ -20,13 +20,16 @@ const WRITE_MARKS = {
   failed: {icon: CloudAlert, color: 'red', key: 'offline.notSent'},
 };
 
-/** The line under a task's title. The mark of an unsent write replaces it. */
+/**
+ * The line under a task's title. The mark of an unsent write replaces it.
+ * @param {{task: import('@api/generated/schema').TaskSummary}} props
+ */
 const TaskRowMetadata = ({
   task,
   writeStatus,
-  showDueDate = true,
-  showProject = false,
-  showReadStatus = false,
+  showsDueDate = true,
+  showsProject = false,
+  showsReadStatus = false,
 }) => {
   const {t} = useTranslation();
   const dateFormatter = useDateFormatter();
@@ -35,7 +38,7 @@ const TaskRowMetadata = ({
   const mark = WRITE_MARKS[writeStatus];
 
   const taskItems = [
-    showDueDate &&
+    showsDueDate &&
       task.dueDate && {
         key: 'dueDate',
         icon: Calendar,
@@ -63,14 +66,14 @@ const TaskRowMetadata = ({
       icon: MessageSquare,
       text: task.commentCount,
     },
-    showReadStatus &&
+    showsReadStatus &&
       task.status === 'todo' &&
       !task.assigneeReadAt && {
         key: 'readStatus',
         icon: EyeOff,
         text: t('tasks.unread'),
       },
-    showProject &&
+    showsProject &&
       task.projectName && {
         key: 'project',
         icon: Folder,

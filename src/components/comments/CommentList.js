@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {commentsApi} from '@api/commentsApi';
 import IconButton from '@components/buttons/IconButton';
 import LinkButton from '@components/buttons/LinkButton';
@@ -9,32 +8,12 @@ import Notice from '@components/feedback/Notice';
 import Section from '@components/lists/Section';
 import AppText from '@components/primitives/AppText';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
-import {usePagedQuery} from '@hooks/usePagedQuery';
 import {useSheet} from '@hooks/useSheet';
 import {useToast} from '@hooks/useToast';
-import {selectQueuedWrites} from '@offline/writeQueue';
 import {useTheme, useThemedStyles} from '@theme';
 import CommentRow from './CommentRow';
 import QueuedCommentRow from './QueuedCommentRow';
-
-/** Returns the loaded `comments`, oldest first, and the queued ones that follow. */
-const useComments = parent => {
-  const writes = useSelector(selectQueuedWrites).filter(
-    write => write.recordId === parent.parentId,
-  );
-  const isParentUnsent = writes.some(
-    write => write.endpointName === 'createTask' && write.status !== 'sent',
-  );
-  const query = usePagedQuery(commentsApi.endpoints.listComments, parent, {
-    skip: isParentUnsent,
-  });
-  const comments = [...(query.items ?? [])].reverse();
-  const queuedWrites = writes
-    .filter(write => write.endpointName === 'createComment')
-    .filter(({args}) => !comments.some(({id}) => id === args.comment.id));
-  const isLoaded = isParentUnsent || query.items !== undefined;
-  return {query, comments, queuedWrites, isLoaded};
-};
+import {useComments} from './useComments';
 
 /** The Comments section of a task or request, inside the screen's scroll view. */
 const CommentList = ({parentType, parentId, isReadOnly = false}) => {

@@ -3,7 +3,7 @@ import Svg, {Circle, G, Rect} from 'react-native-svg';
 import Icon from '@components/primitives/Icon';
 import {useTheme} from '@theme';
 
-/** The picture of an empty or blocked state, with `icon` as its emblem. */
+/** The SVG graphic of an empty or blocked state, with `icon` as its emblem. */
 const Illustration = ({icon, variant = 'blue'}) => {
   const {colors, tints} = useTheme();
   return (

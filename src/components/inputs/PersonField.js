@@ -3,7 +3,10 @@ import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
 import {useSheet} from '@hooks/useSheet';
 import SelectField from './SelectField';
 
-/** Picks a `{id, name}` value from `people`, or else from all active staff. */
+/**
+ * Picks a `{id, name}` value from `people`, or else from all active staff.
+ * @param {{people?: import('@api/generated/schema').UserSummary[]}} props
+ */
 const PersonField = ({
   label,
   people,

@@ -11,7 +11,7 @@ import SelectField from './SelectField';
 const TimezoneField = ({value, onChange, ...fieldProps}) => {
   const {t} = useTranslation();
   const {sheetName, openSheet, closeSheet} = useSheet();
-  const {city, offset} = describeTimezone(value, t);
+  const {city, offset} = describeTimezone(t, value);
   return (
     <>
       <SelectField

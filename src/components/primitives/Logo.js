@@ -9,7 +9,7 @@ const STROKE = {
   strokeLinejoin: 'round',
 };
 
-/** The drawing of assets/logo.svg. */
+/** The shapes of assets/logo.svg. */
 const Logo = () => {
   const {colors} = useTheme();
   return (

@@ -10,7 +10,7 @@ const TimezoneSheet = ({value, onChange, onClose}) => {
   const sheetRef = useRef(null);
   const search = useSearch();
   const items = useMemo(
-    () => searchTimezones(search.query, value, t),
+    () => searchTimezones(t, search.query, value),
     [search.query, t, value],
   );
   return (

@@ -1,7 +1,7 @@
 export {
   addPendingUpload,
   discardPendingUpload,
-  queueTaskAttachments,
+  enqueueTaskAttachments,
   retryPendingUpload,
 } from './pendingUploads';
 export {usePendingUploads} from './usePendingUploads';

@@ -21,7 +21,7 @@ import {createDurableList, selectAccountKey} from '../durableList';
 
 export const pendingUploads = createDurableList('pendingUploads');
 
-const UNTRIED_STATE = {status: 'uploading', tries: 0, error: null};
+const INITIAL_RETRY_STATE = {status: 'uploading', tries: 0, error: null};
 
 /** The thunk resolves once `file` and the entry are stored on the device. */
 export const addPendingUpload =
@@ -38,24 +38,25 @@ export const addPendingUpload =
       targetId,
       payload,
       key,
-      ...UNTRIED_STATE,
+      ...INITIAL_RETRY_STATE,
     };
     await dispatch(pendingUploads.addEntry(upload, accountKey));
   };
 
 /** @param {import('@utils/attachments').FormAttachment[]} attachments */
-export const queueTaskAttachments = (taskId, attachments) => async dispatch => {
-  for (const {localUri, name, contentType, size, key} of attachments) {
-    await dispatch(
-      addPendingUpload({
-        file: {uri: localUri, name, type: contentType, size},
-        targetType: 'task',
-        targetId: taskId,
-        key,
-      }),
-    );
-  }
-};
+export const enqueueTaskAttachments =
+  (taskId, attachments) => async dispatch => {
+    for (const {localUri, name, contentType, size, key} of attachments) {
+      await dispatch(
+        addPendingUpload({
+          file: {uri: localUri, name, type: contentType, size},
+          targetType: 'task',
+          targetId: taskId,
+          key,
+        }),
+      );
+    }
+  };
 
 export const retryPendingUpload = (id, payloadChanges) =>
   pendingUploads.updateEntries(uploads =>
@@ -63,7 +64,7 @@ export const retryPendingUpload = (id, payloadChanges) =>
       upload.id === id
         ? {
             ...upload,
-            ...UNTRIED_STATE,
+            ...INITIAL_RETRY_STATE,
             payload: {...upload.payload, ...payloadChanges},
           }
         : upload,

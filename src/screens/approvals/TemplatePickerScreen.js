@@ -10,7 +10,7 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {ROUTES} from '@navigation/routeNames';
 import {drafts} from '@offline/drafts';
-import {getDraftId} from './form/requestValues';
+import {getDraftId} from './form/requestFormValues';
 import TemplateCard from './TemplateCard';
 
 const TemplatePickerScreen = ({navigation}) => {

@@ -62,7 +62,7 @@ const ProfileScreen = ({navigation}) => {
             />
             <ListRow
               title={t('timezones.label')}
-              value={describeTimezone(user.company.timezone, t).city}
+              value={describeTimezone(t, user.company.timezone).city}
             />
             <ListRow
               title={t('serverAddress.label')}

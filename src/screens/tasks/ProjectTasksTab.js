@@ -16,7 +16,7 @@ import TaskGroupList from './list/TaskGroupList';
 import {useStatusGroups} from './list/useTaskGroups';
 import PastePreviewSheet from './paste/PastePreviewSheet';
 
-const getRowProps = () => ({showAssignee: true});
+const getRowProps = () => ({showsAssignee: true});
 
 /**
  * @param {object} props

@@ -30,10 +30,10 @@ const SegmentTaskList = ({
     const isDelegated =
       segment === 'assignedByMe' || key === 'assignedToOthers';
     return {
-      showProject: true,
-      showDueDate: key !== 'dueToday',
-      showAssignee: isDelegated,
-      showReadStatus: isDelegated,
+      showsProject: true,
+      showsDueDate: key !== 'dueToday',
+      showsAssignee: isDelegated,
+      showsReadStatus: isDelegated,
     };
   };
 

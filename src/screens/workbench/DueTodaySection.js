@@ -45,9 +45,9 @@ const DueTodaySection = ({
             <TaskRow
               key={task.id}
               task={task}
-              showProject
+              showsProject
               // Offline, the stored response can be from an earlier day.
-              showDueDate={task.dueDate !== today}
+              showsDueDate={task.dueDate !== today}
             />
           ))}
           {hasMoreTasksDueToday && (

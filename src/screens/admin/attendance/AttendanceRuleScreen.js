@@ -22,6 +22,7 @@ import {
 } from './rule/ruleFormValues';
 import WorkHoursFields from './rule/WorkHoursFields';
 
+/** @param {{rule?: import('@api/generated/schema').AttendanceRuleResponse}} props */
 const RuleForm = ({rule}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

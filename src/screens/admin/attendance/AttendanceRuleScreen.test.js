@@ -5,7 +5,7 @@ import {
   buildAttendanceRule,
 } from '@testing/builders/attendance';
 import {startFakeServer} from '@testing/fakeServer';
-import {pressButton} from '@testing/interactions';
+import {pressButton, typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import DeviceError from '@utils/DeviceError';
 import AttendanceRuleMenuRow from './AttendanceRuleMenuRow';

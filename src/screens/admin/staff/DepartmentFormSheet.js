@@ -14,7 +14,10 @@ const SCHEMA = object({
   }),
 });
 
-/** Renames `department`, or creates one when it is undefined. */
+/**
+ * Renames `department`, or creates one when it is undefined.
+ * @param {{department?: import('@api/generated/schema').DepartmentResponse}} props
+ */
 const DepartmentFormSheet = ({department, onClose}) => {
   const {t} = useTranslation();
   const {showToast} = useToast();

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usersApi} from '@api/usersApi';
 import SegmentedField from '@components/inputs/SegmentedField';
 import SelectField from '@components/inputs/SelectField';
 import TextField from '@components/inputs/TextField';
@@ -8,29 +7,13 @@ import FormScreen from '@components/layout/FormScreen';
 import DepartmentPickerSheet from '@components/sheets/DepartmentPickerSheet';
 import OptionSheet from '@components/sheets/OptionSheet';
 import {LOCALES} from '@constants/locales';
-import {useDebouncedValue} from '@hooks/useDebouncedValue';
 import {useSheet} from '@hooks/useSheet';
 import {useThemedStyles} from '@theme';
-import {getErrorMessage} from '@utils/errorMessages';
 import {buildOptions} from '@utils/options';
 import InvitationPreview, {isValidEntry} from './InvitationPreview';
 import {buildRoleOptions} from './roles';
 import {useInvitationForm} from './useInvitationForm';
-
-const PREVIEW_DELAY_MS = 500;
-
-const useInvitationPreview = text => {
-  const debouncedText = useDebouncedValue(text, PREVIEW_DELAY_MS);
-  const isBlank = debouncedText.trim() === '';
-  const {data, error} = usersApi.endpoints.previewInvitations.useQuery(
-    debouncedText,
-    {skip: isBlank},
-  );
-  return {
-    entries: data && !error && !isBlank ? data.entries : [],
-    inputError: error?.fieldErrors && getErrorMessage(error),
-  };
-};
+import {useInvitationPreview} from './useInvitationPreview';
 
 const summarizeEntries = (t, entries) => {
   const validCount = entries.filter(isValidEntry).length;

@@ -13,8 +13,8 @@ const StaffActions = ({member, canTransferWork}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const runAction = useOnlineAction();
-  const [updateUser, update] = usersApi.endpoints.updateUser.useMutation();
-  const [resendInvitation, resend] =
+  const [updateUser, updateState] = usersApi.endpoints.updateUser.useMutation();
+  const [resendInvitation, resendState] =
     usersApi.endpoints.resendInvitation.useMutation();
 
   const runMutation = (action, startMutation) =>
@@ -32,13 +32,13 @@ const StaffActions = ({member, canTransferWork}) => {
   const buttons = {
     resendInvitation: {
       icon: Mail,
-      isBusy: resend.isLoading,
+      isBusy: resendState.isLoading,
       onPress: () =>
         runMutation('resendInvitation', () => resendInvitation(member.id)),
     },
     reactivate: {
       icon: UserRoundCheck,
-      isBusy: update.isLoading,
+      isBusy: updateState.isLoading,
       onPress: () =>
         runMutation('reactivate', () =>
           updateUser({userId: member.id, active: true}),

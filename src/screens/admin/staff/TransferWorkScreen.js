@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {usersApi} from '@api/usersApi';
-import LinkButton from '@components/buttons/LinkButton';
 import QueryFallback from '@components/feedback/QueryFallback';
 import Field from '@components/inputs/Field';
-import PersonField from '@components/inputs/PersonField';
 import FormScreen from '@components/layout/FormScreen';
 import AppText from '@components/primitives/AppText';
 import {useCachedQuery} from '@hooks/useCachedQuery';
@@ -13,38 +11,11 @@ import {useToast} from '@hooks/useToast';
 import {ROUTES} from '@navigation/routeNames';
 import {buildMessage} from '@utils/validation';
 import OpenWorkCard, {hasOpenWork} from './OpenWorkCard';
+import RecipientField from './RecipientField';
 
 const RECIPIENT_SCHEMA = object({
   recipient: object().required(buildMessage('errors.transfer_required')),
 });
-
-const RecipientField = ({userId, isOptional, value, onChange, error}) => {
-  const {t} = useTranslation();
-  return (
-    <>
-      <PersonField
-        label={t('staff.transfer.recipient')}
-        labelDetail={isOptional && t('common.optional')}
-        placeholder={t('staff.transfer.placeholder')}
-        excludedIds={[userId]}
-        value={value}
-        hint={t(
-          isOptional && !value
-            ? 'staff.transfer.hintWithoutRecipient'
-            : 'staff.transfer.hint',
-        )}
-        error={error}
-        onChange={onChange}
-      />
-      {isOptional && value && (
-        <LinkButton
-          label={t('staff.transfer.clear')}
-          onPress={() => onChange(null)}
-        />
-      )}
-    </>
-  );
-};
 
 /** Confirms `action`: 'deactivate', 'revokeInvitation' or 'transferWork'. */
 const TransferWorkScreen = ({navigation, route}) => {

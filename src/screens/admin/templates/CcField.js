@@ -4,6 +4,7 @@ import AvatarStack from '@components/primitives/AvatarStack';
 import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
 import {useSheet} from '@hooks/useSheet';
 
+/** @param {{value: import('@api/generated/schema').UserSummary[]}} props */
 const CcField = ({value, error, onChange}) => {
   const {t} = useTranslation();
   const {sheetName, openSheet, closeSheet} = useSheet();

@@ -8,8 +8,8 @@ import {useSheet} from '@hooks/useSheet';
 import {generateId} from '@utils/identifiers';
 import {joinDetails} from '@utils/text';
 import FieldSheet from './FieldSheet';
-import OrderedListField, {upsertItem} from './OrderedListField';
-import {MAX_FIELD_COUNT} from './templateValues';
+import OrderedListField from './OrderedListField';
+import {MAX_FIELD_COUNT, upsertItem} from './templateFormValues';
 
 const FIELD_TYPE_ICONS = {
   text: Type,

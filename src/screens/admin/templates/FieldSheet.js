@@ -4,9 +4,9 @@ import SegmentedField from '@components/inputs/SegmentedField';
 import SwitchRow from '@components/inputs/SwitchRow';
 import TextField from '@components/inputs/TextField';
 import FormSheet from '@components/sheets/FormSheet';
-import {FIELD_TYPES} from '@screens/approvals/form/requestValues';
+import {FIELD_TYPES} from '@screens/approvals/form/requestFormValues';
 import {buildOptions} from '@utils/options';
-import {FIELD_SCHEMA} from './templateValues';
+import {FIELD_SCHEMA} from './templateFormValues';
 
 /** @param {{field: import('@api/generated/schema').TemplateField}} props */
 const FieldSheet = ({field, onChange, onClose}) => {

@@ -119,12 +119,6 @@ const OrderedListField = ({
 };
 export default OrderedListField;
 
-/** Replaces the item that has the key of `newItem`, or else appends `newItem`. */
-export const upsertItem = (items, newItem) =>
-  items.some(({key}) => key === newItem.key)
-    ? items.map(item => (item.key === newItem.key ? newItem : item))
-    : [...items, newItem];
-
 const buildStyles = ({spacing}) =>
   StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center'},

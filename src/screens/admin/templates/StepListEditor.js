@@ -3,8 +3,8 @@ import Avatar from '@components/primitives/Avatar';
 import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
 import {useSheet} from '@hooks/useSheet';
 import {joinDetails} from '@utils/text';
-import OrderedListField, {upsertItem} from './OrderedListField';
-import {buildStep, MAX_STEP_COUNT} from './templateValues';
+import OrderedListField from './OrderedListField';
+import {buildStep, MAX_STEP_COUNT, upsertItem} from './templateFormValues';
 
 const StepListEditor = props => {
   const {t} = useTranslation();

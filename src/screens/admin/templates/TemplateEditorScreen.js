@@ -3,7 +3,7 @@ import QueryFallbackScreen from '@components/layout/QueryFallbackScreen';
 import {useTemplate} from '@screens/approvals/useTemplate';
 import {buildPresetValues} from './presets';
 import TemplateForm from './TemplateForm';
-import {buildTemplateValues} from './templateValues';
+import {buildTemplateValues} from './templateFormValues';
 
 /** Edits the template `templateId`, or starts a new one from `presetName`. */
 const TemplateEditorScreen = ({route}) => {

@@ -20,9 +20,9 @@ import StepListEditor from './StepListEditor';
 import TemplatePreviewSheet from './TemplatePreviewSheet';
 import {
   hasLeaveField,
-  serializeTemplate,
+  buildTemplateBody,
   TEMPLATE_SCHEMA,
-} from './templateValues';
+} from './templateFormValues';
 
 const TemplateForm = ({title, templateId, initialValues}) => {
   const {t} = useTranslation();
@@ -39,7 +39,7 @@ const TemplateForm = ({title, templateId, initialValues}) => {
     onSubmit: (values, {recordId}) =>
       saveTemplate({
         id: templateId ?? recordId,
-        ...serializeTemplate(values),
+        ...buildTemplateBody(values),
       }).unwrap(),
     onSuccess: () => {
       showToast(t('templates.saved'));

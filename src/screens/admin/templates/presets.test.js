@@ -1,7 +1,7 @@
 import {buildPerson} from '@testing/builders/approvals';
 import {i18n} from '@translations/i18n';
 import {buildPresetValues} from './presets';
-import {buildStep, TEMPLATE_SCHEMA} from './templateValues';
+import {buildStep, TEMPLATE_SCHEMA} from './templateFormValues';
 
 test.each(['leave', 'expense', 'purchase', 'trip'])(
   'the %s preset needs only an approver',

@@ -52,6 +52,7 @@ const ReadStatusRow = ({status: {user: reader, role, firstReadAt}}) => {
   );
 };
 
+/** @param {{readStatuses: import('@api/generated/schema').ReadStatus[]}} props */
 const ReadStatusList = ({readStatuses}) => {
   const {t} = useTranslation();
   const readCount = readStatuses.filter(status => status.firstReadAt).length;

@@ -6,7 +6,10 @@ import PeoplePickerSheet from '@components/sheets/PeoplePickerSheet';
 import {useOnlineAction} from '@hooks/useOnlineAction';
 import {getPendingSteps} from './steps';
 
-/** The sheets in which an admin picks a pending step and then its new approver. */
+/**
+ * The sheets in which an admin picks a pending step and then its new approver.
+ * @param {{request: import('@api/generated/schema').RequestResponse}} props
+ */
 const ReassignSheets = ({request, sheet}) => {
   const {t} = useTranslation();
   const runAction = useOnlineAction();

@@ -9,6 +9,7 @@ import {useDateFormatter} from '@hooks/useDateFormatter';
 import {useIsOffline} from '@hooks/useIsOffline';
 import {useOnlineAction} from '@hooks/useOnlineAction';
 
+/** @param {{request: import('@api/generated/schema').RequestResponse}} props */
 const RemindButton = ({request, style}) => {
   const {t} = useTranslation();
   const {formatTime} = useDateFormatter();

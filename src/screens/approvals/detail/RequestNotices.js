@@ -2,7 +2,10 @@ import {useTranslation} from 'react-i18next';
 import Notice from '@components/feedback/Notice';
 import {getPendingSteps} from './steps';
 
-/** Banners for an action that came too late and for a deactivated approver. */
+/**
+ * Banners for an action conflict and for a deactivated approver.
+ * @param {{request: import('@api/generated/schema').RequestResponse}} props
+ */
 const RequestNotices = ({request, hasConflict, onReassign}) => {
   const {t} = useTranslation();
   const canReassign = request.allowedActions.includes('reassign');

@@ -6,7 +6,7 @@ import Section from '@components/lists/Section';
 import AppText from '@components/primitives/AppText';
 import {useThemedStyles} from '@theme';
 import {joinDetails} from '@utils/text';
-import {getFieldAttachments} from '../form/requestValues';
+import {getFieldAttachments} from '../form/requestFormValues';
 import StatusBadge from '../StatusBadge';
 import {useValueFormatter} from '../useValueFormatter';
 import {useWorkdayLabel} from '../useWorkdayLabel';

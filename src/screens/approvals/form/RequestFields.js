@@ -5,7 +5,10 @@ import {MAX_ATTACHMENT_COUNT} from '@utils/attachments';
 import DateRangeField from './DateRangeField';
 import NumberField from './NumberField';
 
-/** The inputs of a template's fields. `values` and `errors` are by field key. */
+/**
+ * The inputs of a template's fields. `values` and `errors` are by field key.
+ * @param {{template: import('@api/generated/schema').TemplateResponse}} props
+ */
 const RequestFields = ({template, values, errors = {}, onChange}) => {
   const {t} = useTranslation();
   const attachmentCount = template.fields

@@ -11,7 +11,7 @@ import {
   getDraftId,
   isEmptyValue,
   serializeValues,
-} from './requestValues';
+} from './requestFormValues';
 
 /** The form of a new request. It stores every change as a draft until it is submitted. */
 export const useRequestForm = ({template, sourceRequest, onSuccess}) => {

@@ -14,7 +14,7 @@ import PeriodNavigator from './PeriodNavigator';
 const NO_EVENTS = [];
 // The library wraps each day in two touchables; only the day is a control.
 const WRAPPER_PROPS = {accessible: false, focusable: false};
-const renderNothing = () => null;
+const renderNull = () => null;
 
 /** A month card: `renderDay(date)` returns a `DayCell`; `statistics` is the legend. */
 const MonthCalendar = ({month, onChangeMonth, renderDay, statistics}) => {
@@ -53,7 +53,7 @@ const MonthCalendar = ({month, onChangeMonth, renderDay, statistics}) => {
           hideNowIndicator
           swipeEnabled={false}
           showAdjacentMonths={false}
-          renderHeaderForMonthView={renderNothing}
+          renderHeaderForMonthView={renderNull}
           renderCustomDateForMonth={day =>
             renderDay(moment(day).format(ISO_DATE_FORMAT))
           }

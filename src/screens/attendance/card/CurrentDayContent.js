@@ -20,6 +20,7 @@ import UploadNotice from './UploadNotice';
 
 const DAY_OFF_ICONS = {restDay: Coffee, leave: TreePalm};
 
+/** @param {{attendance: import('@api/generated/schema').AttendanceCard}} props */
 const CurrentDayContent = ({attendance}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -7,7 +7,10 @@ import {ROUTES} from '@navigation/routeNames';
 import {retryPendingUpload} from '@offline/uploads';
 import CardNotice from './CardNotice';
 
-/** Covers every unsent record, including those of earlier days. */
+/**
+ * Covers every unsent record, including those of earlier days.
+ * @param {{records: import('@api/generated/schema').AttendanceRecordResponse[]}} props
+ */
 const UploadNotice = ({records}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();

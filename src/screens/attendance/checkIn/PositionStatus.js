@@ -53,6 +53,7 @@ const describeMissingPosition = (t, hasFailed) => {
   };
 };
 
+/** @param {{rule: import('@api/generated/schema').AttendanceRuleResponse}} props */
 const PositionStatus = ({position, hasFailed, rule, onRefresh}) => {
   const {t} = useTranslation();
   const {colors, tints} = useTheme();

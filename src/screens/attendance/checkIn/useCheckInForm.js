@@ -15,7 +15,7 @@ const REMARK_REQUIRED_ERROR = {
   fieldErrors: [{field: 'remark', code: 'remark_required'}],
 };
 
-const queueRecord = ({id, kind, photo, position, remark, capturedAt}) =>
+const enqueueRecord = ({id, kind, photo, position, remark, capturedAt}) =>
   addPendingUpload({
     file: {
       uri: photo.uri,
@@ -65,7 +65,7 @@ export const useCheckInForm = ({
         throw REMARK_REQUIRED_ERROR;
       }
       await dispatch(
-        queueRecord({id, kind, photo, position, remark, capturedAt}),
+        enqueueRecord({id, kind, photo, position, remark, capturedAt}),
       );
     },
     onSuccess: () => {

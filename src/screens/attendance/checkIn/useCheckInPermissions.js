@@ -40,11 +40,11 @@ export const useCheckInPermissions = ({canRequest}) => {
   const isReading = useRef(false);
 
   const readPermissions = useCallback(
-    async refusedName => {
+    async deniedName => {
       isReading.current = true;
       const permission = await findMissingPermission(
         permissions,
-        name => canRequest && name !== refusedName,
+        name => canRequest && name !== deniedName,
       );
       isReading.current = false;
       setResult({...permission, canRequest});

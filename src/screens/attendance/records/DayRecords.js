@@ -22,7 +22,10 @@ const EmptyDay = ({status}) => {
   );
 };
 
-/** The `records` of one day, and what its `status` adds to them. */
+/**
+ * The `records` of one day, and what its `status` adds to them.
+ * @param {{records: import('@api/generated/schema').AttendanceRecordResponse[]}} props
+ */
 const DayRecords = ({status, records}) => {
   const {t} = useTranslation();
   if (records.length === 0) {

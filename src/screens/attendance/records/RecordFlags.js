@@ -6,7 +6,10 @@ import {splitTimestamp} from '../formatting';
 // `DayRecords` explains `missingCheckIn`, which the employee sees too.
 const ADMIN_FLAGS = ['delayedUpload', 'mockedLocation'];
 
-/** Explains each flag of `record` to an admin. */
+/**
+ * Explains each flag of `record` to an admin.
+ * @param {{record: import('@api/generated/schema').AttendanceRecordResponse}} props
+ */
 const RecordFlags = ({record}) => {
   const {t} = useTranslation();
   const {formatDate} = useDateFormatter();

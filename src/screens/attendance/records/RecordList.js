@@ -5,7 +5,10 @@ import {joinDetails} from '@utils/text';
 import {formatRecordTime} from '../formatting';
 import RecordRow from './RecordRow';
 
-/** One day's `records`, stored or pending, whose photos open in the viewer. */
+/**
+ * One day's `records`, stored or pending, whose photos open in the viewer.
+ * @param {{records: import('@api/generated/schema').AttendanceRecordResponse[]}} props
+ */
 const RecordList = ({records}) => {
   const {t} = useTranslation();
   const photos = records.map(record => ({

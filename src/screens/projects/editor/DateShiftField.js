@@ -12,7 +12,7 @@ import {addDays, countDaysBetween, getDateInTimezone} from '@utils/dates';
 const DAYS_PER_WEEK = 7;
 const PRESET_WEEK_COUNTS = [0, 1, 4];
 
-const describeShift = (shiftDays, t) => {
+const describeShift = (t, shiftDays) => {
   if (shiftDays === 0) {
     return t('projects.duplicate.datesUnchanged');
   }
@@ -24,6 +24,7 @@ const describeShift = (shiftDays, t) => {
 /**
  * Sets a number of days by a preset, or by moving the due date of `project`.
  * Without a due date, its creation date is the reference.
+ * @param {{project: import('@api/generated/schema').ProjectResponse}} props
  */
 const DateShiftField = ({project, value: shiftDays, onChange, error}) => {
   const {t} = useTranslation();
@@ -58,7 +59,7 @@ const DateShiftField = ({project, value: shiftDays, onChange, error}) => {
         label={dateLabel}
         text={formatLongDate(shiftedDate)}
         icon={Calendar}
-        hint={describeShift(shiftDays, t)}
+        hint={describeShift(t, shiftDays)}
         error={error}
         onPress={() => openSheet('date')}
       />

@@ -8,7 +8,7 @@ import {useEditConflicts} from '@hooks/useEditConflicts';
 import {useForm} from '@hooks/useForm';
 import {useToast} from '@hooks/useToast';
 import ProjectFields from './ProjectFields';
-import {projectSchema} from './projectSchemas';
+import {PROJECT_SCHEMA} from './projectSchemas';
 
 const getApiValues = ({name, description, dueDate}) => ({
   name,
@@ -30,7 +30,7 @@ const EditProjectForm = ({project, fetchProject}) => {
   });
   const form = useForm({
     initialValues: getApiValues(project),
-    schema: projectSchema,
+    schema: PROJECT_SCHEMA,
     onSubmit: values =>
       edit.saveEdit(values, body =>
         updateProject({...body, projectId: project.id}).unwrap(),

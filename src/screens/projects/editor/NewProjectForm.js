@@ -7,7 +7,7 @@ import {useToast} from '@hooks/useToast';
 import {ROUTES} from '@navigation/routeNames';
 import MembersField from './MembersField';
 import ProjectFields from './ProjectFields';
-import {projectSchema} from './projectSchemas';
+import {PROJECT_SCHEMA} from './projectSchemas';
 
 const INITIAL_VALUES = {name: '', description: '', dueDate: null, members: []};
 
@@ -18,7 +18,7 @@ const NewProjectForm = () => {
   const [createProject] = projectsApi.endpoints.createProject.useMutation();
   const form = useForm({
     initialValues: INITIAL_VALUES,
-    schema: projectSchema,
+    schema: PROJECT_SCHEMA,
     onSubmit: ({members, ...values}, {recordId}) =>
       createProject({
         ...values,

@@ -5,14 +5,14 @@ import {buildMessage, buildTextSchema} from '@utils/validation';
 const MAX_MEMBER_COUNT = 500;
 const MAX_SHIFT_DAYS = 3650;
 
-const nameSchema = buildTextSchema({
+const NAME_SCHEMA = buildTextSchema({
   maxLength: MAX_NAME_LENGTH,
   requiredKey: 'projects.editor.nameRequired',
 });
-const shiftMessage = buildMessage('projects.duplicate.shiftTooLarge');
+const SHIFT_MESSAGE = buildMessage('projects.duplicate.shiftTooLarge');
 
-export const projectSchema = object({
-  name: nameSchema,
+export const PROJECT_SCHEMA = object({
+  name: NAME_SCHEMA,
   description: buildTextSchema({maxLength: MAX_DESCRIPTION_LENGTH}),
   // `members` excludes the manager.
   members: array().max(
@@ -21,9 +21,9 @@ export const projectSchema = object({
   ),
 });
 
-export const duplicateSchema = object({
-  name: nameSchema,
+export const DUPLICATE_SCHEMA = object({
+  name: NAME_SCHEMA,
   shiftDays: number()
-    .min(-MAX_SHIFT_DAYS, shiftMessage)
-    .max(MAX_SHIFT_DAYS, shiftMessage),
+    .min(-MAX_SHIFT_DAYS, SHIFT_MESSAGE)
+    .max(MAX_SHIFT_DAYS, SHIFT_MESSAGE),
 });

@@ -4,8 +4,8 @@ import Badge from '@components/primitives/Badge';
 const DUE_SOON_DAYS = 7;
 
 const describeUrgency = (
-  {status, progressPercent, overdueCount, daysUntilDue},
   t,
+  {status, progressPercent, overdueCount, daysUntilDue},
 ) => {
   if (status === 'archived') {
     return {variant: 'grey', label: t('projects.statuses.archived')};
@@ -43,7 +43,7 @@ const describeUrgency = (
  */
 const ProjectBadge = ({project}) => {
   const {t} = useTranslation();
-  const urgency = describeUrgency(project, t);
+  const urgency = describeUrgency(t, project);
   return urgency && <Badge {...urgency} />;
 };
 

@@ -12,6 +12,7 @@ const SCHEMA = object({
   }),
 });
 
+/** @param {{item: import('@api/generated/schema').ChecklistItem}} props */
 const ChecklistItemSheet = ({item, onSubmit, onClose}) => {
   const {t} = useTranslation();
   return (

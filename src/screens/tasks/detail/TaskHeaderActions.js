@@ -33,7 +33,7 @@ const TaskHeaderActions = ({task}) => {
   const saveValues = useTaskUpdate(task);
   const [deleteTask] = tasksApi.endpoints.deleteTask.useMutation();
 
-  const leaveDeletedTask = () => {
+  const handleDeleted = () => {
     showToast(t('tasks.deletion.deleted', {count: 1}));
     navigation.goBack();
   };
@@ -94,7 +94,7 @@ const TaskHeaderActions = ({task}) => {
           message={t('tasks.deletion.message', {count: 1})}
           confirmLabel={t('tasks.deletion.action')}
           onConfirm={() => deleteTask(taskToDelete.id).unwrap()}
-          onSuccess={leaveDeletedTask}
+          onSuccess={handleDeleted}
           onClose={closeSheet}
         />
       )}

@@ -13,6 +13,7 @@ import {useAssigneeCandidates} from '../useAssigneeCandidates';
 /**
  * The project and the assignee. When the assignee is not a member of a newly
  * chosen project, its manager becomes the assignee.
+ * @param {{task?: import('@api/generated/schema').TaskResponse}} props
  */
 const AssignmentFields = ({form, task}) => {
   const {t} = useTranslation();
@@ -28,10 +29,10 @@ const AssignmentFields = ({form, task}) => {
   };
   const setAssignee = ({id, name}) =>
     setValues({assigneeId: id, assigneeName: name});
-  const setProject = choice =>
+  const setProject = selectedProject =>
     setValues({
-      projectId: choice?.id ?? null,
-      projectName: choice?.name ?? null,
+      projectId: selectedProject?.id ?? null,
+      projectName: selectedProject?.name ?? null,
     });
 
   const needsManager =

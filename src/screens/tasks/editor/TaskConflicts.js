@@ -35,7 +35,7 @@ const TaskConflicts = ({form, edit}) => {
       edit.resolveConflict(field);
       form.setStatus(undefined);
     };
-    const adoptTheirValue = () => {
+    const acceptLatestValue = () => {
       valueNames.forEach(name => form.setValue(name, edit.latestRecord[name]));
       resolveConflict();
     };
@@ -46,7 +46,7 @@ const TaskConflicts = ({form, edit}) => {
         myText={describeValues(form.values)[field]}
         theirText={describeValues(edit.latestRecord)[field]}
         onKeepMine={resolveConflict}
-        onUseTheirs={adoptTheirValue}
+        onUseTheirs={acceptLatestValue}
       />
     );
   });

@@ -15,11 +15,14 @@ import {useForm} from '@hooks/useForm';
 import {useToast} from '@hooks/useToast';
 import {buildOptions} from '@utils/options';
 import AssignmentFields from './AssignmentFields';
-import {queueUnsentAttachments, saveNewTask} from './saveNewTask';
+import {enqueueUnsentAttachments, saveNewTask} from './saveNewTask';
 import TaskConflicts from './TaskConflicts';
-import {getApiValues, getFormValues, TASK_SCHEMA} from './taskFormValues';
+import {getApiValues, buildTaskValues, TASK_SCHEMA} from './taskFormValues';
 
-/** Edits `task`, or without one creates a task from `defaults`. */
+/**
+ * Edits `task`, or without one creates a task from `defaults`.
+ * @param {{task?: import('@api/generated/schema').TaskResponse}} props
+ */
 const TaskForm = ({task, defaults, fetchTask}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -37,11 +40,11 @@ const TaskForm = ({task, defaults, fetchTask}) => {
     await edit.saveEdit(getApiValues(values), body =>
       updateTask({id: task.id, ...body}).unwrap(),
     );
-    await dispatch(queueUnsentAttachments(task.id, values.attachments));
+    await dispatch(enqueueUnsentAttachments(task.id, values.attachments));
   };
 
   const form = useForm({
-    initialValues: getFormValues(
+    initialValues: buildTaskValues(
       task ?? {assigneeId: user.id, assigneeName: user.name, ...defaults},
     ),
     schema: TASK_SCHEMA,

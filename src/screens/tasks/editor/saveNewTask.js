@@ -1,13 +1,13 @@
 import {isServerUnreachable} from '@api/apiErrors';
 import {tasksApi} from '@api/tasksApi';
 import {enqueueNewTask} from '@offline/taskWrites';
-import {queueTaskAttachments} from '@offline/uploads';
+import {enqueueTaskAttachments} from '@offline/uploads';
 import {selectIsOffline} from '@redux/slices/connectivitySlice';
 import {getApiValues} from './taskFormValues';
 
 /** Queues the files of `attachments` whose upload has not finished. */
-export const queueUnsentAttachments = (taskId, attachments) =>
-  queueTaskAttachments(
+export const enqueueUnsentAttachments = (taskId, attachments) =>
+  enqueueTaskAttachments(
     taskId,
     attachments.filter(({key}) => !key),
   );
@@ -23,7 +23,7 @@ export const saveNewTask = (id, values) => async (dispatch, getState) => {
       tasksApi.endpoints.createTask.initiate(body, {track: false}),
     );
     if (!error) {
-      await dispatch(queueUnsentAttachments(id, values.attachments));
+      await dispatch(enqueueUnsentAttachments(id, values.attachments));
       return;
     }
     if (!isServerUnreachable(error)) {
@@ -32,5 +32,5 @@ export const saveNewTask = (id, values) => async (dispatch, getState) => {
   }
   // A key can expire while it waits, which only a pending upload can repair.
   await dispatch(enqueueNewTask({...body, attachmentKeys: []}, values));
-  await dispatch(queueTaskAttachments(id, values.attachments));
+  await dispatch(enqueueTaskAttachments(id, values.attachments));
 };

@@ -12,7 +12,7 @@ export const TASK_SCHEMA = object({
 });
 
 /** Returns the form's values for a task, with defaults for absent fields. */
-export const getFormValues = task => ({
+export const buildTaskValues = task => ({
   title: task.title ?? '',
   description: task.description ?? '',
   projectId: task.projectId ?? null,

@@ -8,18 +8,21 @@ import {useSheet} from '@hooks/useSheet';
 import TaskFilterSheet from './TaskFilterSheet';
 import {countFilters} from './taskFilters';
 
-/** Quick filters, and a removable chip for each other active filter. */
+/**
+ * Quick filters, and a removable chip for each other active filter.
+ * @param {{project: import('@api/generated/schema').ProjectResponse}} props
+ */
 const ProjectFilterChips = ({project, filters, onChange}) => {
   const {t} = useTranslation();
   const userId = useCurrentUser().id;
   const {sheetName, openSheet, closeSheet} = useSheet();
-  const isMine = filters.assigneeId === userId;
+  const isAssignedToUser = filters.assigneeId === userId;
   const isOverdue = filters.due === 'overdue';
   const setFilter = (name, value) => onChange({...filters, [name]: value});
 
   const otherFilters = Object.entries({
     assigneeId:
-      !isMine &&
+      !isAssignedToUser &&
       project.members.find(({id}) => id === filters.assigneeId)?.name,
     priority: filters.priority && t(`tasks.priorities.${filters.priority}`),
     due: filters.due && !isOverdue && t(`tasks.filters.due.${filters.due}`),
@@ -35,8 +38,10 @@ const ProjectFilterChips = ({project, filters, onChange}) => {
         />
         <Chip
           label={t('tasks.filters.mine')}
-          isSelected={isMine}
-          onPress={() => setFilter('assigneeId', isMine ? undefined : userId)}
+          isSelected={isAssignedToUser}
+          onPress={() =>
+            setFilter('assigneeId', isAssignedToUser ? undefined : userId)
+          }
         />
         <Chip
           label={[t('tasks.filters.due.overdue'), project.overdueCount]

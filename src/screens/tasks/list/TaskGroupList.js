@@ -25,7 +25,7 @@ const getRowType = row => row.type;
 /**
  * A virtualized list of collapsible task groups, with long-press selection.
  *
- * @param {object} props `groups` and `query` come from `useTaskGroups`.
+ * @param {object} props `groups` and `query` come from useTaskGroups.js.
  * @param {(group: object) => object} props.getRowProps Props of `TaskRow`.
  * @param {React.ReactNode} [props.addRow] Ends the To do group.
  */

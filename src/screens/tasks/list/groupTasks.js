@@ -5,12 +5,12 @@ import {matchesQuery} from '@utils/text';
 /** Applies the list's `params` to a task that only the write queue holds. */
 export const matchesParams = (task, params, {userId, today}) => {
   const isOverdue = getDueCategory(task, today) === 'overdue';
-  const isMine = task.assigneeId === userId;
-  const isAssignedByMe = task.creatorId === userId && !isMine;
+  const isAssignedToUser = task.assigneeId === userId;
+  const isAssignedByMe = task.creatorId === userId && !isAssignedToUser;
   const segmentMatches = {
-    mine: isMine,
+    mine: isAssignedToUser,
     assignedByMe: isAssignedByMe,
-    overdue: isOverdue && (isMine || isAssignedByMe),
+    overdue: isOverdue && (isAssignedToUser || isAssignedByMe),
   };
   const dueMatches = {
     overdue: isOverdue,

@@ -14,7 +14,10 @@ import {generateId} from '@utils/identifiers';
 import {getListError, getTitleError} from './lineErrors';
 import PastedLineRow from './PastedLineRow';
 
-/** Previews pasted `titles`, and creates all of them in one call or none. */
+/**
+ * Previews pasted `titles`, and creates all of them in one call or none.
+ * @param {{project: import('@api/generated/schema').ProjectResponse}} props
+ */
 const PastePreviewSheet = ({
   project,
   titles,

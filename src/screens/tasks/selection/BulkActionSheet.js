@@ -9,7 +9,10 @@ import {useAssigneeCandidates} from '../useAssigneeCandidates';
 import BulkDeleteSheet from './BulkDeleteSheet';
 import ShiftDatesSheet from './ShiftDatesSheet';
 
-/** The sheet of the bulk action `actionName`, if there is one. */
+/**
+ * The sheet of the bulk action `actionName`, if there is one.
+ * @param {{tasks: import('@api/generated/schema').TaskSummary[]}} props
+ */
 const BulkActionSheet = ({
   actionName,
   tasks,

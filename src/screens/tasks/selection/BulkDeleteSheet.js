@@ -6,6 +6,7 @@ import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import {useToast} from '@hooks/useToast';
 import {canDeleteTask} from '@utils/tasks';
 
+/** @param {{tasks: import('@api/generated/schema').TaskSummary[]}} props */
 const BulkDeleteSheet = ({tasks, onSuccess, onClose}) => {
   const {t} = useTranslation();
   const {showToast} = useToast();

@@ -31,6 +31,7 @@ const SCHEMA = object({
   ),
 });
 
+/** @param {{tasks: import('@api/generated/schema').TaskSummary[]}} props */
 const ShiftDatesSheet = ({tasks, saveChanges, onSuccess, onClose}) => {
   const {t} = useTranslation();
   const {formatWeekdayDate} = useDateFormatter();

@@ -52,7 +52,7 @@ const SearchSummary = ({searchQuery, onShowAll}) => {
           title={t('tabs.tasks')}
           page={tasks}
           renderItem={task => (
-            <TaskRow key={task.id} task={task} showProject showAssignee />
+            <TaskRow key={task.id} task={task} showsProject showsAssignee />
           )}
           onShowAll={() => onShowAll('tasks')}
         />

@@ -13,7 +13,9 @@ const TaskMatches = ({searchQuery}) => {
       isSingleCard
       query={query}
       searchQuery={searchQuery}
-      renderItem={({item}) => <TaskRow task={item} showProject showAssignee />}
+      renderItem={({item}) => (
+        <TaskRow task={item} showsProject showsAssignee />
+      )}
     />
   );
 };

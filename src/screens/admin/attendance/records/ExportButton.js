@@ -9,7 +9,10 @@ import {useShareDownload} from '@hooks/useShareDownload';
 import {useSheet} from '@hooks/useSheet';
 import {addMonths} from '@screens/attendance/months';
 
-/** Also offers the month before `month`, because payroll runs after a month ends. */
+/**
+ * Also offers the month before `month`, because payroll runs after a month ends.
+ * @param {{department?: import('@api/generated/schema').DepartmentResponse}} props
+ */
 const ExportButton = ({month, department}) => {
   const {t} = useTranslation();
   const {formatMonth} = useDateFormatter();

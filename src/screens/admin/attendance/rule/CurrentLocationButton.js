@@ -41,7 +41,7 @@ const CurrentLocationButton = ({onLocate}) => {
     };
   };
 
-  const locatePhone = async () => {
+  const readPosition = async () => {
     setIsLocating(true);
     setNotice(null);
     try {
@@ -64,7 +64,7 @@ const CurrentLocationButton = ({onLocate}) => {
         icon={LocateFixed}
         label={t('attendance.rule.useCurrentLocation')}
         isBusy={isLocating}
-        onPress={locatePhone}
+        onPress={readPosition}
       />
       {notice && <Notice {...notice} />}
     </>

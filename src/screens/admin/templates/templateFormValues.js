@@ -32,7 +32,7 @@ export const buildTemplateValues = ({
 });
 
 /** @returns {import('@api/generated/schema').TemplateCreate} */
-export const serializeTemplate = ({steps, ccUsers, ...values}) => ({
+export const buildTemplateBody = ({steps, ccUsers, ...values}) => ({
   ...values,
   steps: steps.map(({approver}, index) => ({
     order: index + 1,
@@ -70,3 +70,9 @@ export const TEMPLATE_SCHEMA = object({
     (isLeave, {parent}) => !isLeave || hasLeaveField(parent.fields),
   ),
 });
+
+/** Replaces the item that has the key of `newItem`, or else appends `newItem`. */
+export const upsertItem = (items, newItem) =>
+  items.some(({key}) => key === newItem.key)
+    ? items.map(item => (item.key === newItem.key ? newItem : item))
+    : [...items, newItem];

@@ -3,7 +3,7 @@ import {
   buildInputValues,
   buildRequestSchema,
   copyRequestValues,
-} from './requestValues';
+} from './requestFormValues';
 import '@translations/i18n';
 
 const FILES_FIELD = {key: 'files', type: 'attachment', required: false};
