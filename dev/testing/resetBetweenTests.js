@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {cleanup, configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 import {resetTestStores} from './createTestStore';
 import {startFakeServer} from './fakeServer';
 import {FakeWebSocket} from './FakeWebSocket';
@@ -15,7 +15,7 @@ beforeEach(async () => {
   global.WebSocket = FakeWebSocket;
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   resetTestStores();
 });
