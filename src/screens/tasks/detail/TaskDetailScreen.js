@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import TaskAttachments from '@components/attachments/TaskAttachments';
 import CommentComposer from '@components/comments/CommentComposer';
 import CommentList from '@components/comments/CommentList';
+import Notice from '@components/feedback/Notice';
 import Header from '@components/layout/Header';
 import QueryContent from '@components/layout/QueryContent';
 import Screen from '@components/layout/Screen';
@@ -21,7 +22,8 @@ const TaskDetailScreen = ({route}) => {
   const {taskId} = route.params;
   const scrollViewRef = useRef(null);
   const query = useTaskQuery(taskId);
-  const {data: task, isLocal} = query;
+  const {data: task, isLocal, isSummary} = query;
+  const isLoaded = !isLocal && !isSummary;
   const canComment = task?.allowedActions.includes('comment');
   useReadReceipt(query);
 
@@ -34,7 +36,7 @@ const TaskDetailScreen = ({route}) => {
       header={
         <Header
           title={t('tasks.detailTitle')}
-          actions={!isLocal && <TaskHeaderActions task={task} />}
+          actions={isLoaded && <TaskHeaderActions task={task} />}
         />
       }
       footer={
@@ -53,15 +55,24 @@ const TaskDetailScreen = ({route}) => {
             {canEditTask(task) && <TaskStatusControl task={task} />}
             <TaskProperties
               task={task}
-              isEditable={canEditTask(task) && !isLocal}
+              isEditable={canEditTask(task) && isLoaded}
             />
-            <Checklist task={task} isEditable={canEditTask(task) && !isLocal} />
-            <TaskAttachments
-              taskId={taskId}
-              attachments={task.attachments}
-              canAdd={canEditTask(task)}
-            />
-            {!isLocal && <TaskHistoryLink task={task} />}
+            {isSummary ? (
+              <Notice variant="grey" message={t('tasks.summaryOnly')} />
+            ) : (
+              <>
+                <Checklist
+                  task={task}
+                  isEditable={canEditTask(task) && isLoaded}
+                />
+                <TaskAttachments
+                  taskId={taskId}
+                  attachments={task.attachments}
+                  canAdd={canEditTask(task)}
+                />
+              </>
+            )}
+            {isLoaded && <TaskHistoryLink task={task} />}
             <CommentList
               parentType="task"
               parentId={taskId}

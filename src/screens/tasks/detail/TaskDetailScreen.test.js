@@ -1,10 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import TaskRow from '@components/cards/TaskRow';
 import {buildProject} from '@testing/builders/projects';
 import {buildTask} from '@testing/builders/tasks';
 import {buildErrorResponse, buildPage} from '@testing/fakeServer';
 import {startFakeTaskServer} from '@testing/fakeTaskServer';
 import {typeText} from '@testing/interactions';
-import {renderScreen} from '@testing/renderWithProviders';
+import {renderScreen, renderWithProviders} from '@testing/renderWithProviders';
+import {taskScreens} from '../screens';
 import TaskDetailScreen from './TaskDetailScreen';
 
 const renderDetail = (taskValues, routes) => {
@@ -31,6 +33,18 @@ test('a deleted task is no longer available', async () => {
   renderDetail({}, {'GET /tasks/task-1': buildErrorResponse(404, 'not_found')});
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('offline, a task that was never loaded opens from its row for comments', async () => {
+  const task = buildTask();
+  renderWithProviders(<TaskRow task={task} />, {screens: taskScreens});
+
+  fireEvent.press(screen.getByText(task.title));
+
+  expect(
+    await screen.findByRole('heading', {name: task.title}),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Write a comment')).toBeOnTheScreen();
 });
 
 test('the menu has no Delete item without the delete right', async () => {

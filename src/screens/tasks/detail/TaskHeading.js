@@ -43,7 +43,7 @@ const TaskHeading = ({task}) => {
         <AppText selectable role="heading" variant="title">
           {task.title}
         </AppText>
-        {task.description !== '' && (
+        {Boolean(task.description) && (
           <AppText selectable color="textMuted" style={styles.description}>
             {task.description}
           </AppText>
