@@ -22,7 +22,11 @@ export const createTestStore = ({
   locale = 'en',
   adapters = createFakeAdapters(),
 } = {}) => {
-  const store = createStore({adapters});
+  const store = createStore({
+    adapters,
+    // The duration of a state check depends on the machine's load.
+    stateCheckOptions: {warnAfter: Infinity},
+  });
   store.dispatch(settingsChanged({locale, serverUrl: TEST_SERVER_URL}));
   if (user) {
     store.dispatch(sessionStarted({token: 'test-token', user}));

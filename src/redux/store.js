@@ -30,9 +30,10 @@ const persistSlice = (slice, options) =>
 
 /**
  * Thunks receive `adapters` as their third argument. Stored state replaces
- * `preloadedState` once the store is persisted.
+ * `preloadedState` once the store is persisted. `stateCheckOptions` go to the
+ * development-only immutability and serializability checks.
  */
-export const createStore = ({adapters, preloadedState}) =>
+export const createStore = ({adapters, preloadedState, stateCheckOptions}) =>
   configureStore({
     preloadedState,
     reducer: {
@@ -50,10 +51,11 @@ export const createStore = ({adapters, preloadedState}) =>
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: adapters},
-        immutableCheck: {ignoredPaths: LARGE_STATE_PATHS},
+        immutableCheck: {ignoredPaths: LARGE_STATE_PATHS, ...stateCheckOptions},
         serializableCheck: {
           ignoredActions: [FLUSH, PERSIST],
           ignoredPaths: LARGE_STATE_PATHS,
+          ...stateCheckOptions,
         },
       }).concat(api.middleware),
     // Animation frames, the default for batching, stop in the background.

@@ -9,6 +9,7 @@ import {
   buildPage,
   startFakeServer,
 } from '@testing/fakeServer';
+import {pressButton} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import ListRow from './ListRow';
 import QueryList from './QueryList';
@@ -91,7 +92,7 @@ test('a row that repeats on the next page is shown once', async () => {
   });
   renderScreen(UserListScreen);
 
-  fireEvent.press(await screen.findByRole('button', {name: 'Show more'}));
+  await pressButton('Show more');
 
   expect(await screen.findByText(SECOND_USER.name)).toBeOnTheScreen();
   expect(screen.getAllByText(FIRST_USER.name)).toHaveLength(1);

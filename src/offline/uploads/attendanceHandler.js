@@ -2,7 +2,7 @@ import {attendanceApi} from '@api/attendanceApi';
 
 /** @type {import('./uploadHandlers').UploadHandler} */
 const attendanceHandler = {
-  submit: async ({upload, key, dispatch}) => {
+  submitUpload: async ({upload, key, dispatch}) => {
     // The server subtracts `sentAt - capturedAt` from its own clock.
     const sentAt = new Date().toISOString();
     const {error} = await dispatch(

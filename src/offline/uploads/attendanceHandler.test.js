@@ -6,8 +6,8 @@ import attendanceHandler from './attendanceHandler';
 
 const upload = buildRecordUpload('in', `${MONDAY} 08:55`);
 
-const submitUpload = () =>
-  attendanceHandler.submit({
+const submitCheckIn = () =>
+  attendanceHandler.submitUpload({
     upload,
     key: 'photo-key',
     dispatch: createTestStore().dispatch,
@@ -19,7 +19,7 @@ afterEach(() => jest.useRealTimers());
 test('sends the capture time with the time of this attempt', async () => {
   const calls = startFakeServer({'POST /attendance': {}});
 
-  await submitUpload();
+  await submitCheckIn();
 
   expect(calls[0].body).toEqual({
     ...upload.payload,
@@ -33,7 +33,7 @@ test('finishes when the server has an earlier check-in', async () => {
     'POST /attendance': buildErrorResponse(409, 'already_checked_in'),
   });
 
-  await expect(submitUpload()).resolves.toBeUndefined();
+  await expect(submitCheckIn()).resolves.toBeUndefined();
 });
 
 test('rejects with any other error, so that the record is kept', async () => {
@@ -41,5 +41,7 @@ test('rejects with any other error, so that the record is kept', async () => {
     'POST /attendance': buildErrorResponse(422, 'remark_required'),
   });
 
-  await expect(submitUpload()).rejects.toMatchObject({code: 'remark_required'});
+  await expect(submitCheckIn()).rejects.toMatchObject({
+    code: 'remark_required',
+  });
 });

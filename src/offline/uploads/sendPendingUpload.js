@@ -52,7 +52,7 @@ export const sendPendingUpload =
       if (signal.aborted) {
         return;
       }
-      await handler.submit({upload, key, dispatch});
+      await handler.submitUpload({upload, key, dispatch});
     } catch (error) {
       if (!signal.aborted) {
         const isConnected = selectIsConnected(getState());

@@ -11,7 +11,7 @@ const taskAttachmentHandler = {
         write.status !== 'sent',
     ),
 
-  submit: async ({upload, key, dispatch}) => {
+  submitUpload: async ({upload, key, dispatch}) => {
     const {error} = await dispatch(
       attachmentsApi.endpoints.addTaskAttachment.initiate(
         {taskId: upload.targetId, key},

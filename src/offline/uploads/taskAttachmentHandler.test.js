@@ -5,7 +5,7 @@ import taskAttachmentHandler from './taskAttachmentHandler';
 
 const submitWithResponse = response => {
   startFakeServer({'POST /tasks/task-1/attachments': response});
-  return taskAttachmentHandler.submit({
+  return taskAttachmentHandler.submitUpload({
     upload: {targetId: 'task-1'},
     key: 'media-key',
     dispatch: createTestStore().dispatch,

@@ -5,7 +5,7 @@ import taskAttachmentHandler from './taskAttachmentHandler';
  * Links an uploaded file to its record.
  *
  * @typedef {object} UploadHandler
- * @property {(args: {upload: import('./pendingUploads').PendingUpload, key: string, dispatch: Function}) => Promise<unknown>} submit
+ * @property {(args: {upload: import('./pendingUploads').PendingUpload, key: string, dispatch: Function}) => Promise<unknown>} submitUpload
  *   Resolves to finish the entry, or rejects with an API error. It runs again
  *   with the same `key` after a lost response, so it must be idempotent.
  * @property {(state: object, upload: import('./pendingUploads').PendingUpload) => boolean} [isBlocked]

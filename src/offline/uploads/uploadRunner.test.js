@@ -24,7 +24,7 @@ const ONE_HOUR_MS = 3600000;
 
 let adapters;
 let files;
-let submit;
+let submitUpload;
 let store;
 let stopRunner;
 
@@ -38,8 +38,8 @@ const startApp = async user => {
   stopRunner?.();
   store = createTestStore({adapters, user});
   stopRunner = startPendingUploads(store, {
-    attendance: {submit},
-    task: {submit},
+    attendance: {submitUpload},
+    task: {submitUpload},
   });
   await advanceTime();
 };
@@ -73,7 +73,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   adapters = createFakeAdapters();
   files = adapters.files;
-  submit = jest.fn(async () => {});
+  submitUpload = jest.fn(async () => {});
   await startApp();
 });
 
@@ -100,13 +100,13 @@ test('stores the entry and a durable file before the first attempt', async () =>
 test('submits the key, then deletes the entry and its file', async () => {
   await addUpload();
 
-  expect(submit.mock.calls).toMatchObject([[{key: 'media-key'}]]);
+  expect(submitUpload.mock.calls).toMatchObject([[{key: 'media-key'}]]);
   expect(getUploads()).toEqual([]);
   expect(files.deleteFile).toHaveBeenCalledWith('persisted://photo.jpg');
 });
 
 test('keeps a submitted entry until its record can be refetched', async () => {
-  submit.mockImplementationOnce(async () => {
+  submitUpload.mockImplementationOnce(async () => {
     store.dispatch(connectionChanged(false));
   });
   await addUpload();
@@ -121,7 +121,7 @@ test('keeps a submitted entry until its record can be refetched', async () => {
 test('retries after 2, 4, 8 and 16 seconds', async () => {
   const startTime = Date.now();
   const attemptSeconds = [];
-  submit.mockImplementation(async () => {
+  submitUpload.mockImplementation(async () => {
     attemptSeconds.push((Date.now() - startTime) / 1000);
     throw NETWORK_ERROR;
   });
@@ -179,7 +179,7 @@ test('sends the entry on reconnection', async () => {
 
   await setConnection(true);
 
-  expect(submit).toHaveBeenCalledTimes(1);
+  expect(submitUpload).toHaveBeenCalledTimes(1);
 });
 
 test('sends the entry with its payload after a restart', async () => {
@@ -188,7 +188,7 @@ test('sends the entry with its payload after a restart', async () => {
 
   await startApp();
 
-  expect(submit.mock.calls).toMatchObject([
+  expect(submitUpload.mock.calls).toMatchObject([
     [{upload: {payload: {kind: 'in'}}}],
   ]);
 });
@@ -203,17 +203,17 @@ test("does not send another user's entry", async () => {
 });
 
 test('reuses the key after a lost response and a restart', async () => {
-  submit.mockRejectedValueOnce(NETWORK_ERROR);
+  submitUpload.mockRejectedValueOnce(NETWORK_ERROR);
   await addUpload();
 
   await startApp();
 
-  expect(submit).toHaveBeenCalledTimes(2);
+  expect(submitUpload).toHaveBeenCalledTimes(2);
   expect(files.uploadFile).toHaveBeenCalledTimes(1);
 });
 
 test('uploads again when the stored key has expired', async () => {
-  submit
+  submitUpload
     .mockRejectedValueOnce(NETWORK_ERROR)
     .mockRejectedValueOnce({status: 422, code: 'media_not_found'});
 
@@ -225,7 +225,7 @@ test('uploads again when the stored key has expired', async () => {
 });
 
 test('a rejection fails the entry at once, with its reason', async () => {
-  submit.mockRejectedValue({status: 422, code: 'remark_required'});
+  submitUpload.mockRejectedValue({status: 422, code: 'remark_required'});
 
   await addUpload();
 
@@ -235,7 +235,7 @@ test('a rejection fails the entry at once, with its reason', async () => {
 });
 
 test('a retry merges its changes into the payload', async () => {
-  submit.mockRejectedValueOnce({status: 422, code: 'remark_required'});
+  submitUpload.mockRejectedValueOnce({status: 422, code: 'remark_required'});
   await addUpload();
 
   await store.dispatch(
@@ -243,7 +243,7 @@ test('a retry merges its changes into the payload', async () => {
   );
   await advanceTime();
 
-  expect(submit.mock.lastCall[0].upload.payload).toEqual({
+  expect(submitUpload.mock.lastCall[0].upload.payload).toEqual({
     kind: 'in',
     remark: 'Client visit',
   });
@@ -259,7 +259,7 @@ test('401 ends the session and keeps the entry for the next one', async () => {
 
   await startApp();
 
-  expect(submit.mock.calls).toMatchObject([[{upload: {tries: 0}}]]);
+  expect(submitUpload.mock.calls).toMatchObject([[{upload: {tries: 0}}]]);
 });
 
 test('discarding an entry cancels its transfer and deletes its file', async () => {

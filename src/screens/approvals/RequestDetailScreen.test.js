@@ -78,7 +78,7 @@ test('sends the step that was current when the sheet opened', async () => {
     steps: [{...steps[0], status: 'approved'}, steps[1]],
     currentStep: 2,
   });
-  await act(() => store.dispatch(revalidateQueries()));
+  await act(async () => store.dispatch(revalidateQueries()));
   await screen.findByText('Approved');
 
   await pressButton('Approve request');
@@ -92,7 +92,7 @@ test.each(['Approve', 'Reject', 'Withdraw'])(
   async name => {
     const {store} = await renderDetail({allowedActions: [name.toLowerCase()]});
 
-    await act(() => store.dispatch(connectionChanged(false)));
+    await act(async () => store.dispatch(connectionChanged(false)));
 
     expect(screen.getByRole('button', {name})).toBeDisabled();
     expect(

@@ -23,7 +23,7 @@ const renderCard = (localTime, cardOverrides, options) => {
 const renderCardWithUpload = async (localTime, uploadOverrides) => {
   const {store} = renderCard(localTime);
   const upload = buildRecordUpload('in', `${MONDAY} 08:55`, uploadOverrides);
-  await act(() => store.dispatch(pendingUploads.addEntry(upload)));
+  await act(async () => store.dispatch(pendingUploads.addEntry(upload)));
 };
 
 const getButton = name => screen.getByRole('button', {name});

@@ -32,7 +32,7 @@ const renderHistory = async ({items = [], upload, ...options} = {}) => {
   const {store} = renderScreen(AttendanceHistoryScreen, options);
   await screen.findByLabelText('Late/early 3');
   if (upload) {
-    await act(() => store.dispatch(pendingUploads.addEntry(upload)));
+    await act(async () => store.dispatch(pendingUploads.addEntry(upload)));
   }
   return {calls, store};
 };

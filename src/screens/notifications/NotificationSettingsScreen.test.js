@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeAdapters} from '@testing/createFakeAdapters';
 import {buildErrorResponse, startFakeServer} from '@testing/fakeServer';
+import {pressButton} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import NotificationSettingsScreen from './NotificationSettingsScreen';
 
@@ -43,7 +44,7 @@ test('a denied permission links to the system settings', async () => {
   adapters.notifier.checkPermission.mockResolvedValue(false);
   renderScreen(NotificationSettingsScreen, {adapters});
 
-  fireEvent.press(await screen.findByRole('button', {name: 'Open settings'}));
+  await pressButton('Open settings');
 
   expect(adapters.permissions.openSettings).toHaveBeenCalled();
 });

@@ -11,7 +11,7 @@ import {getDestination, getRecordId} from './getDestination';
 import {useOpenNotification} from './useOpenNotification';
 
 /** @returns {import('@adapters/contract').Message} */
-const buildMessage = (t, notification) => {
+const buildAlertMessage = (t, notification) => {
   const {headline, summary} = describeNotification(t, notification);
   return {
     id: notification.id,
@@ -40,7 +40,7 @@ const useAlerts = () => {
     for (const notification of newItems.reverse()) {
       knownIds.current.add(notification.id);
       if (notification.shouldAlert && !notification.readAt) {
-        notifier.displayMessage(buildMessage(t, notification));
+        notifier.displayMessage(buildAlertMessage(t, notification));
       }
     }
   }, [latestPage, notifier, t]);

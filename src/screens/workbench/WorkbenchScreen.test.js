@@ -57,7 +57,7 @@ test('lists a task due today that has not reached the server', async () => {
     dueDate: getRelativeDate(0),
   };
 
-  await act(() =>
+  await act(async () =>
     store.dispatch(enqueueNewTask(body, {assigneeName: 'Lin Mei'})),
   );
 

@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildProject} from '@testing/builders/projects';
 import {buildUser} from '@testing/builders/users';
 import {buildPage, startFakeServer} from '@testing/fakeServer';
-import {typeText} from '@testing/interactions';
+import {pressButton, typeText} from '@testing/interactions';
 import {renderScreen} from '@testing/renderWithProviders';
 import ProjectsScreen from './ProjectsScreen';
 
@@ -27,7 +27,7 @@ test('requests the chosen sort order', async () => {
   const calls = startFakeServer({'GET /projects': buildPage([buildProject()])});
   renderScreen(ProjectsScreen);
 
-  fireEvent.press(await screen.findByRole('button', {name: 'Sort'}));
+  await pressButton('Sort');
   fireEvent.press(await screen.findByRole('radio', {name: 'Due date'}));
 
   await waitFor(() => expect(calls.at(-1).params.sort).toBe('dueDate'));
@@ -40,7 +40,7 @@ test('says when a search has no match', async () => {
   });
   renderScreen(ProjectsScreen);
 
-  fireEvent.press(await screen.findByRole('button', {name: 'Search'}));
+  await pressButton('Search');
   typeText('Search projects', '预算');
 
   expect(await screen.findByText(/Nothing matches “预算”/)).toBeOnTheScreen();

@@ -16,13 +16,13 @@ const ProjectFilterChips = ({project, filters, onChange}) => {
   const {t} = useTranslation();
   const userId = useCurrentUser().id;
   const {sheetName, openSheet, closeSheet} = useSheet();
-  const isAssignedToUser = filters.assigneeId === userId;
+  const isAssignedToMe = filters.assigneeId === userId;
   const isOverdue = filters.due === 'overdue';
   const setFilter = (name, value) => onChange({...filters, [name]: value});
 
   const otherFilters = Object.entries({
     assigneeId:
-      !isAssignedToUser &&
+      !isAssignedToMe &&
       project.members.find(({id}) => id === filters.assigneeId)?.name,
     priority: filters.priority && t(`tasks.priorities.${filters.priority}`),
     due: filters.due && !isOverdue && t(`tasks.filters.due.${filters.due}`),
@@ -38,9 +38,9 @@ const ProjectFilterChips = ({project, filters, onChange}) => {
         />
         <Chip
           label={t('tasks.filters.mine')}
-          isSelected={isAssignedToUser}
+          isSelected={isAssignedToMe}
           onPress={() =>
-            setFilter('assigneeId', isAssignedToUser ? undefined : userId)
+            setFilter('assigneeId', isAssignedToMe ? undefined : userId)
           }
         />
         <Chip

@@ -5,12 +5,12 @@ import {matchesQuery} from '@utils/text';
 /** Applies the list's `params` to a task that only the write queue holds. */
 export const matchesParams = (task, params, {userId, today}) => {
   const isOverdue = getDueCategory(task, today) === 'overdue';
-  const isAssignedToUser = task.assigneeId === userId;
-  const isAssignedByMe = task.creatorId === userId && !isAssignedToUser;
+  const isAssignedToMe = task.assigneeId === userId;
+  const isAssignedByMe = task.creatorId === userId && !isAssignedToMe;
   const segmentMatches = {
-    mine: isAssignedToUser,
+    mine: isAssignedToMe,
     assignedByMe: isAssignedByMe,
-    overdue: isOverdue && (isAssignedToUser || isAssignedByMe),
+    overdue: isOverdue && (isAssignedToMe || isAssignedByMe),
   };
   const dueMatches = {
     overdue: isOverdue,
