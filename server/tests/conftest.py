@@ -4,12 +4,12 @@ pytest_plugins = [
     "tests.support.factory_fixtures",
     "tests.support.recorder_fixtures",
     "tests.support.smtp_fixtures",
+    "tests.support.user_fixtures",
     "tests.approvals.fixtures",
     "tests.attendance.fixtures",
     "tests.comments.fixtures",
     "tests.media.fixtures",
     "tests.notifications.fixtures",
     "tests.projects.fixtures",
-    "tests.staff.fixtures",
     "tests.tasks.fixtures",
 ]

@@ -1,4 +1,4 @@
-from tests.media.uploads import upload_file
+from tests.support.uploads import upload_file
 
 
 async def test_json_response_is_not_stored(create_user, create_client):

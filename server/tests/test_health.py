@@ -1,5 +1,6 @@
 from httpx import ASGITransport, AsyncClient
 
+from tests.support.responses import get_error
 from tongban.app import create_app
 from tongban.provisioning import replace_database_name
 
@@ -18,4 +19,4 @@ async def test_health_is_503_when_the_database_is_missing(settings, adapters):
     async with AsyncClient(transport=transport, base_url="http://localhost") as client:
         response = await client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
-from tests.support.factory_fixtures import DISTANT_FUTURE
+from tests.support.dates import DISTANT_FUTURE
 from tongban.accounts.models import User, UserSession
 from tongban.errors import ConflictError
 from tongban.idempotency import is_repeated_create

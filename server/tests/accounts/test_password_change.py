@@ -69,7 +69,7 @@ async def test_code_sign_in_allows_one_reset_without_the_current_password(user, 
     assert (await change_password(client)).status_code == 422
 
 
-async def test_reset_is_refused_15_minutes_after_the_code_sign_in(user, sign_in_with_code, clock):
+async def test_reset_is_rejected_15_minutes_after_the_code_sign_in(user, sign_in_with_code, clock):
     client = await sign_in_with_code(user.email)
     clock.advance_time(timedelta(minutes=15))
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import jwt
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 
 from tests.support.responses import get_error
 from tongban.accounts.jobs import delete_expired_sign_in_records
@@ -81,7 +81,7 @@ async def test_authentication_loads_the_timezone_in_one_statement(
     ("model", "expected_row_count"), [(UserSession, 1), (SignInCode, 0), (RateLimitCounter, 4)]
 )
 async def test_cleanup_job_deletes_only_expired_rows(
-    sign_in_with_code, request_code, clock, job_context, db_session, model, expected_row_count
+    sign_in_with_code, request_code, clock, job_context, count_rows, model, expected_row_count
 ):
     await sign_in_with_code("expired@test.example")
     await request_code("expired@test.example")
@@ -90,4 +90,4 @@ async def test_cleanup_job_deletes_only_expired_rows(
 
     await delete_expired_sign_in_records(job_context)
 
-    assert await db_session.scalar(select(func.count()).select_from(model)) == expected_row_count
+    assert await count_rows(model) == expected_row_count

@@ -110,10 +110,8 @@ async def test_non_member_cannot_read_task_history(create_user, create_client, t
     assert (await client.get(f"/tasks/{task.id}/activity")).status_code == 404
 
 
-async def test_other_company_cannot_read_task_history(create_client, other_company_admin, task):
-    client = await create_client(other_company_admin)
-
-    assert (await client.get(f"/tasks/{task.id}/activity")).status_code == 404
+async def test_other_company_cannot_read_task_history(other_company_client, task):
+    assert (await other_company_client.get(f"/tasks/{task.id}/activity")).status_code == 404
 
 
 async def test_statement_count_is_independent_of_entry_count(

@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 
 from tongban.accounts.models import User
 
@@ -7,14 +7,6 @@ from tongban.accounts.models import User
 @pytest.fixture
 def team(approval_team):
     return approval_team
-
-
-@pytest.fixture
-def count_rows(db_session):
-    async def count_rows(model):
-        return await db_session.scalar(select(func.count()).select_from(model))
-
-    return count_rows
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from httpx import AsyncClient
 
+from tests.support.responses import get_json
 from tongban.accounts.models import User
 
 REASON_FIELD = {"key": "reason", "label": "Reason", "type": "text", "required": True}
@@ -23,15 +24,6 @@ def build_steps(approvers):
 def build_template_body(approvers, **overrides):
     body = {"name": "Expense claim", "fields": DEFAULT_FIELDS, "steps": build_steps(approvers)}
     return body | overrides
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")
-
-
-def get_field_errors(response):
-    assert response.status_code == 422
-    return {error["field"]: error["code"] for error in response.json()["fieldErrors"]}
 
 
 def get_read_times(request):
@@ -72,8 +64,7 @@ class SignedInUser:
         return await self.client.post(f"/requests/{request['id']}/reassign", json=body)
 
     async def get_json(self, path, **params):
-        response = await self.client.get(path, params=params)
-        return response.raise_for_status().json()
+        return await get_json(self.client, path, **params)
 
     async def get_request(self, request):
         return await self.get_json(f"/requests/{request['id']}")

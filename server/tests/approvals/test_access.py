@@ -1,6 +1,7 @@
 import pytest
 
-from tests.approvals.helpers import build_template_body, get_error, get_field_errors
+from tests.approvals.helpers import build_template_body
+from tests.support.responses import get_error, get_field_errors
 from tongban.approvals.models import ApprovalRequest, ReadReceipt
 from tongban.approvals.schemas import RequestSegment
 

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.approvals.helpers import get_error
+from tests.support.responses import get_error
 from tongban.approvals.models import ApprovalAction
 
 

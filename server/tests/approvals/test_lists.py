@@ -111,7 +111,7 @@ async def test_search_matches_title_values_and_submitter(
         ("admin", "/templates"),
     ],
 )
-async def test_statement_count_does_not_depend_on_row_count(
+async def test_statement_count_is_independent_of_row_count(
     team, create_approval_request, count_statements, role, url
 ):
     statement_counts = set()

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.approvals.helpers import get_error
+from tests.support.responses import get_error
 from tongban.notifications.email_channel import queue_notification_emails
 from tongban.notifications.kinds import NotificationKind
 

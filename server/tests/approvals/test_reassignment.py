@@ -1,6 +1,7 @@
 import pytest
 
-from tests.approvals.helpers import get_error, get_field_errors, get_read_times
+from tests.approvals.helpers import get_read_times
+from tests.support.responses import get_error, get_field_errors
 from tongban.accounts.actor import build_actor
 from tongban.approvals.reassignment import transfer_approver_steps
 from tongban.notifications.kinds import NotificationKind

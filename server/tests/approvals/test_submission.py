@@ -2,15 +2,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.approvals.helpers import (
-    AMOUNT_FIELD,
-    DEFAULT_VALUES,
-    FILES_FIELD,
-    build_steps,
-    get_error,
-    get_field_errors,
-)
-from tests.media.uploads import upload_file
+from tests.approvals.helpers import AMOUNT_FIELD, DEFAULT_VALUES, FILES_FIELD, build_steps
+from tests.support.responses import get_error, get_field_errors
+from tests.support.uploads import upload_file
 from tongban.approvals.models import ApprovalRequest
 from tongban.notifications.models import Notification
 

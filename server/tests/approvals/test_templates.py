@@ -9,9 +9,8 @@ from tests.approvals.helpers import (
     REQUIRED_DATES_FIELD,
     build_steps,
     build_template_body,
-    get_error,
-    get_field_errors,
 )
+from tests.support.responses import get_error, get_field_errors
 from tongban.approvals.models import ApprovalTemplate
 
 KEYLESS_FIELD = {"label": "Note", "type": "text"}

@@ -1,27 +1,28 @@
 from contextlib import contextmanager
 
 from tests.attendance.sample_data import RULE_BODY, build_position, parse_local_time
-from tests.media.uploads import upload_photo
+from tests.support.responses import get_json
+from tests.support.uploads import upload_photo
 
 
 class AttendanceClient:
     """Calls the attendance routes as `user`. Each `local_time` is a time in Asia/Shanghai."""
 
-    def __init__(self, user, http_client, clock):
+    def __init__(self, user, client, clock):
         self.user = user
-        self.http_client = http_client
+        self.client = client
         self.clock = clock
 
     async def save_rule(self, local_time, **fields):
         with self._override_time(local_time):
-            return await self.http_client.put("/attendance/rule", json=RULE_BODY | fields)
+            return await self.client.put("/attendance/rule", json=RULE_BODY | fields)
 
     async def set_calendar_day(self, day, *, is_workday):
         body = {"isWorkday": is_workday}
-        return await self.http_client.put(f"/attendance/calendar/{day}", json=body)
+        return await self.client.put(f"/attendance/calendar/{day}", json=body)
 
     async def build_record_body(self, kind, **fields):
-        photo_key = await upload_photo(self.http_client, width=48, height=64)
+        photo_key = await upload_photo(self.client, width=48, height=64)
         return {
             "kind": kind,
             "accuracyM": 10,
@@ -33,7 +34,7 @@ class AttendanceClient:
     async def post_record(self, kind, local_time, **fields):
         with self._override_time(local_time):
             body = await self.build_record_body(kind, **fields)
-            return await self.http_client.post("/attendance", json=body)
+            return await self.client.post("/attendance", json=body)
 
     async def check_in(self, local_time, **fields):
         return await self.post_record("in", local_time, **fields)
@@ -46,8 +47,7 @@ class AttendanceClient:
         (await self.check_out(f"{day} {check_out_time}")).raise_for_status()
 
     async def get_json(self, path, **params):
-        response = await self.http_client.get(path, params=params)
-        return response.raise_for_status().json()
+        return await get_json(self.client, path, **params)
 
     async def list_records(self):
         return (await self.get_json("/attendance"))["items"]

@@ -32,7 +32,7 @@ async def attendee(create_attendance_client, attendance_admin):
 @pytest.fixture
 def create_leave(attendance_admin, create_client):
     """Submit a leave request as `user`, with `attendance_admin` as its only approver."""
-    admin_client = attendance_admin.http_client
+    admin_client = attendance_admin.client
     template_body = {
         "name": "Leave",
         "isLeave": True,

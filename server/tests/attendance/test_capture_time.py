@@ -1,6 +1,7 @@
 import pytest
 
 from tests.attendance.sample_data import MONDAY, TUESDAY, build_device_times
+from tests.support.responses import get_error
 
 
 async def test_captured_at_0855_and_uploaded_at_1030_is_normal_at_0855(attendee):
@@ -21,7 +22,7 @@ async def test_online_at_0920_on_a_phone_set_to_0855_is_late(attendee):
     assert (response.json()["status"], response.json()["lateMinutes"]) == ("late", 20)
 
 
-async def test_record_time_is_never_later_than_the_receipt(attendee):
+async def test_record_time_is_never_later_than_received_at(attendee):
     device_times = build_device_times(f"{MONDAY} 18:05", f"{MONDAY} 17:00")
 
     response = await attendee.check_out(f"{MONDAY} 17:00", **device_times)
@@ -53,7 +54,7 @@ async def test_delay_over_31_days_gets_422(attendee):
 
     response = await attendee.check_in(f"{MONDAY} 08:55", **device_times)
 
-    assert (response.status_code, response.json()["code"]) == (422, "capture_too_old")
+    assert get_error(response) == (422, "capture_too_old")
 
 
 async def test_captured_at_without_sent_at_gets_422(attendee):

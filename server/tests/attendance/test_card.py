@@ -11,13 +11,13 @@ async def test_card_has_no_rule_in_a_new_company(create_attendance_client):
     assert card == {"rule": None, "records": [], "restDates": [], "leaveDates": []}
 
 
-async def test_card_holds_the_rule(attendee):
+async def test_card_contains_the_rule(attendee):
     card = await get_card(attendee)
 
     assert card["rule"] == await attendee.get_json("/attendance/rule")
 
 
-async def test_card_holds_own_records_of_yesterday_and_today(attendance_admin, attendee):
+async def test_card_contains_own_records_of_yesterday_and_today(attendance_admin, attendee):
     await attendance_admin.check_in(f"{WEDNESDAY} 08:50")
     for day in (MONDAY, TUESDAY, WEDNESDAY):
         await attendee.check_in(f"{day} 08:55")

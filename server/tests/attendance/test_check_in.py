@@ -1,7 +1,8 @@
 import pytest
 
 from tests.attendance.sample_data import MONDAY, OUTSIDE_FIELDS, TUESDAY, build_position
-from tests.media.uploads import encode_image, upload_file, upload_photo
+from tests.support.responses import get_error, get_error_fields
+from tests.support.uploads import encode_image, upload_file, upload_photo
 
 
 async def test_check_in_at_0910_from_50_m_is_late(attendee):
@@ -19,7 +20,7 @@ async def test_history_serves_the_photo_after_the_upload_lifetime(attendee):
 
     [record] = await attendee.list_records()
 
-    response = await attendee.http_client.get(f"/media/{record['photoKey']}")
+    response = await attendee.client.get(f"/media/{record['photoKey']}")
     assert response.headers["content-type"] == "image/jpeg"
 
 
@@ -72,7 +73,7 @@ async def test_client_cannot_set_computed_fields(attendee):
 async def test_outside_check_in_requires_a_remark(attendee, remark):
     response = await attendee.check_in(f"{MONDAY} 08:55", remark=remark, **build_position(2000))
 
-    assert (response.status_code, response.json()["code"]) == (422, "remark_required")
+    assert get_error(response) == (422, "remark_required")
     assert await attendee.list_records() == []
 
 
@@ -100,7 +101,7 @@ async def test_check_in_without_a_rule_gets_409(create_attendance_client):
 
     response = await employee.check_in(f"{MONDAY} 08:55")
 
-    assert (response.status_code, response.json()["code"]) == (409, "attendance_rule_missing")
+    assert get_error(response) == (409, "attendance_rule_missing")
 
 
 @pytest.mark.parametrize(
@@ -118,22 +119,22 @@ async def test_invalid_field_gets_422_and_stores_nothing(attendee, field, value)
     response = await attendee.check_in(f"{MONDAY} 08:55", **{field: value})
 
     assert response.status_code == 422
-    assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
+    assert get_error_fields(response) == [field]
     assert await attendee.list_records() == []
 
 
 async def test_photo_that_is_not_an_image_gets_422_and_stores_nothing(attendee):
-    photo_key = await upload_file(attendee.http_client)
+    photo_key = await upload_file(attendee.client)
 
     response = await attendee.check_in(f"{MONDAY} 08:55", photoKey=photo_key)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_photo")
+    assert get_error(response) == (422, "invalid_photo")
     assert await attendee.list_records() == []
 
 
 @pytest.mark.parametrize(("width", "expected_status_code"), [(1280, 201), (1281, 422)])
 async def test_photo_is_limited_to_1280_px(attendee, width, expected_status_code):
-    photo_key = await upload_photo(attendee.http_client, width=width, height=10)
+    photo_key = await upload_photo(attendee.client, width=width, height=10)
 
     response = await attendee.check_in(f"{MONDAY} 08:55", photoKey=photo_key)
 
@@ -143,14 +144,14 @@ async def test_photo_is_limited_to_1280_px(attendee, width, expected_status_code
 @pytest.mark.parametrize(("size", "expected_status_code"), [(512_000, 201), (512_001, 422)])
 async def test_photo_is_limited_to_512000_bytes(attendee, size, expected_status_code):
     content = encode_image().ljust(size, b"\0")
-    photo_key = await upload_file(attendee.http_client, "photo.jpg", content, "image/jpeg")
+    photo_key = await upload_file(attendee.client, "photo.jpg", content, "image/jpeg")
 
     response = await attendee.check_in(f"{MONDAY} 08:55", photoKey=photo_key)
 
     assert response.status_code == expected_status_code
 
 
-async def test_photo_cannot_serve_two_records(attendee):
+async def test_photo_cannot_be_attached_to_two_records(attendee):
     photo_key = (await attendee.check_in(f"{MONDAY} 08:55")).json()["photoKey"]
 
     response = await attendee.check_out(f"{MONDAY} 18:05", photoKey=photo_key)

@@ -6,6 +6,7 @@ from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
 from tests.attendance.sample_data import MONDAY, build_device_times
+from tests.support.responses import get_error
 from tongban.attendance.models import AttendanceRecord
 
 
@@ -15,7 +16,7 @@ async def list_record_times(attendee):
 
 async def post_concurrently(attendee, bodies):
     responses = await asyncio.gather(
-        *(attendee.http_client.post("/attendance", json=body) for body in bodies)
+        *(attendee.client.post("/attendance", json=body) for body in bodies)
     )
     return sorted(response.status_code for response in responses)
 
@@ -25,7 +26,7 @@ async def test_later_check_in_gets_409(attendee):
 
     response = await attendee.check_in(f"{MONDAY} 09:10")
 
-    assert (response.status_code, response.json()["code"]) == (409, "already_checked_in")
+    assert get_error(response) == (409, "already_checked_in")
     assert await list_record_times(attendee) == ["08:55"]
 
 
@@ -51,7 +52,7 @@ async def test_photo_of_a_replaced_check_out_is_not_served(attendee):
 
     await attendee.check_out(f"{MONDAY} 18:30")
 
-    assert (await attendee.http_client.get(f"/media/{photo_key}")).status_code == 404
+    assert (await attendee.client.get(f"/media/{photo_key}")).status_code == 404
 
 
 async def test_earlier_check_out_that_arrives_second_returns_the_kept_record(attendee):

@@ -11,7 +11,7 @@ def list_statuses(report):
 
 
 @pytest.fixture
-async def varied_monday(create_attendance_client, attendance_admin, create_leave):
+async def users_with_each_status(create_attendance_client, attendance_admin, create_leave):
     """One user for each status on Monday. The admin is absent."""
     await (await create_attendance_client(name="A")).attend_day(MONDAY)
     await (await create_attendance_client(name="B")).attend_day(MONDAY, isLocationMocked=True)
@@ -22,7 +22,7 @@ async def varied_monday(create_attendance_client, attendance_admin, create_leave
     await create_leave((await create_attendance_client(name="G")).user, MONDAY, MONDAY)
 
 
-@pytest.mark.usefixtures("varied_monday")
+@pytest.mark.usefixtures("users_with_each_status")
 async def test_exceptions_come_first(attendance_admin):
     report = await attendance_admin.get_json(REPORT_PATH, date=MONDAY)
 
@@ -38,7 +38,7 @@ async def test_exceptions_come_first(attendance_admin):
     ]
 
 
-@pytest.mark.usefixtures("varied_monday")
+@pytest.mark.usefixtures("users_with_each_status")
 async def test_exceptions_filter_includes_flagged_records(attendance_admin):
     report = await attendance_admin.get_json(
         REPORT_PATH, date=MONDAY, exceptionsOnly=True, offset=4
@@ -47,8 +47,8 @@ async def test_exceptions_filter_includes_flagged_records(attendance_admin):
     assert list_statuses(report) == [("C", "early"), ("B", "normal")]
 
 
-@pytest.mark.usefixtures("varied_monday")
-async def test_summary_counts_every_user_whatever_the_page(attendance_admin):
+@pytest.mark.usefixtures("users_with_each_status")
+async def test_summary_counts_every_user_regardless_of_the_page(attendance_admin):
     report = await attendance_admin.get_json(REPORT_PATH, date=MONDAY, limit=1)
 
     summary = report["summary"]
@@ -56,7 +56,7 @@ async def test_summary_counts_every_user_whatever_the_page(attendance_admin):
     assert (summary["statusCounts"]["normal"], summary["statusCounts"]["leave"]) == (2, 1)
 
 
-@pytest.mark.usefixtures("varied_monday")
+@pytest.mark.usefixtures("users_with_each_status")
 async def test_each_row_equals_the_day_in_that_users_history(attendance_admin):
     report = await attendance_admin.get_json(REPORT_PATH, date=MONDAY)
 
@@ -93,18 +93,18 @@ async def test_report_filters_by_department(attendance_admin, create_department,
     department = await create_department(name="Design")
     await create_user(department_id=department.id)
 
-    response = await attendance_admin.http_client.get(f"{url}&departmentId={department.id}")
+    response = await attendance_admin.client.get(f"{url}&departmentId={department.id}")
 
     assert [row["departmentName"] for row in response.json()["items"]] == ["Design"]
 
 
 @pytest.mark.parametrize("url", [*LIST_URLS, "/attendance"])
-async def test_statement_count_does_not_depend_on_row_count(
+async def test_statement_count_is_independent_of_row_count(
     attendance_admin, create_attendance_client, count_statements, url
 ):
-    initial_statement_count = await count_statements(attendance_admin.http_client, url)
+    initial_statement_count = await count_statements(attendance_admin.client, url)
     await attendance_admin.attend_day(MONDAY)
     for check_in_time in ("08:55", "09:10"):
         await (await create_attendance_client()).attend_day(MONDAY, check_in_time)
 
-    assert await count_statements(attendance_admin.http_client, url) == initial_statement_count
+    assert await count_statements(attendance_admin.client, url) == initial_statement_count

@@ -106,7 +106,7 @@ async def test_days_after_deactivation_are_not_absent(attendance_admin, deactiva
 async def test_reactivation_does_not_make_inactive_days_absent(
     attendance_admin, deactivated_user_id
 ):
-    await attendance_admin.http_client.patch(f"/users/{deactivated_user_id}", json={"active": True})
+    await attendance_admin.client.patch(f"/users/{deactivated_user_id}", json={"active": True})
 
     statuses = [
         await attendance_admin.get_day_status(day, userId=deactivated_user_id)

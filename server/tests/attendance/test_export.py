@@ -8,7 +8,7 @@ from tongban.pagination import DEFAULT_PAGE_SIZE
 
 
 async def download_workbook(admin, **params):
-    response = await admin.http_client.get("/attendance/export", params=params)
+    response = await admin.client.get("/attendance/export", params=params)
     return load_workbook(BytesIO(response.raise_for_status().content))
 
 
@@ -20,7 +20,7 @@ def find_daily_cells(workbook, name, day):
     return {header.value: cell for header, cell in zip(header_cells, cells, strict=True)}
 
 
-async def test_summary_sheet_holds_the_totals_of_the_screens(attendance_admin, attendee):
+async def test_summary_sheet_contains_the_totals_of_the_screens(attendance_admin, attendee):
     await attendee.attend_day(MONDAY, "09:10", "17:40")
 
     workbook = await download_workbook(attendance_admin)

@@ -52,7 +52,7 @@ async def test_late_and_early_totals_exclude_rest_days_and_leave(attendee, creat
     assert (totals["lateCount"], totals["earlyCount"]) == (0, 0)
 
 
-async def test_history_holds_only_the_requested_month(attendee):
+async def test_history_contains_only_the_requested_month(attendee):
     for day in ("2027-01-31", "2027-02-01", "2027-02-28", "2027-03-01"):
         await attendee.check_in(f"{day} 08:55")
 
@@ -63,7 +63,7 @@ async def test_history_holds_only_the_requested_month(attendee):
 
 @pytest.mark.parametrize("month", ["2027-13", "2027-3", "0000-01", "2027-03-01"])
 async def test_invalid_month_gets_422(attendee, month):
-    response = await attendee.http_client.get("/attendance", params={"month": month})
+    response = await attendee.client.get("/attendance", params={"month": month})
 
     assert response.status_code == 422
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.attendance.sample_data import MONDAY, OFFICE, RULE_BODY, SATURDAY, TUESDAY, WEDNESDAY
+from tests.support.responses import get_error_fields
 
 
 async def test_rule_is_404_until_it_is_saved(create_user, create_client):
@@ -18,7 +19,7 @@ async def test_employee_reads_the_saved_rule(attendee, company):
 async def test_radius_defaults_to_300_m(attendance_admin):
     body = {"workStart": "09:00", "workEnd": "18:00", **OFFICE}
 
-    response = await attendance_admin.http_client.put("/attendance/rule", json=body)
+    response = await attendance_admin.client.put("/attendance/rule", json=body)
 
     assert response.json()["radiusM"] == 300
 
@@ -45,7 +46,7 @@ async def test_omitted_workdays_keep_their_value(attendance_admin):
 async def test_invalid_rule_field_gets_422(attendance_admin, field, value):
     response = await attendance_admin.save_rule(f"{MONDAY} 12:00", **{field: value})
 
-    assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
+    assert get_error_fields(response) == [field]
 
 
 async def test_new_rule_applies_to_later_records(attendance_admin, attendee):

@@ -75,6 +75,6 @@ async def test_workdays_are_monday_to_friday_without_a_rule(create_attendance_cl
 async def test_reversed_or_overlong_range_gets_422(attendee, end_date):
     params = {"startDate": MONDAY, "endDate": end_date}
 
-    response = await attendee.http_client.get("/attendance/workdays", params=params)
+    response = await attendee.client.get("/attendance/workdays", params=params)
 
     assert response.status_code == 422

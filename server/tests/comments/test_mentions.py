@@ -3,14 +3,6 @@ import pytest
 from tests.support.responses import get_error
 
 
-@pytest.fixture
-def get_notification_kinds(get_notifications):
-    async def get_notification_kinds(user):
-        return [notification.kind for notification in await get_notifications(user)]
-
-    return get_notification_kinds
-
-
 async def list_mentionable_names(task_thread, **params):
     path = f"/tasks/{task_thread.task.id}/mentionable-users"
     response = await task_thread.client.get(path, params=params)

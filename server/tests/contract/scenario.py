@@ -6,7 +6,7 @@ from uuid import uuid4
 from httpx import AsyncClient
 
 from tests.contract.examples import send_example
-from tests.media.uploads import upload_photo
+from tests.support.uploads import upload_photo
 
 ROLES_BY_USER_NAME = {
     "admin": "admin",

@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.media.uploads import post_file
 from tests.support.responses import get_error, get_field_errors
+from tests.support.uploads import post_file
 
 MEBIBYTE = 2**20
 
@@ -57,7 +57,7 @@ async def test_text_length_limits(send_as_admin, subtests):
             assert get_field_errors(excess_response) == {field: "string_too_long"}
 
 
-async def test_nul_is_refused_in_each_text_field(send_as_admin, subtests):
+async def test_nul_is_rejected_in_each_text_field(send_as_admin, subtests):
     for operation_label, field, _max_length in TEXT_LIMITS:
         response = await send_as_admin(operation_label, field, "a\x00")
 
@@ -77,7 +77,7 @@ async def test_list_length_limits(scenario, send_as_admin, subtests):
             assert get_field_errors(excess_response) == {field: "too_long"}
 
 
-async def test_project_refuses_member_501(scenario):
+async def test_project_rejects_member_501(scenario):
     emails = [f"new{index}@test.example" for index in range(499)]
     invitation = await scenario.run_example("admin", "POST /invitations", emails=emails)
     member_ids = [user["id"] for user in invitation["users"]]
@@ -90,7 +90,7 @@ async def test_project_refuses_member_501(scenario):
     assert get_error(response) == (422, "too_many_members")
 
 
-async def test_task_refuses_checklist_item_51(scenario):
+async def test_task_rejects_checklist_item_51(scenario):
     operation_label = "POST /tasks/{task_id}/checklist-items"
     for _ in range(49):
         task = await scenario.run_example("author", operation_label)
@@ -117,7 +117,7 @@ async def test_file_size_limit(uploader_client, excess_bytes, expected_status):
     [({"Content-Length": str(100 * MEBIBYTE)}, 0), ({}, 21)],
     ids=["declared_length", "chunked"],
 )
-async def test_oversized_body_is_refused_without_being_read_whole(
+async def test_oversized_body_is_rejected_without_being_read_whole(
     uploader_client, url, content_type, length_headers, max_read_mebibytes
 ):
     read_mebibytes = 0

@@ -1,8 +1,8 @@
 import asyncio
 from datetime import timedelta
 
-from tests.media.uploads import upload_file
 from tests.support.responses import get_error
+from tests.support.uploads import upload_file
 
 
 async def test_nine_attachments_keep_their_order(uploader_client, post_task_with_keys):

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from tests.media.uploads import upload_file, upload_photo
+from tests.support.uploads import upload_file, upload_photo
 from tongban.media.jobs import delete_unused_media
 from tongban.media.models import Media
 

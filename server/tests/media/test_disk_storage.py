@@ -5,8 +5,8 @@ import tracemalloc
 
 import pytest
 
-from tests.media.uploads import post_file, upload_file
 from tests.support.responses import get_error
+from tests.support.uploads import post_file, upload_file
 from tongban.media.storage import CHUNK_SIZE, DiskMediaStorage
 
 KEY = "0123456789abcdef"

@@ -3,7 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from tests.media.uploads import PDF_CONTENT, encode_image, upload_file, upload_photo
+from tests.support.uploads import PDF_CONTENT, encode_image, upload_file, upload_photo
 
 
 def encode_image_with_corrupt_exif():

@@ -2,8 +2,8 @@ import re
 
 import pytest
 
-from tests.media.uploads import PDF_CONTENT, encode_image, post_file, upload_file
 from tests.support.responses import get_error
+from tests.support.uploads import PDF_CONTENT, encode_image, post_file, upload_file
 
 MEBIBYTE = 2**20
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}

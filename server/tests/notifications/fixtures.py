@@ -14,3 +14,11 @@ def get_notifications(session_factory):
             return list(await db_session.scalars(statement.order_by(Notification.created_at)))
 
     return get_notifications
+
+
+@pytest.fixture
+def get_notification_kinds(get_notifications):
+    async def get_notification_kinds(user):
+        return [notification.kind for notification in await get_notifications(user)]
+
+    return get_notification_kinds

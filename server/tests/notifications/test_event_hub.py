@@ -31,6 +31,6 @@ async def test_timeout_returns_no_tags():
     assert await Subscription(uuid4()).wait_for_tags(timeout_seconds=0) == set()
 
 
-def test_subscription_is_refused_while_the_hub_is_not_listening():
+def test_subscription_is_rejected_while_the_hub_is_not_listening():
     with pytest.raises(EventStreamInterruptedError), EventHub().open_subscription(uuid4()):
         pass

@@ -2,10 +2,10 @@ import asyncio
 import json
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 from websockets.exceptions import ConnectionClosed
 
-from tests.support.polling import POLL_INTERVAL_SECONDS
+from tests.support.polling import wait_until
 from tongban.live_events import publish_event
 from tongban.notifications.listener import APPLICATION_NAME
 from tongban.notifications.models import LiveConnection
@@ -37,9 +37,9 @@ def publish_tags(session_factory):
 
 
 async def test_write_on_another_worker_reaches_the_socket(
-    open_ready_socket, recipient, manager_client, task
+    open_ready_socket, member, manager_client, task
 ):
-    socket = await open_ready_socket(recipient)
+    socket = await open_ready_socket(member)
 
     await manager_client.patch(f"/tasks/{task.id}", json={"status": "doing"})
 
@@ -47,9 +47,9 @@ async def test_write_on_another_worker_reaches_the_socket(
 
 
 async def test_socket_receives_only_the_events_of_its_user_and_company(
-    open_ready_socket, publish_tags, recipient, manager, company, create_company
+    open_ready_socket, publish_tags, member, manager, company, create_company
 ):
-    socket = await open_ready_socket(recipient)
+    socket = await open_ready_socket(member)
 
     await publish_tags(["Task"], user_ids=[manager.id])
     await publish_tags(["Project"], company_id=(await create_company()).id)
@@ -66,11 +66,11 @@ async def test_first_message_without_a_valid_token_closes_the_socket(open_socket
 
 
 async def test_sign_out_closes_only_the_socket_of_that_session(
-    open_ready_socket, recipient, create_token, create_client
+    open_ready_socket, member, create_token, create_client
 ):
-    token = await create_token(recipient)
+    token = await create_token(member)
     socket = await open_ready_socket(token=token)
-    other_socket = await open_ready_socket(recipient)
+    other_socket = await open_ready_socket(member)
 
     await (await create_client(token=token)).post("/auth/sign-out")
 
@@ -79,18 +79,20 @@ async def test_sign_out_closes_only_the_socket_of_that_session(
 
 
 async def test_deactivation_closes_the_socket(
-    open_ready_socket, recipient, create_user, create_client
+    open_ready_socket, member, create_user, create_client
 ):
     admin_client = await create_client(await create_user(role="admin"))
-    socket = await open_ready_socket(recipient)
+    socket = await open_ready_socket(member)
 
-    await admin_client.patch(f"/users/{recipient.id}", json={"active": False})
+    await admin_client.patch(f"/users/{member.id}", json={"active": False})
 
     await asyncio.wait_for(socket.wait_closed(), TIMEOUT_SECONDS)
     assert (socket.close_code, socket.close_reason) == (4403, "user_deactivated")
 
 
-async def test_waiting_user_hears_of_the_invitation(open_ready_socket, create_user, create_client):
+async def test_invitation_is_published_to_a_user_without_a_company(
+    open_ready_socket, create_user, create_client
+):
     admin_client = await create_client(await create_user(role="admin"))
     waiting_user = await create_user(company=None)
     socket = await open_ready_socket(waiting_user)
@@ -101,40 +103,39 @@ async def test_waiting_user_hears_of_the_invitation(open_ready_socket, create_us
 
 
 async def test_lost_listen_closes_sockets_and_resumes_without_a_restart(
-    open_ready_socket, publish_tags, recipient, db_session
+    open_ready_socket, publish_tags, member, db_session
 ):
-    socket = await open_ready_socket(recipient)
+    socket = await open_ready_socket(member)
 
     await db_session.execute(TERMINATE_LISTENER_STATEMENT, {"application_name": APPLICATION_NAME})
 
     assert await receive_close_code(socket) == 1013
-    new_socket = await open_ready_socket(recipient)
-    await publish_tags(["Task"], user_ids=[recipient.id])
+    new_socket = await open_ready_socket(member)
+    await publish_tags(["Task"], user_ids=[member.id])
     assert await receive_tags(new_socket) == ["Task"]
 
 
-async def test_open_sockets_can_outnumber_the_database_connections(
-    open_ready_socket, publish_tags, recipient, settings
+async def test_open_sockets_can_exceed_the_database_pool_size(
+    open_ready_socket, publish_tags, member, settings
 ):
     socket_count = 5 * settings.database_pool_size
-    sockets = [await open_ready_socket(recipient) for _ in range(socket_count)]
+    sockets = [await open_ready_socket(member) for _ in range(socket_count)]
 
-    await publish_tags(["Task"], user_ids=[recipient.id])
+    await publish_tags(["Task"], user_ids=[member.id])
 
     assert [await receive_tags(socket) for socket in sockets] == [["Task"]] * socket_count
 
 
 async def test_email_resumes_after_the_socket_closes(
-    open_ready_socket, recipient, db_session, notify_recipient, run_email_job
+    open_ready_socket, member, count_rows, notify_member, run_email_job
 ):
-    socket = await open_ready_socket(recipient)
-    await socket.close()
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        connection_count = 1
-        while connection_count > 0:
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
-            connection_count = await db_session.scalar(select(func.count(LiveConnection.id)))
+    async def is_disconnected():
+        return await count_rows(LiveConnection) == 0
 
-    await notify_recipient()
+    socket = await open_ready_socket(member)
+    await socket.close()
+    await wait_until(is_disconnected)
+
+    await notify_member()
 
     assert len(await run_email_job()) == 1

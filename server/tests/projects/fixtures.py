@@ -32,31 +32,6 @@ def create_project(session_factory, clock):
 
 
 @pytest.fixture
-async def manager(create_user):
-    return await create_user(role="manager", name="Zhou Wen")
-
-
-@pytest.fixture
-async def member(create_user):
-    return await create_user(name="Chen Jie")
-
-
-@pytest.fixture
 async def project(create_project, manager, member):
     """An active project of `manager` and `member`."""
     return await create_project(manager=manager, members=[member])
-
-
-@pytest.fixture
-async def manager_client(create_client, manager):
-    return await create_client(manager)
-
-
-@pytest.fixture
-async def member_client(create_client, member):
-    return await create_client(member)
-
-
-@pytest.fixture
-async def other_company_admin(create_company, create_user):
-    return await create_user(company=await create_company(), role="admin")

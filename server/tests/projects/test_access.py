@@ -2,6 +2,8 @@
 
 import pytest
 
+from tests.support.responses import get_error
+
 READ_ACTIONS = ["get", "overview", "activity", "export"]
 EDIT_ACTIONS = ["update", "add_member", "remove_member", "archive"]
 MANAGE_ACTIONS = [*EDIT_ACTIONS, "delete"]
@@ -75,7 +77,7 @@ async def test_user_of_other_company_cannot_be_added(other_company_admin, projec
         f"/projects/{project.id}/members", json={"userIds": [str(other_company_admin.id)]}
     )
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_member")
+    assert get_error(response) == (422, "invalid_member")
 
 
 async def test_create_with_id_of_other_company_project_gets_409(
@@ -85,7 +87,7 @@ async def test_create_with_id_of_other_company_project_gets_409(
 
     response = await client.post("/projects", json={"id": str(project.id), "name": "A"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_error(response) == (409, "id_conflict")
 
 
 @pytest.mark.parametrize("action", EDIT_ACTIONS)
@@ -94,7 +96,7 @@ async def test_archived_project_rejects_edits(manager, send_action, action):
 
     response = await send_action(manager, action)
 
-    assert (response.status_code, response.json()["code"]) == (409, "project_archived")
+    assert get_error(response) == (409, "project_archived")
 
 
 @pytest.mark.parametrize("action", [*READ_ACTIONS, "unarchive", "duplicate", "delete"])

@@ -3,6 +3,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.responses import get_error, get_error_fields
+
 
 async def test_creator_becomes_manager_and_member(manager, member, manager_client):
     response = await manager_client.post(
@@ -35,7 +37,7 @@ async def test_repeated_member_ids_count_once(manager, member, manager_client):
 async def test_employee_cannot_create_project(member_client):
     response = await member_client.post("/projects", json={"name": "Spring launch"})
 
-    assert (response.status_code, response.json()["code"]) == (403, "manager_role_required")
+    assert get_error(response) == (403, "manager_role_required")
 
 
 @pytest.mark.parametrize(
@@ -53,7 +55,7 @@ async def test_invalid_value_gets_422_naming_its_field(manager_client, field, va
     response = await manager_client.post("/projects", json={"name": "A", field: value})
 
     assert response.status_code == 422
-    assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
+    assert get_error_fields(response) == [field]
 
 
 async def test_deactivated_member_is_rejected(create_user, manager_client):
@@ -63,15 +65,17 @@ async def test_deactivated_member_is_rejected(create_user, manager_client):
         "/projects", json={"name": "A", "memberIds": [str(deactivated_user.id)]}
     )
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_member")
+    assert get_error(response) == (422, "invalid_member")
     assert (await manager_client.get("/projects")).json()["items"] == []
 
 
-async def test_notifies_members_but_not_creator(manager, member, manager_client, get_notifications):
+async def test_notifies_members_but_not_creator(
+    manager, member, manager_client, get_notification_kinds
+):
     await manager_client.post("/projects", json={"name": "A", "memberIds": [str(member.id)]})
 
-    assert [row.kind for row in await get_notifications(member)] == ["projectMemberAdded"]
-    assert await get_notifications(manager) == []
+    assert await get_notification_kinds(member) == ["projectMemberAdded"]
+    assert await get_notification_kinds(manager) == []
 
 
 async def test_concurrent_requests_with_one_id_create_and_notify_once(

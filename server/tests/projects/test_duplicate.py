@@ -14,12 +14,12 @@ def duplicate_project(manager_client):
 
 
 @pytest.fixture
-def get_only_task(manager_client):
-    async def get_only_task(project_id):
+def get_single_task(manager_client):
+    async def get_single_task(project_id):
         (item,) = (await manager_client.get(f"/tasks?projectId={project_id}")).json()["items"]
         return (await manager_client.get(f"/tasks/{item['id']}")).json()
 
-    return get_only_task
+    return get_single_task
 
 
 async def test_copies_description_and_members_with_caller_as_manager(
@@ -35,7 +35,7 @@ async def test_copies_description_and_members_with_caller_as_manager(
 
 
 async def test_shifts_project_and_task_dates(
-    create_project, create_task, manager, duplicate_project, get_only_task
+    create_project, create_task, manager, duplicate_project, get_single_task
 ):
     source = await create_project(manager=manager, due_date=date(2027, 3, 31))
     await create_task(assignee=manager, project=source, due_date=date(2027, 2, 25))
@@ -43,16 +43,16 @@ async def test_shifts_project_and_task_dates(
     copy = await duplicate_project(source, shiftDays=7)
 
     assert copy["dueDate"] == "2027-04-07"
-    assert (await get_only_task(copy["id"]))["dueDate"] == "2027-03-04"
+    assert (await get_single_task(copy["id"]))["dueDate"] == "2027-03-04"
 
 
 async def test_resets_statuses_and_checklists(
-    create_task, member, project, duplicate_project, get_only_task
+    create_task, member, project, duplicate_project, get_single_task
 ):
     checklist = [{"id": str(uuid4()), "text": "Count the desks", "is_done": True}]
     await create_task(assignee=member, project=project, status="done", checklist=checklist)
 
-    task = await get_only_task((await duplicate_project(project))["id"])
+    task = await get_single_task((await duplicate_project(project))["id"])
 
     assert task["status"] == "todo"
     assert [(item["text"], item["isDone"]) for item in task["checklist"]] == [
@@ -61,7 +61,7 @@ async def test_resets_statuses_and_checklists(
 
 
 async def test_tasks_of_deactivated_member_go_to_manager(
-    create_user, create_project, create_task, manager, duplicate_project, get_only_task
+    create_user, create_project, create_task, manager, duplicate_project, get_single_task
 ):
     deactivated_user = await create_user(active=False)
     source = await create_project(manager=manager, members=[deactivated_user])
@@ -70,7 +70,7 @@ async def test_tasks_of_deactivated_member_go_to_manager(
     copy = await duplicate_project(source)
 
     assert (copy["memberCount"], copy["reassignedTaskCount"]) == (1, 1)
-    assert (await get_only_task(copy["id"]))["assigneeId"] == str(manager.id)
+    assert (await get_single_task(copy["id"]))["assigneeId"] == str(manager.id)
 
 
 async def test_copy_of_archived_project_is_active(create_project, manager, duplicate_project):

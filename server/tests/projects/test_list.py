@@ -2,35 +2,34 @@ from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
+from tests.support.responses import get_json
 
-async def get_project_names(client, **parameters):
-    response = await client.get("/projects", params=parameters)
-    return [item["name"] for item in response.json()["items"]]
+
+async def list_project_names(client, **params):
+    return [item["name"] for item in (await get_json(client, "/projects", **params))["items"]]
 
 
 async def test_user_sees_only_own_projects(create_project, manager, project, member_client):
     await create_project(manager=manager, name="Confidential")
 
-    assert await get_project_names(member_client) == [project.name]
+    assert await list_project_names(member_client) == [project.name]
 
 
 async def test_admin_sees_projects_without_membership(create_user, create_client, project):
     client = await create_client(await create_user(role="admin"))
 
-    assert await get_project_names(client) == [project.name]
+    assert await list_project_names(client) == [project.name]
 
 
 @pytest.mark.parametrize(
-    ("parameters", "expected_names"),
+    ("params", "expected_names"),
     [({"status": "active"}, ["New"]), ({"status": "archived"}, ["Old"]), ({}, ["New", "Old"])],
 )
-async def test_filters_by_status(
-    create_project, manager, manager_client, parameters, expected_names
-):
+async def test_filters_by_status(create_project, manager, manager_client, params, expected_names):
     await create_project(manager=manager, name="Old", status="archived")
     await create_project(manager=manager, name="New")
 
-    assert await get_project_names(manager_client, **parameters) == expected_names
+    assert await list_project_names(manager_client, **params) == expected_names
 
 
 @pytest.mark.parametrize(
@@ -48,7 +47,7 @@ async def test_query_matches_substring(
     for name in ("年度预算编制", "Annual audit", "100% recycled", "q1_plan"):
         await create_project(manager=manager, name=name)
 
-    assert await get_project_names(manager_client, query=query) == [expected_name]
+    assert await list_project_names(manager_client, query=query) == [expected_name]
 
 
 @pytest.mark.parametrize(
@@ -70,7 +69,7 @@ async def test_sorts_projects(create_project, manager, manager_client, sort, exp
             manager=manager, name=name, due_date=due_date, last_activity_at=last_activity_at
         )
 
-    assert await get_project_names(manager_client, sort=sort) == expected_names
+    assert await list_project_names(manager_client, sort=sort) == expected_names
 
 
 async def test_task_change_makes_project_most_recent(
@@ -83,15 +82,15 @@ async def test_task_change_makes_project_most_recent(
 
     await manager_client.patch(f"/tasks/{task.id}", json={"status": "doing"})
 
-    assert await get_project_names(manager_client) == [project.name, "Newer"]
+    assert await list_project_names(manager_client) == [project.name, "Newer"]
 
 
 async def test_pages_cover_each_project_once(create_project, manager, manager_client):
     for name in "ABC":
         await create_project(manager=manager, name=name)
 
-    first_names = await get_project_names(manager_client, limit=2)
-    last_names = await get_project_names(manager_client, limit=2, offset=2)
+    first_names = await list_project_names(manager_client, limit=2)
+    last_names = await list_project_names(manager_client, limit=2, offset=2)
 
     assert sorted(first_names + last_names) == ["A", "B", "C"]
 

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
 
+from tests.support.responses import get_error
 from tongban.accounts.models import User
 from tongban.projects.models import ProjectMember
 
@@ -92,7 +93,7 @@ async def test_removal_is_published_to_removed_member(
 async def test_manager_cannot_be_removed(manager, remove_member):
     response = await remove_member(manager)
 
-    assert (response.status_code, response.json()["code"]) == (409, "manager_not_removable")
+    assert get_error(response) == (409, "manager_not_removable")
 
 
 async def test_database_requires_manager_to_be_member(db_session, manager, project):
@@ -113,7 +114,7 @@ async def test_member_with_open_tasks_needs_reassignment(
 
     response = await remove_member(member)
 
-    assert (response.status_code, response.json()["code"]) == (409, "member_has_open_tasks")
+    assert get_error(response) == (409, "member_has_open_tasks")
     assert (await member_client.get(f"/projects/{project.id}")).status_code == 200
 
 
@@ -147,7 +148,7 @@ async def test_removal_keeps_tasks_of_other_projects(
 async def test_tasks_cannot_be_reassigned_to_removed_member(member, remove_member):
     response = await remove_member(member, reassign_to=member)
 
-    assert (response.status_code, response.json()["code"]) == (422, "not_project_member")
+    assert get_error(response) == (422, "not_project_member")
 
 
 async def test_concurrent_removal_and_assignment_do_not_both_succeed(

@@ -1,8 +1,8 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, datetime
 
 import pytest
 
-YESTERDAY = date(2027, 3, 9)
+from tests.support.dates import YESTERDAY
 
 
 @pytest.fixture

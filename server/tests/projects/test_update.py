@@ -1,5 +1,7 @@
 from datetime import date
 
+from tests.support.responses import get_error
+
 
 async def test_changes_only_given_fields(create_project, manager, manager_client):
     project = await create_project(manager=manager, due_date=date(2027, 4, 1))
@@ -28,7 +30,7 @@ async def test_stale_edit_of_same_field_gets_409(project, manager_client):
 
     response = await manager_client.patch(f"/projects/{project.id}", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (409, "stale_edit")
+    assert get_error(response) == (409, "stale_edit")
 
 
 async def test_edits_of_different_fields_merge(project, manager_client):
@@ -61,10 +63,10 @@ async def test_employee_who_becomes_manager_can_edit(
     assert response.status_code == 200
 
 
-async def test_new_manager_is_notified(member, project, manager_client, get_notifications):
+async def test_new_manager_is_notified(member, project, manager_client, get_notification_kinds):
     await manager_client.patch(f"/projects/{project.id}", json={"managerId": str(member.id)})
 
-    assert [row.kind for row in await get_notifications(member)] == ["projectManagerAssigned"]
+    assert await get_notification_kinds(member) == ["projectManagerAssigned"]
 
 
 async def test_new_manager_must_be_member(create_user, project, manager_client):
@@ -74,7 +76,7 @@ async def test_new_manager_must_be_member(create_user, project, manager_client):
         f"/projects/{project.id}", json={"managerId": str(non_member.id)}
     )
 
-    assert (response.status_code, response.json()["code"]) == (422, "not_project_member")
+    assert get_error(response) == (422, "not_project_member")
 
 
 async def test_change_is_published_to_viewers_only(

@@ -32,8 +32,8 @@ async def test_non_member_finds_nothing(budget_project, member_client):
     assert await search_names(member_client, "预算") == ([], [])
 
 
-async def test_other_company_finds_nothing(budget_project, create_client, other_company_admin):
-    assert await search_names(await create_client(other_company_admin), "预算") == ([], [])
+async def test_other_company_finds_nothing(budget_project, other_company_client):
+    assert await search_names(other_company_client, "预算") == ([], [])
 
 
 async def test_next_offset_indicates_further_matches(create_project, manager, manager_client):

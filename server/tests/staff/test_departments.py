@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.responses import get_error
+
 
 async def list_departments(client):
     items = (await client.get("/departments")).json()["items"]
@@ -28,7 +30,7 @@ async def test_name_must_be_unique_without_case(admin_client, create_department)
 
     response = await admin_client.post("/departments", json={"name": "SALES"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "department_name_taken")
+    assert get_error(response) == (409, "department_name_taken")
 
 
 async def test_query_matches_part_of_a_name(admin_client, create_department):

@@ -1,9 +1,10 @@
 import pytest
 
+from tests.support.responses import get_json
 
-async def list_names(client, **parameters):
-    response = await client.get("/users", params=parameters)
-    return [member["name"] for member in response.raise_for_status().json()["items"]]
+
+async def list_names(client, **params):
+    return [item["name"] for item in (await get_json(client, "/users", **params))["items"]]
 
 
 async def test_employee_lists_colleagues_by_name(create_user, create_client):
@@ -24,7 +25,7 @@ async def test_query_matches_name_or_address(admin_client, create_user, query, e
 
 
 @pytest.mark.parametrize(
-    ("parameters", "expected_names"),
+    ("params", "expected_names"),
     [
         ({"status": "invited"}, ["Invited"]),
         ({"status": "active"}, ["Lin Mei"]),
@@ -34,12 +35,12 @@ async def test_query_matches_name_or_address(admin_client, create_user, query, e
     ],
 )
 async def test_list_filters_by_status_and_role(
-    admin_client, create_user, create_invitee, parameters, expected_names
+    admin_client, create_user, create_invitee, params, expected_names
 ):
     await create_invitee(name="Invited")
     await create_user(name="Deactivated", active=False)
 
-    assert await list_names(admin_client, **parameters) == expected_names
+    assert await list_names(admin_client, **params) == expected_names
 
 
 async def test_list_filters_by_department(admin_client, create_user, create_department):

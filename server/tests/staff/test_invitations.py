@@ -2,6 +2,8 @@ import asyncio
 
 import pytest
 
+from tests.support.responses import get_error
+
 EMAIL = "xu@test.example"
 
 
@@ -89,15 +91,9 @@ async def test_address_in_another_company_is_rejected_without_naming_it(
     assert response.json() == {"users": [], "rejectedEmails": [EMAIL]}
 
 
-async def test_one_of_two_concurrent_invitations_succeeds(
-    admin_client, create_user, create_company, create_client
-):
-    other_client = await create_client(
-        await create_user(company=await create_company(), role="admin")
-    )
-
+async def test_one_of_two_concurrent_invitations_succeeds(admin_client, other_company_client):
     responses = await asyncio.gather(
-        invite_emails(admin_client, [EMAIL]), invite_emails(other_client, [EMAIL])
+        invite_emails(admin_client, [EMAIL]), invite_emails(other_company_client, [EMAIL])
     )
 
     assert sorted(len(response.json()["users"]) for response in responses) == [0, 1]
@@ -111,20 +107,20 @@ async def test_500_addresses_are_invited_in_one_call(admin_client):
     assert [member["email"] for member in response.json()["users"]] == emails
 
 
-async def test_501_addresses_are_refused(admin_client):
+async def test_501_addresses_are_rejected(admin_client):
     response = await invite_emails(admin_client, build_emails(501))
 
     assert (response.status_code, response.json()["fieldErrors"][0]["field"]) == (422, "emails")
 
 
-async def test_department_of_another_company_is_refused(
+async def test_department_of_another_company_is_rejected(
     admin_client, create_department, create_company, get_queued_emails
 ):
     department = await create_department(company=await create_company())
 
     response = await invite_emails(admin_client, [EMAIL], departmentId=str(department.id))
 
-    assert (response.status_code, response.json()["code"]) == (422, "department_not_found")
+    assert get_error(response) == (422, "department_not_found")
     assert await get_queued_emails() == []
 
 
@@ -156,12 +152,12 @@ async def test_preview_gives_the_status_of_each_entry(
     assert {entry["text"]: entry["status"] for entry in entries} == expected_statuses
 
 
-async def test_preview_refuses_501_addresses(admin_client):
+async def test_preview_rejects_501_addresses(admin_client):
     text = "\n".join(build_emails(501))
 
     response = await admin_client.post("/invitations/preview", json={"text": text})
 
-    assert (response.status_code, response.json()["code"]) == (422, "too_many_invitations")
+    assert get_error(response) == (422, "too_many_invitations")
 
 
 async def test_resend_queues_the_email_again(admin_client, create_invitee, get_queued_emails):
@@ -177,4 +173,4 @@ async def test_resend_after_the_first_sign_in_is_a_conflict(admin_client, create
 
     response = await admin_client.post(f"/invitations/{employee.id}/resend")
 
-    assert (response.status_code, response.json()["code"]) == (409, "invitation_accepted")
+    assert get_error(response) == (409, "invitation_accepted")

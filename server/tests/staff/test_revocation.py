@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_error
+
 
 @pytest.fixture
 async def invitee(create_invitee):
@@ -13,15 +15,10 @@ async def test_revoked_invitee_leaves_the_staff_list(admin_client, invitee):
     assert [member["name"] for member in members] == ["Lin Mei"]
 
 
-async def test_revocation_releases_the_address(
-    admin_client, invitee, create_user, create_company, create_client
-):
-    other_client = await create_client(
-        await create_user(company=await create_company(), role="admin")
-    )
+async def test_revocation_releases_the_address(admin_client, invitee, other_company_client):
     await admin_client.delete(f"/invitations/{invitee.id}")
 
-    response = await other_client.post("/invitations", json={"emails": [invitee.email]})
+    response = await other_company_client.post("/invitations", json={"emails": [invitee.email]})
 
     assert [member["email"] for member in response.json()["users"]] == [invitee.email]
 
@@ -49,7 +46,7 @@ async def test_open_work_requires_a_transfer(admin_client, invitee, create_task)
 
     response = await admin_client.delete(f"/invitations/{invitee.id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "transfer_required")
+    assert get_error(response) == (409, "transfer_required")
 
 
 async def test_revocation_transfers_open_work(admin, admin_client, invitee, create_task):
@@ -65,4 +62,4 @@ async def test_accepted_invitation_cannot_be_revoked(admin_client, create_user):
 
     response = await admin_client.delete(f"/invitations/{employee.id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "invitation_accepted")
+    assert get_error(response) == (409, "invitation_accepted")

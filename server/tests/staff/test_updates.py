@@ -2,6 +2,8 @@ import asyncio
 
 import pytest
 
+from tests.support.responses import get_error
+
 ADMIN_REMOVALS = [{"role": "manager"}, {"active": False}]
 
 
@@ -41,7 +43,7 @@ async def test_deactivated_user_gets_403_from_the_next_call(
     await update_user(admin_client, user, active=False)
 
     response = await client.get("/users")
-    assert (response.status_code, response.json()["code"]) == (403, "user_deactivated")
+    assert get_error(response) == (403, "user_deactivated")
 
 
 async def test_reactivated_user_has_access_again(admin_client, create_user, create_client):
@@ -69,7 +71,7 @@ async def test_last_admin_who_has_signed_in_cannot_be_removed(
 
     response = await update_user(admin_client, admin, **changes)
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_admin")
+    assert get_error(response) == (409, "last_admin")
 
 
 @pytest.mark.parametrize("changes", ADMIN_REMOVALS)
@@ -90,14 +92,14 @@ async def test_manager_cannot_change_a_role(create_user, create_client):
     assert response.status_code == 403
 
 
-async def test_department_of_another_company_is_refused(
+async def test_department_of_another_company_is_rejected(
     admin_client, create_user, create_company, create_department
 ):
     department = await create_department(company=await create_company())
 
     response = await update_user(admin_client, await create_user(), departmentId=str(department.id))
 
-    assert (response.status_code, response.json()["code"]) == (422, "department_not_found")
+    assert get_error(response) == (422, "department_not_found")
 
 
 @pytest.mark.parametrize(

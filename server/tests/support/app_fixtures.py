@@ -7,8 +7,7 @@ import socket
 import pytest
 import uvicorn
 
-from tests.media.in_memory_storage import InMemoryMediaStorage
-from tests.support.fakes import FakeClock, FakeJobQueue, InMemoryMailer
+from tests.support.fakes import FakeClock, FakeJobQueue, InMemoryMailer, InMemoryMediaStorage
 from tests.support.polling import wait_until
 from tongban.accounts.codes import StoredCodeVerifier
 from tongban.app import build_api, create_app

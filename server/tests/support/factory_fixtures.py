@@ -2,19 +2,15 @@
 
 import itertools
 from contextlib import AsyncExitStack
-from datetime import UTC, datetime
 
 import pytest
 from httpx import ASGITransport, AsyncClient
 
+from tests.support.dates import DISTANT_FUTURE, DISTANT_PAST
 from tongban.accounts.models import Role, User, UserSession
 from tongban.accounts.sessions import encode_token
 from tongban.companies.models import Company, Department
 from tongban.locales import Locale
-
-# Far from the clock's default, so that a test can move the clock in either direction.
-DISTANT_PAST = datetime(2020, 1, 1, tzinfo=UTC)
-DISTANT_FUTURE = datetime(2100, 1, 1, tzinfo=UTC)
 
 
 @pytest.fixture
@@ -66,6 +62,16 @@ def create_user(save_records, company, clock):
         return user
 
     return create_user
+
+
+@pytest.fixture
+def create_invitee(create_user):
+    """Create a user who has been invited and has not signed in."""
+
+    async def create_invitee(**columns):
+        return await create_user(first_signed_in_at=None, needs_profile=True, **columns)
+
+    return create_invitee
 
 
 @pytest.fixture

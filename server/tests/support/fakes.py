@@ -1,8 +1,7 @@
-from datetime import UTC, datetime
+from datetime import UTC
 from typing import NamedTuple
 
-# Wednesday, 10:00 in Asia/Shanghai.
-DEFAULT_TIME = datetime(2027, 3, 10, 2, 0, tzinfo=UTC)
+from tests.support.dates import DEFAULT_TIME
 
 
 class FakeClock:
@@ -39,3 +38,24 @@ class InMemoryMailer:
 
     async def send_email(self, recipient, subject, body):
         self.sent_emails.append(SentEmail(recipient, subject, body))
+
+
+class InMemoryMediaStorage:
+    """A `MediaStorage` that keeps each file's content in `files`, by key."""
+
+    def __init__(self):
+        self.files = {}
+
+    async def write_file(self, key, chunks):
+        self.files[key] = b"".join([chunk async for chunk in chunks])
+
+    async def get_file_size(self, key):
+        if key not in self.files:
+            raise FileNotFoundError(key)
+        return len(self.files[key])
+
+    async def read_file(self, key):
+        yield self.files[key]
+
+    async def delete_file(self, key):
+        self.files.pop(key, None)

@@ -1,12 +1,16 @@
 import asyncio
+import inspect
 
 POLL_INTERVAL_SECONDS = 0.01
 
 
 async def wait_until(predicate, timeout_seconds=30):
-    """Poll `predicate` and return its first truthy result, or raise `TimeoutError`."""
+    """Return the first truthy result of a sync or async `predicate`, or raise `TimeoutError`."""
     async with asyncio.timeout(timeout_seconds):
         while True:
-            if result := predicate():
+            result = predicate()
+            if inspect.isawaitable(result):
+                result = await result
+            if result:
                 return result
             await asyncio.sleep(POLL_INTERVAL_SECONDS)

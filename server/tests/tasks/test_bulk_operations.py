@@ -3,14 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.tasks.support import (
-    TODAY,
-    get_error,
-    get_error_fields,
-    get_task,
-    list_tasks,
-    list_titles,
-)
+from tests.support.dates import TODAY
+from tests.support.responses import get_error, get_error_fields
+from tests.tasks.helpers import get_task, list_tasks, list_titles
 
 
 @pytest.fixture
@@ -88,7 +83,7 @@ async def test_60_due_dates_shift_once(post_titles, manager_client, call_count):
     assert [task["dueDate"] for task in await list_tasks(manager_client)] == [expected_date] * 60
 
 
-async def test_update_statement_count_does_not_depend_on_task_count(
+async def test_update_statement_count_is_independent_of_task_count(
     post_titles, manager_client, other_member, record_statements
 ):
     tasks = (await post_titles(build_titles(22))).json()["items"]

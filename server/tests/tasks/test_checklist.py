@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.tasks.support import get_error, get_error_fields, get_task, list_tasks
+from tests.support.responses import get_error, get_error_fields
+from tests.tasks.helpers import get_task, list_tasks
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta
 
-from tests.tasks.support import get_task
+from tests.tasks.helpers import get_task
 
 
 async def test_assigner_sees_the_time_of_the_first_view(manager_client, member_client, task, clock):

@@ -1,17 +1,11 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
-import pytest
-
-TODAY = date(2027, 3, 10)
+from tests.support.dates import TODAY, TOMORROW, YESTERDAY
+from tests.support.responses import get_json
 
 
 async def get_workbench(client):
-    return (await client.get("/workbench")).raise_for_status().json()
-
-
-@pytest.fixture
-async def admin_client(create_user, create_client):
-    return await create_client(await create_user(role="admin"))
+    return await get_json(client, "/workbench")
 
 
 async def test_today_is_date_in_company_timezone(member_client, clock):
@@ -23,7 +17,7 @@ async def test_today_is_date_in_company_timezone(member_client, clock):
 async def test_due_today_lists_only_own_open_tasks(create_task, manager, member, member_client):
     await create_task(assignee=member, title="Expected", due_date=TODAY)
     await create_task(assignee=member, due_date=TODAY, status="done")
-    await create_task(assignee=member, due_date=TODAY + timedelta(days=1))
+    await create_task(assignee=member, due_date=TOMORROW)
     await create_task(assignee=manager, creator=member, due_date=TODAY)
 
     tasks = (await get_workbench(member_client))["tasksDueToday"]
@@ -42,7 +36,7 @@ async def test_due_today_is_limited_to_ten_tasks(create_task, member, member_cli
 
 async def test_overdue_count_matches_overdue_segment(create_task, manager, member, manager_client):
     for assignee in (manager, member):
-        await create_task(assignee=assignee, creator=manager, due_date=TODAY - timedelta(days=1))
+        await create_task(assignee=assignee, creator=manager, due_date=YESTERDAY)
 
     workbench = await get_workbench(manager_client)
 
@@ -54,7 +48,7 @@ async def test_archived_project_and_its_tasks_are_omitted(
     create_project, create_task, manager, manager_client
 ):
     project = await create_project(manager=manager, status="archived")
-    for due_date in (TODAY, TODAY - timedelta(days=1)):
+    for due_date in (TODAY, YESTERDAY):
         await create_task(assignee=manager, project=project, due_date=due_date)
 
     workbench = await get_workbench(manager_client)
@@ -80,7 +74,7 @@ async def test_counts_pending_request_and_its_notification(approval_team, pendin
 
 
 async def test_includes_attendance_rule(attendee):
-    assert (await get_workbench(attendee.http_client))["attendance"]["rule"]["workStart"] == "09:00"
+    assert (await get_workbench(attendee.client))["attendance"]["rule"]["workStart"] == "09:00"
 
 
 async def test_setup_marks_completed_steps(project, admin_client):
@@ -105,9 +99,9 @@ async def test_setup_is_null_for_other_roles(manager_client):
 
 
 async def test_other_company_sees_no_projects_or_setup_progress(
-    project, attendance_admin, pending_request, create_client, other_company_admin
+    project, attendance_admin, pending_request, other_company_client
 ):
-    workbench = await get_workbench(await create_client(other_company_admin))
+    workbench = await get_workbench(other_company_client)
 
     assert workbench["recentProjects"] == []
     assert set(workbench["setup"].values()) == {False}

@@ -1,5 +1,6 @@
-from tests.media.uploads import upload_file
-from tests.tasks.support import get_error, get_error_fields, list_tasks, list_titles
+from tests.support.responses import get_error, get_error_fields
+from tests.support.uploads import upload_file
+from tests.tasks.helpers import list_tasks, list_titles
 
 
 async def test_create_attaches_uploaded_files_in_order(manager_client, task_body):

@@ -3,7 +3,8 @@ from functools import partial
 
 import pytest
 
-from tests.tasks.support import TODAY, TOMORROW, YESTERDAY, list_tasks, list_titles
+from tests.support.dates import TODAY, TOMORROW, YESTERDAY
+from tests.tasks.helpers import list_tasks, list_titles
 
 
 @pytest.fixture
@@ -170,7 +171,7 @@ async def test_counts_cover_the_tasks_that_match_the_filters(
     }
 
 
-async def test_statement_count_does_not_depend_on_row_count(
+async def test_statement_count_is_independent_of_row_count(
     add_task, member_client, other_member, count_statements
 ):
     await add_task()

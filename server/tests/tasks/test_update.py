@@ -3,7 +3,9 @@ from datetime import datetime
 
 import pytest
 
-from tests.tasks.support import TODAY, get_error, get_error_fields, get_task
+from tests.support.dates import TODAY
+from tests.support.responses import get_error, get_error_fields
+from tests.tasks.helpers import get_task
 
 
 async def test_completing_stores_the_completion_time(member_client, task, clock):

@@ -11,16 +11,14 @@ async def list_activity_kinds(client, path):
 
 
 async def test_repeated_create_notifies_the_assignee_once(
-    manager_client, task_body, member, get_notifications
+    manager_client, task_body, member, get_notification_kinds
 ):
     body = task_body | {"id": str(uuid4())}
 
     for _ in range(2):
         await manager_client.post("/tasks", json=body)
 
-    assert [item.kind for item in await get_notifications(member)] == [
-        NotificationKind.TASK_ASSIGNED
-    ]
+    assert await get_notification_kinds(member) == [NotificationKind.TASK_ASSIGNED]
 
 
 async def test_self_assignment_notifies_nobody(member_client, task_body, member, get_notifications):
@@ -30,14 +28,12 @@ async def test_self_assignment_notifies_nobody(member_client, task_body, member,
 
 
 async def test_repeated_completion_notifies_the_creator_once(
-    member_client, task, manager, get_notifications
+    member_client, task, manager, get_notification_kinds
 ):
     for _ in range(2):
         await member_client.patch(f"/tasks/{task.id}", json={"status": "done"})
 
-    assert [item.kind for item in await get_notifications(manager)] == [
-        NotificationKind.TASK_COMPLETED
-    ]
+    assert await get_notification_kinds(manager) == [NotificationKind.TASK_COMPLETED]
 
 
 async def test_bulk_reassignment_causes_one_notification_a_person(

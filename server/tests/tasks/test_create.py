@@ -3,7 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.tasks.support import YESTERDAY, get_error, get_error_fields, list_titles
+from tests.support.dates import YESTERDAY
+from tests.support.responses import get_error, get_error_fields
+from tests.tasks.helpers import list_titles
 
 
 async def test_project_member_creates_task_with_defaults(member_client, member, task_body):

@@ -2,7 +2,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.tasks.support import YESTERDAY, get_error, get_task, list_titles
+from tests.support.dates import YESTERDAY
+from tests.support.responses import get_error
+from tests.tasks.helpers import get_task, list_titles
 
 CHECKLIST_ITEM = {"id": str(uuid4()), "text": "Count the desks", "is_done": False}
 
@@ -129,11 +131,6 @@ async def test_archived_project_accepts_a_read_receipt(member_client, archived_t
 async def test_tasks_of_archived_project_leave_the_segments(manager_client, member_client, segment):
     assert await list_titles(manager_client, segment=segment) == []
     assert await list_titles(member_client, segment=segment) == []
-
-
-@pytest.fixture
-async def other_company_client(create_client, other_company_admin):
-    return await create_client(other_company_admin)
 
 
 async def test_another_company_reads_nothing(other_company_client, task):
