@@ -34,6 +34,7 @@ async def test_action_records_actor_comment_and_time(team, pending_request):
     await team.first_approver.send_action(pending_request, "reject", 1, comment=" No receipt ")
 
     [action] = (await team.submitter.get_request(pending_request))["actions"]
+    assert (action["requestId"], action["step"]) == (pending_request["id"], 1)
     assert (action["action"], action["actorId"]) == ("reject", team.first_approver.id)
     assert (action["comment"], action["at"]) == ("No receipt", "2027-03-10T02:00:00Z")
 

@@ -45,6 +45,17 @@ async def test_labels_follow_user_locale(create_user, create_client, create_task
     assert (row["状态"], row["优先级"], row["是否逾期"]) == ("待办", "高", "是")
 
 
+async def test_title_that_looks_like_a_formula_stays_text(
+    create_task, member, project, member_client
+):
+    await create_task(assignee=member, project=project, title="=1+1")
+
+    response = await member_client.get(f"/projects/{project.id}/export")
+
+    cell = load_workbook(BytesIO(response.content)).active["A2"]
+    assert (cell.value, cell.data_type) == ("=1+1", "s")
+
+
 async def test_file_name_is_percent_encoded(create_project, manager, manager_client):
     project = await create_project(manager=manager, name='装修/"A"\r\nB')
 

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.responses import get_error
+from tests.support.responses import get_error, get_json
 
 EMAIL = "xu@test.example"
 
@@ -91,6 +91,17 @@ async def test_address_in_another_company_is_rejected_without_naming_it(
     assert response.json() == {"users": [], "rejectedEmails": [EMAIL]}
 
 
+async def test_user_of_another_company_is_neither_changed_nor_emailed(
+    admin_client, other_company_admin, other_company_client, get_queued_emails
+):
+    expected_profile = await get_json(other_company_client, "/me")
+
+    await invite_emails(admin_client, [f"Xu Jing <{other_company_admin.email}>"])
+
+    assert await get_json(other_company_client, "/me") == expected_profile
+    assert await get_queued_emails() == []
+
+
 async def test_one_of_two_concurrent_invitations_succeeds(admin_client, other_company_client):
     responses = await asyncio.gather(
         invite_emails(admin_client, [EMAIL]), invite_emails(other_company_client, [EMAIL])
@@ -150,6 +161,23 @@ async def test_preview_gives_the_status_of_each_entry(
 
     entries = response.json()["entries"]
     assert {entry["text"]: entry["status"] for entry in entries} == expected_statuses
+
+
+@pytest.mark.parametrize(
+    "columns",
+    [{"role": "admin"}, {"active": False}, {"first_signed_in_at": None}],
+    ids=["active", "deactivated", "invited"],
+)
+async def test_preview_reveals_nothing_about_a_user_of_another_company(
+    admin_client, create_user, create_company, columns
+):
+    await create_user(company=await create_company(), email=EMAIL, **columns)
+
+    response = await admin_client.post("/invitations/preview", json={"text": EMAIL})
+
+    assert response.json() == {
+        "entries": [{"text": EMAIL, "email": EMAIL, "name": None, "status": "unavailable"}]
+    }
 
 
 async def test_preview_rejects_501_addresses(admin_client):

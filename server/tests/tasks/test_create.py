@@ -90,6 +90,14 @@ async def test_assignee_must_be_active(manager_client, create_user):
     assert get_error(response) == (422, "assignee_not_eligible")
 
 
+async def test_invitee_can_be_assigned_before_the_first_sign_in(manager_client, create_invitee):
+    body = {"title": "Order chairs", "assigneeId": str((await create_invitee()).id)}
+
+    response = await manager_client.post("/tasks", json=body)
+
+    assert response.status_code == 201
+
+
 async def test_concurrent_creates_with_one_id_store_one_task(manager_client, task_body):
     body = task_body | {"id": str(uuid4())}
 

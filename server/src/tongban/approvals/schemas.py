@@ -94,6 +94,7 @@ class RequestStepResponse(TemplateStepResponse):
 
 class ActionResponse(ResponseModel):
     id: UUID
+    request_id: UUID
     step: int
     actor_id: UUID
     action: ActionType
