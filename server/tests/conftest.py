@@ -1,6 +1,8 @@
+import gc
+
 pytest_plugins = [
-    "tests.support.app_fixtures",
     "tests.support.database_fixtures",
+    "tests.support.app_fixtures",
     "tests.support.factory_fixtures",
     "tests.support.recorder_fixtures",
     "tests.support.smtp_fixtures",
@@ -13,3 +15,9 @@ pytest_plugins = [
     "tests.projects.fixtures",
     "tests.tasks.fixtures",
 ]
+
+
+def pytest_collection_finish():
+    """Exclude imported modules and collected tests from garbage collection, as `main.py` does."""
+    gc.freeze()
+    gc.set_threshold(20_000)

@@ -7,6 +7,7 @@ import socket
 import pytest
 import uvicorn
 
+from tests.support.database_fixtures import POOL_SIZE
 from tests.support.fakes import FakeClock, FakeJobQueue, InMemoryMailer, InMemoryMediaStorage
 from tests.support.polling import wait_until
 from tongban.accounts.codes import StoredCodeVerifier
@@ -21,6 +22,7 @@ def settings(database_url):
     return Settings(
         _env_file=None,
         database_url=database_url,
+        database_pool_size=POOL_SIZE,
         secret_key=secrets.token_urlsafe(48),
         public_url="https://tongban.example",
     )
@@ -68,9 +70,15 @@ def app(shared_api, settings, adapters, engine, session_factory):
     return shared_api
 
 
+@pytest.fixture(scope="session")
+def live_server_api():
+    return build_api()
+
+
 @pytest.fixture
-async def live_server_url(settings, adapters):
-    """The `http://` URL of the application under uvicorn, with its lifespan running."""
+async def live_server_url(live_server_api, settings, adapters, monkeypatch):
+    """The `http://` URL of a second API worker under uvicorn, with its lifespan running."""
+    monkeypatch.setattr("tongban.app.build_api", lambda: live_server_api)
     config = uvicorn.Config(create_app(settings, adapters), log_config=None, ws="websockets-sansio")
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listening_socket:

@@ -73,6 +73,7 @@ def production_settings(settings, smtp_server, broker_url, tmp_path, monkeypatch
     """Valid production settings, which are also set as this test's environment variables."""
     variables = {
         "DATABASE_URL": settings.database_url,
+        "DATABASE_POOL_SIZE": str(settings.database_pool_size),
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "PUBLIC_URL": settings.server_address,
         "REDIS_URL": broker_url,
