@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+import time
 from concurrent.futures import ThreadPoolExecutor
 
 from celery import Celery
@@ -20,6 +21,8 @@ TASK_NAME = "tongban.run_job"
 # The backoff of these retries spans the interval of the outbox's periodic run.
 MAX_RETRY_COUNT = 5
 BROKER_TIMEOUT_SECONDS = 1
+# Requests for one job within this time merge into one run.
+MIN_PUBLISH_INTERVAL_SECONDS = 0.2
 
 logger = logging.getLogger(__name__)
 
@@ -60,6 +63,7 @@ class CeleryJobQueue:
         except Exception as error:
             # The executor would discard the exception unseen.
             logger.warning("job_name=%s waits for its periodic run: %r", job_name, error)
+        time.sleep(MIN_PUBLISH_INTERVAL_SECONDS)
 
 
 def create_worker_app(settings: ProductionSettings) -> Celery:

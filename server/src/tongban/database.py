@@ -1,7 +1,8 @@
 """The engine, the session factory and the building blocks of every model."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import time
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
@@ -9,7 +10,9 @@ from uuid import UUID, uuid4
 
 import asyncpg
 from pydantic.alias_generators import to_snake
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection, Dialect
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -17,10 +20,14 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from tongban.job_queue import JobEnqueuingSession, JobQueue
 
 CONNECT_TIMEOUT_SECONDS = 10
+MAX_IDLE_SECONDS_WITHOUT_PING = 1
+# Above the number of distinct statements in the server; the default is 100.
+PREPARED_STATEMENT_CACHE_SIZE = 500
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -59,24 +66,30 @@ def build_dsn(database_url: str) -> str:
 
 
 async def open_connection(database_url: str) -> "asyncpg.Connection[Any]":
-    """Connect, or raise `ConnectionError` whichever layer failed."""
-    try:
-        # asyncpg parses the DSN itself, so that libpq options such as `sslmode` work.
+    with _convert_connect_errors():
         return await asyncpg.connect(build_dsn(database_url), timeout=CONNECT_TIMEOUT_SECONDS)
-    except (OSError, asyncpg.PostgresError) as error:
-        raise ConnectionError(f"{type(error).__name__}: {error}") from error
 
 
 def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: open_connection(database_url),
+        connect_args={
+            # asyncpg parses the DSN itself, so that libpq options such as `sslmode` work.
+            "dsn": build_dsn(database_url),
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+            # JIT compilation takes longer than any of the server's statements.
+            "server_settings": {"jit": "off"},
+        },
         pool_size=pool_size,
         max_overflow=pool_size,
-        pool_pre_ping=True,
+        pool_use_lifo=True,
         # Bound parameters include password hashes and codes, which must not reach the logs.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "do_connect", _connect_dialect)
+    _check_connections_on_checkout(engine)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine, job_queue: JobQueue) -> SessionFactory:
@@ -94,3 +107,41 @@ async def open_standalone_session(database_url: str) -> AsyncIterator[AsyncSessi
             yield db_session
     finally:
         await engine.dispose()
+
+
+@contextmanager
+def _convert_connect_errors() -> Iterator[None]:
+    """Raise `ConnectionError`, whichever layer failed."""
+    try:
+        yield
+    except (OSError, asyncpg.PostgresError) as error:
+        raise ConnectionError(f"{type(error).__name__}: {error}") from error
+
+
+def _connect_dialect(
+    dialect: Dialect, _entry: ConnectionPoolEntry, arguments: list[Any], options: dict[str, Any]
+) -> DBAPIConnection:
+    with _convert_connect_errors():
+        return dialect.connect(*arguments, **options)
+
+
+def _check_connections_on_checkout(engine: AsyncEngine) -> None:
+    """Replace dead connections, as `pool_pre_ping` does at three round trips a request.
+
+    asyncpg notices a closed socket by itself. A ping is needed only for a connection that the
+    network has dropped silently, which happens to idle ones.
+    """
+
+    @event.listens_for(engine.sync_engine, "checkin")
+    def store_checkin_time(_connection: DBAPIConnection, entry: ConnectionPoolEntry) -> None:
+        entry.info["checkin_time"] = time.monotonic()
+
+    @event.listens_for(engine.sync_engine, "checkout")
+    def check_connection(connection: Any, entry: ConnectionPoolEntry, _proxy: object) -> None:
+        now = time.monotonic()
+        idle_seconds = now - entry.info.get("checkin_time", now)
+        if connection.driver_connection.is_closed() or idle_seconds > MAX_IDLE_SECONDS_WITHOUT_PING:
+            try:
+                engine.dialect.do_ping(connection)
+            except Exception as error:
+                raise InvalidatePoolError from error

@@ -2,16 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import BigInteger, SQLColumnExpression, func, literal, select
+from sqlalchemy import SQLColumnExpression, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.errors import ConflictError
 
+LOCK_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtextextended(:record_id, 0))")
+
 
 async def acquire_advisory_lock(db_session: AsyncSession, record_id: UUID) -> None:
     """Hold a lock on `record_id`, which need not exist yet, until the transaction ends."""
-    lock_key = func.hashtextextended(str(record_id), literal(0, BigInteger))
-    await db_session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await db_session.execute(LOCK_STATEMENT, {"record_id": str(record_id)})
 
 
 async def is_repeated_create(

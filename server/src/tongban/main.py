@@ -1,5 +1,7 @@
 """The production entry point of `uvicorn tongban.main:app`."""
 
+import gc
+
 from tongban.accounts.codes import StoredCodeVerifier
 from tongban.app import create_app
 from tongban.app_context import Adapters
@@ -20,3 +22,8 @@ app = create_app(
         clock=SystemClock(),
     ),
 )
+
+# Without this, each full collection scans every imported module, and the rows of a single list
+# response start several collections.
+gc.freeze()
+gc.set_threshold(20_000)

@@ -1,9 +1,10 @@
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
-from sqlalchemy import Select, SQLColumnExpression
+from sqlalchemy import Integer, Select, SQLColumnExpression, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.schemas import ResponseModel
@@ -14,6 +15,7 @@ MAX_OFFSET = 1_000_000_000
 
 ItemT = TypeVar("ItemT")
 RowValues = dict[str, Any]
+Parameters = Mapping[str, object]
 AnySelect = Select[*tuple[Any, ...]]
 
 
@@ -27,6 +29,14 @@ class PageRequest:
     offset: int = 0
     limit: int = DEFAULT_PAGE_SIZE
 
+    def build_parameters(self) -> dict[str, object]:
+        """Return the parameters of `paginate_statement`. An extra row reveals a next page."""
+        return {"page_offset": self.offset, "page_limit": self.limit + 1}
+
+    def split_rows(self, rows: list[RowValues]) -> tuple[list[RowValues], int | None]:
+        """Return the rows of this page and the next offset."""
+        return rows[: self.limit], self.offset + self.limit if len(rows) > self.limit else None
+
 
 async def get_page_request(
     offset: Annotated[int, Query(ge=0, le=MAX_OFFSET)] = 0,
@@ -38,11 +48,20 @@ async def get_page_request(
 Pagination = Annotated[PageRequest, Depends(get_page_request)]
 
 
-async def fetch_rows(db_session: AsyncSession, statement: AnySelect) -> list[RowValues]:
+async def fetch_rows(
+    db_session: AsyncSession, statement: AnySelect, parameters: Parameters | None = None
+) -> list[RowValues]:
     """Return the rows of `statement` as dicts, which Pydantic validates faster than `Row`s."""
-    result = await db_session.execute(statement)
+    result = await db_session.execute(statement, parameters)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+@lru_cache(maxsize=256)
+def paginate_statement(statement: AnySelect, id_column: SQLColumnExpression[Any]) -> AnySelect:
+    """Add `id_column` as the last sort key, and the parameters of a `PageRequest`."""
+    offset, limit = bindparam("page_offset", type_=Integer), bindparam("page_limit", type_=Integer)
+    return statement.order_by(id_column).offset(offset).limit(limit)
 
 
 async def fetch_page_rows(
@@ -51,13 +70,12 @@ async def fetch_page_rows(
     page_request: PageRequest,
     *,
     id_column: SQLColumnExpression[Any],
+    parameters: Parameters | None = None,
 ) -> tuple[list[RowValues], int | None]:
     """Return one page of `statement` and the next offset. `id_column` is the last sort key."""
-    offset, limit = page_request.offset, page_request.limit
-    page_statement = statement.order_by(id_column).offset(offset).limit(limit + 1)
-    rows = await fetch_rows(db_session, page_statement)
-    next_offset = offset + limit if len(rows) > limit else None
-    return rows[:limit], next_offset
+    page_parameters = {**(parameters or {}), **page_request.build_parameters()}
+    rows = await fetch_rows(db_session, paginate_statement(statement, id_column), page_parameters)
+    return page_request.split_rows(rows)
 
 
 async def fetch_page(
@@ -67,9 +85,10 @@ async def fetch_page(
     *,
     id_column: SQLColumnExpression[Any],
     build_item: Callable[[RowValues], ItemT],
+    parameters: Parameters | None = None,
 ) -> Page[ItemT]:
     """Return `fetch_page_rows` as a response, with `build_item` applied to each row."""
     rows, next_offset = await fetch_page_rows(
-        db_session, statement, page_request, id_column=id_column
+        db_session, statement, page_request, id_column=id_column, parameters=parameters
     )
     return Page(items=[build_item(row) for row in rows], next_offset=next_offset)

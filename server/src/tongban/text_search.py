@@ -5,7 +5,11 @@ from sqlalchemy import ColumnElement, SQLColumnExpression
 LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
 
 
-def match_substring(column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
-    """Return a case-insensitive substring condition that treats `%` and `_` as literals."""
+def build_substring_pattern(search_text: str) -> str:
+    """Return an ILIKE pattern that treats `%` and `_` in `search_text` as literals."""
     escaped_text = LIKE_METACHARACTER_PATTERN.sub(r"\\\g<0>", search_text)
-    return column.ilike(f"%{escaped_text}%")
+    return f"%{escaped_text}%"
+
+
+def match_substring(column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
+    return column.ilike(build_substring_pattern(search_text))
