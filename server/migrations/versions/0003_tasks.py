@@ -142,6 +142,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_tasks_project_listing",
+        "tasks",
+        ["project_id", sa.literal_column("completed_at DESC"), "due_date"],
+        unique=False,
+        postgresql_include=[
+            *("id", "company_id", "assignee_id", "creator_id", "sequence_number"),
+            *("created_at", "status", "priority", "title"),
+        ],
+    )
+    op.create_index(
         "ix_tasks_title_short_ngrams",
         "tasks",
         [sa.literal_column("extract_short_ngrams(title)")],

@@ -66,7 +66,7 @@ def build_dsn(database_url: str) -> str:
 
 
 async def open_connection(database_url: str) -> "asyncpg.Connection[Any]":
-    with _convert_connect_errors():
+    with _convert_connect_errors(asyncpg.PostgresError):
         return await asyncpg.connect(build_dsn(database_url), timeout=CONNECT_TIMEOUT_SECONDS)
 
 
@@ -110,18 +110,18 @@ async def open_standalone_session(database_url: str) -> AsyncIterator[AsyncSessi
 
 
 @contextmanager
-def _convert_connect_errors() -> Iterator[None]:
+def _convert_connect_errors(driver_error_class: type[Exception]) -> Iterator[None]:
     """Raise `ConnectionError`, whichever layer failed."""
     try:
         yield
-    except (OSError, asyncpg.PostgresError) as error:
+    except (OSError, driver_error_class) as error:
         raise ConnectionError(f"{type(error).__name__}: {error}") from error
 
 
 def _connect_dialect(
     dialect: Dialect, _entry: ConnectionPoolEntry, arguments: list[Any], options: dict[str, Any]
 ) -> DBAPIConnection:
-    with _convert_connect_errors():
+    with _convert_connect_errors(dialect.loaded_dbapi.Error):
         return dialect.connect(*arguments, **options)
 
 

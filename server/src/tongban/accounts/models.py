@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tongban.conditions import build_literal
 from tongban.database import Base, PrimaryKey, build_enum_type
 from tongban.locales import DEFAULT_LOCALE, Locale
 
@@ -47,6 +48,9 @@ class User(Base):
     def set_name(self, name: str) -> None:
         self.name = name
         self.needs_profile = False
+
+
+IS_ADMIN = User.role == build_literal(Role.ADMIN)
 
 
 class UserSession(Base):

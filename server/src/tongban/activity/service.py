@@ -18,6 +18,8 @@ MAX_VALUE_LENGTH = 200
 # Limits the updates of a busy project's row to one a minute.
 LAST_ACTIVITY_PRECISION = timedelta(minutes=1)
 
+INSERT_STATEMENT = insert(Activity)
+
 # SKIP LOCKED: a transaction that holds the row is recording its own activity, and waiting for it
 # while holding task locks could deadlock.
 UPDATE_LAST_ACTIVITY_STATEMENT = (
@@ -78,7 +80,7 @@ async def record_activities(
         return
     await db_session.flush()
     connection = await db_session.connection()
-    await connection.execute(insert(Activity), rows)
+    await connection.execute(INSERT_STATEMENT, rows)
     project_ids = list({entry.project_id for entry in entries if entry.project_id})
     if project_ids:
         await connection.execute(

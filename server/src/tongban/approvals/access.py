@@ -1,13 +1,14 @@
 """Who can see a request: its participants and the company's admins."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, select, union
+from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, exists, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload, selectinload
 
-from tongban.accounts.actor import Actor
-from tongban.accounts.models import Role, User
+from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
+from tongban.accounts.models import IS_ADMIN, User
 from tongban.approvals.models import ApprovalRequest, RequestParticipant
 from tongban.errors import ConflictError, NotFoundError
 
@@ -16,8 +17,17 @@ CHAIN_LOAD_OPTIONS = (
     selectinload(ApprovalRequest.participants),
 )
 
+REQUEST_ID = bindparam("request_id", type_=Uuid)
 
-def build_request_visibility_filter(user: Actor) -> ColumnElement[bool]:
+VIEWER_IDS_STATEMENT = union(
+    select(User.id)
+    .join(RequestParticipant, RequestParticipant.user_id == User.id)
+    .where(RequestParticipant.request_id == REQUEST_ID, User.active),
+    select(User.id).where(User.company_id == bindparam("company_id"), IS_ADMIN, User.active),
+)
+
+
+def build_request_visibility_filter(user: AnyActor) -> ColumnElement[bool]:
     is_in_company = ApprovalRequest.company_id == user.company_id
     if user.is_admin:
         return is_in_company
@@ -36,14 +46,12 @@ async def get_visible_request(
     with_chain: bool = False,
 ) -> ApprovalRequest:
     """Return the request `request_id`. `with_chain` also loads its steps and participants."""
-    statement = select(ApprovalRequest).where(
-        ApprovalRequest.id == request_id, build_request_visibility_filter(user)
-    )
-    if for_update:
-        statement = statement.with_for_update(key_share=True)
-    if with_chain:
-        statement = statement.options(*CHAIN_LOAD_OPTIONS)
-    request = await db_session.scalar(statement)
+    parameters = user.build_parameters(request_id=request_id)
+    request = None
+    # The lock is a statement of its own, so that the chain is read after any wait for it.
+    if not for_update or await db_session.scalar(_select_locked_id(user.placeholder), parameters):
+        statement = _select_visible_request(user.placeholder, with_chain=with_chain)
+        request = (await db_session.scalars(statement, parameters)).unique().one_or_none()
     if request is None:
         raise NotFoundError(f"request_id={request_id} does not exist or is not visible")
     return request
@@ -57,18 +65,25 @@ def check_request_is_pending(request: ApprovalRequest) -> None:
         )
 
 
-def select_admin_ids(company_id: UUID) -> Select[UUID]:
-    return select(User.id).where(
-        User.company_id == company_id, User.role == Role.ADMIN, User.active
-    )
-
-
 async def get_request_viewer_ids(db_session: AsyncSession, request: ApprovalRequest) -> set[UUID]:
     """Return the ids of the active users who can see `request`."""
-    participant_ids = (
-        select(User.id)
-        .join(RequestParticipant, RequestParticipant.user_id == User.id)
-        .where(RequestParticipant.request_id == request.id, User.active)
+    parameters = {"request_id": request.id, "company_id": request.company_id}
+    return set(await db_session.scalars(VIEWER_IDS_STATEMENT, parameters))
+
+
+@cache
+def _select_visible_request(user: ActorPlaceholder, *, with_chain: bool) -> Select[ApprovalRequest]:
+    statement = select(ApprovalRequest).where(
+        ApprovalRequest.id == REQUEST_ID, build_request_visibility_filter(user)
     )
-    statement = union(participant_ids, select_admin_ids(request.company_id))
-    return set(await db_session.scalars(statement))
+    if not with_chain:
+        return statement
+    return statement.options(
+        joinedload(ApprovalRequest.steps), joinedload(ApprovalRequest.participants)
+    )
+
+
+@cache
+def _select_locked_id(user: ActorPlaceholder) -> Select[UUID]:
+    statement = _select_visible_request(user, with_chain=False)
+    return statement.with_only_columns(ApprovalRequest.id).with_for_update(key_share=True)

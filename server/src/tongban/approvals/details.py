@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
-from tongban.approvals.access import get_visible_request
+from tongban.approvals.access import REQUEST_ID, get_visible_request
 from tongban.approvals.flow import get_allowed_operations, get_next_reminder_time
 from tongban.approvals.lists import HEADER_COLUMNS
 from tongban.approvals.models import (
@@ -41,17 +41,27 @@ CURRENT_STEP_STATUSES_BY_STATE = {
 
 PeopleById = Mapping[UUID, Approver]
 
+ACTIONS_STATEMENT = (
+    select(ApprovalAction).filter_by(request_id=REQUEST_ID).order_by(ApprovalAction.step)
+)
+REASSIGNMENTS_STATEMENT = (
+    select(StepReassignment)
+    .filter_by(request_id=REQUEST_ID)
+    .order_by(StepReassignment.sequence_number)
+)
+READ_TIMES_STATEMENT = select(ReadReceipt.user_id, ReadReceipt.first_read_at).filter_by(
+    request_id=REQUEST_ID
+)
+
 
 async def get_request_response(
     db_session: AsyncSession, user: Actor, request_id: UUID
 ) -> RequestResponse:
     request = await get_visible_request(db_session, user, request_id, with_chain=True)
-    actions = await db_session.scalars(
-        select(ApprovalAction).filter_by(request_id=request_id).order_by(ApprovalAction.step)
-    )
-    reassignments = await _list_reassignments(db_session, request_id)
-    receipts = await db_session.scalars(select(ReadReceipt).filter_by(request_id=request_id))
-    read_times = {receipt.user_id: receipt.first_read_at for receipt in receipts}
+    parameters = {"request_id": request_id}
+    actions = await db_session.scalars(ACTIONS_STATEMENT, parameters)
+    reassignments = (await db_session.scalars(REASSIGNMENTS_STATEMENT, parameters)).all()
+    read_times = dict((await db_session.execute(READ_TIMES_STATEMENT, parameters)).all())
     attachments = await list_attachments(db_session, Media.request_id, request_id)
     people = await get_people_by_id(db_session, _collect_user_ids(request, reassignments))
     approver_id = request.current_approver_id
@@ -73,13 +83,6 @@ async def get_request_response(
         allowed_actions=get_allowed_operations(user, request),
         next_reminder_at=get_next_reminder_time(request),
     )
-
-
-async def _list_reassignments(
-    db_session: AsyncSession, request_id: UUID
-) -> Sequence[StepReassignment]:
-    statement = select(StepReassignment).filter_by(request_id=request_id)
-    return (await db_session.scalars(statement.order_by(StepReassignment.sequence_number))).all()
 
 
 def _collect_user_ids(

@@ -1,18 +1,19 @@
 """The request lists. Each personal segment reads one index in its sort order."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from tongban.accounts.actor import Actor
+from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
 from tongban.accounts.models import User
 from tongban.approvals.models import ApprovalRequest, ReadReceipt, RequestParticipant, RequestStep
 from tongban.approvals.schemas import RequestSegment, RequestSummary
 from tongban.errors import ForbiddenError
 from tongban.pagination import AnySelect, Page, PageRequest, RowValues, fetch_page
-from tongban.text_search import match_substring
+from tongban.text_search import build_substring_pattern
 
 ADMIN_SEGMENTS = (RequestSegment.ALL_PENDING, RequestSegment.BLOCKED)
 
@@ -46,6 +47,11 @@ SUMMARY_STATEMENT: AnySelect = (
     .outerjoin(CurrentApprover, CurrentApprover.id == ApprovalRequest.current_approver_id)
 )
 
+# The number of requests whose current approver is the actor.
+PENDING_COUNT_STATEMENT = select(func.count()).where(
+    ApprovalRequest.current_approver_id == ActorPlaceholder.id
+)
+
 
 async def list_requests(
     db_session: AsyncSession,
@@ -56,49 +62,55 @@ async def list_requests(
 ) -> Page[RequestSummary]:
     if segment in ADMIN_SEGMENTS and not user.is_admin:
         raise ForbiddenError("admin_required", f"segment={segment} requires role=admin")
-    is_own_receipt = and_(
-        ReadReceipt.request_id == ApprovalRequest.id, ReadReceipt.user_id == user.id
-    )
-    is_unread = and_(ReadReceipt.user_id.is_(None), ApprovalRequest.submitter_id != user.id)
-    statement = (
-        _select_segment(user, segment)
-        .add_columns(is_unread.label("is_unread"))
-        .outerjoin(ReadReceipt, is_own_receipt)
-        .where(ApprovalRequest.company_id == user.company_id)
-    )
-    if search_text:
-        statement = statement.where(_build_search_condition(search_text))
     return await fetch_page(
-        db_session, statement, page_request, id_column=ApprovalRequest.id, build_item=_build_summary
+        db_session,
+        _select_requests(user.placeholder, segment, has_query=bool(search_text)),
+        page_request,
+        id_column=ApprovalRequest.id,
+        build_item=_build_summary,
+        parameters=user.build_parameters(pattern=build_substring_pattern(search_text)),
     )
 
 
-def select_pending_count(user: Actor) -> Select[int]:
-    """Select the number of requests whose current approver is `user`."""
-    return select(func.count()).where(ApprovalRequest.current_approver_id == user.id)
-
-
-def select_blocked_request_ids(company_id: UUID) -> Select[UUID]:
+def select_blocked_request_ids(user: AnyActor) -> Select[UUID]:
     """Select the requests that have a pending step with a deactivated approver."""
     return (
         select(RequestStep.request_id)
         .join(User, User.id == RequestStep.approver_id)
-        .where(User.company_id == company_id, ~User.active, RequestStep.is_pending)
+        .where(User.company_id == user.company_id, ~User.active, RequestStep.is_pending)
         .distinct()
     )
 
 
-def _build_search_condition(search_text: str) -> ColumnElement[bool]:
+@cache
+def _select_requests(
+    user: ActorPlaceholder, segment: RequestSegment, *, has_query: bool
+) -> AnySelect:
+    own_read_time = (
+        select(ReadReceipt.first_read_at)
+        .where(ReadReceipt.request_id == ApprovalRequest.id, ReadReceipt.user_id == user.id)
+        .scalar_subquery()
+    )
+    is_unread = and_(ApprovalRequest.submitter_id != user.id, own_read_time.is_(None))
+    statement = (
+        _select_segment(user, segment)
+        .add_columns(is_unread.label("is_unread"))
+        .where(ApprovalRequest.company_id == user.company_id)
+    )
+    return statement.where(_build_search_condition()) if has_query else statement
+
+
+def _build_search_condition() -> ColumnElement[bool]:
     # With the joined `Submitter.name` in place of this subquery, PostgreSQL searches every request
     # of the company before it applies the segment.
     submitter_name = select(User.name).where(User.id == ApprovalRequest.submitter_id)
     return or_(
-        match_substring(ApprovalRequest.search_text, search_text),
-        match_substring(submitter_name.scalar_subquery(), search_text),
+        ApprovalRequest.search_text.ilike(bindparam("pattern")),
+        submitter_name.scalar_subquery().ilike(bindparam("pattern")),
     )
 
 
-def _select_segment(user: Actor, segment: RequestSegment) -> AnySelect:
+def _select_segment(user: ActorPlaceholder, segment: RequestSegment) -> AnySelect:
     match segment:
         case RequestSegment.TO_ME:
             statement = SUMMARY_STATEMENT.where(ApprovalRequest.current_approver_id == user.id)
@@ -118,11 +130,11 @@ def _select_segment(user: Actor, segment: RequestSegment) -> AnySelect:
             statement = SUMMARY_STATEMENT.where(ApprovalRequest.current_approver_id.is_not(None))
             return statement.order_by(ApprovalRequest.updated_at)
         case RequestSegment.BLOCKED:
-            is_blocked = ApprovalRequest.id.in_(select_blocked_request_ids(user.company_id))
+            is_blocked = ApprovalRequest.id.in_(select_blocked_request_ids(user))
             return _select_segment(user, RequestSegment.ALL_PENDING).where(is_blocked)
 
 
-def _select_participated(user: Actor) -> AnySelect:
+def _select_participated(user: ActorPlaceholder) -> AnySelect:
     return SUMMARY_STATEMENT.join(ApprovalRequest.participants).where(
         RequestParticipant.user_id == user.id
     )

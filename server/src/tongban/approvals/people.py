@@ -1,36 +1,44 @@
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.models import User
 from tongban.approvals.template_schemas import Approver
 from tongban.companies.models import Department
 from tongban.errors import InvalidInputError
+from tongban.pagination import fetch_rows
+
+IS_REQUESTED_USER = User.id == any_(bindparam("user_ids"))
+
+PEOPLE_STATEMENT = select(
+    User.id,
+    User.name,
+    User.active,
+    select(Department.name).where(Department.id == User.department_id).label("department_name"),
+).where(IS_REQUESTED_USER)
+
+ACTIVE_USER_LOCK_STATEMENT = (
+    select(User.id)
+    .where(IS_REQUESTED_USER, User.company_id == bindparam("company_id"), User.active)
+    .with_for_update(read=True)
+)
 
 
 async def get_people_by_id(
     db_session: AsyncSession, user_ids: Iterable[UUID]
 ) -> dict[UUID, Approver]:
-    statement = (
-        select(User.id, User.name, User.active, Department.name.label("department_name"))
-        .outerjoin(Department, Department.id == User.department_id)
-        .where(User.id.in_(set(user_ids)))
-    )
-    return {row.id: Approver.model_validate(row) for row in await db_session.execute(statement)}
+    rows = await fetch_rows(db_session, PEOPLE_STATEMENT, {"user_ids": list(set(user_ids))})
+    return {row["id"]: Approver.model_validate(row) for row in rows}
 
 
 async def lock_active_user_ids(
     db_session: AsyncSession, company_id: UUID, user_ids: Iterable[UUID]
 ) -> set[UUID]:
     """Return the active `user_ids` of `company_id`, and block their deactivation until commit."""
-    statement = (
-        select(User.id)
-        .where(User.id.in_(set(user_ids)), User.company_id == company_id, User.active)
-        .with_for_update(read=True)
-    )
-    return set(await db_session.scalars(statement))
+    parameters = {"user_ids": list(user_ids), "company_id": company_id}
+    return set(await db_session.scalars(ACTIVE_USER_LOCK_STATEMENT, parameters))
 
 
 async def check_users_are_active(

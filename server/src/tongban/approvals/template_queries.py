@@ -48,7 +48,7 @@ async def count_templates(db_session: AsyncSession, user: Actor) -> TemplateCoun
         ~User.active,
     )
     blocked_request_count = select(func.count()).select_from(
-        select_blocked_request_ids(user.company_id).subquery()
+        select_blocked_request_ids(user).subquery()
     )
     statement = select(
         func.count(ApprovalTemplate.id).label("active_template_count"),

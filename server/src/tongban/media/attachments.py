@@ -7,9 +7,10 @@ is the input that a 422 response names.
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, or_, select
+from sqlalchemy import ScalarSelect, Select, SQLColumnExpression, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -77,8 +78,8 @@ async def set_attachments(
 async def list_attachments(
     db_session: AsyncSession, record_column: RecordColumn, record_id: UUID
 ) -> list[Attachment]:
-    statement = select(Media).where(record_column == record_id).order_by(Media.sort_index)
-    return [Attachment.model_validate(media) for media in await db_session.scalars(statement)]
+    files = await db_session.scalars(_select_attachments(record_column), {"record_id": record_id})
+    return [Attachment.model_validate(media) for media in files]
 
 
 def build_attachment_count(
@@ -104,6 +105,11 @@ async def verify_photo(
             f"got long_edge={media.long_edge} and size={media.size}",
             field=field,
         )
+
+
+@cache
+def _select_attachments(record_column: RecordColumn) -> Select[Media]:
+    return select(Media).where(record_column == bindparam("record_id")).order_by(Media.sort_index)
 
 
 def _check_is_attachable(media: Media, now: datetime, field: str) -> None:

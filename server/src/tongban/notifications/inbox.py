@@ -1,10 +1,11 @@
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.actor import Actor
+from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
 from tongban.accounts.models import User
 from tongban.approvals.access import build_request_visibility_filter
 from tongban.approvals.models import ApprovalRequest
@@ -22,7 +23,7 @@ from tongban.tasks.models import Task
 IS_UNREAD = Notification.read_at.is_(None)
 
 
-def build_target_visibility(user: Actor) -> ColumnElement[bool]:
+def build_target_visibility(user: AnyActor) -> ColumnElement[bool]:
     """Return whether `user` can see a notification's target now; NULL if it is deleted."""
     task = select(build_visibility_condition(user)).where(Task.id == Notification.target_id)
     project = select(build_project_visibility(user, Project.id)).where(
@@ -65,28 +66,30 @@ def select_notifications() -> AnySelect:
     ).outerjoin_from(Notification, User, User.id == Notification.actor_id)
 
 
-def select_unread_count(user: Actor) -> Select[int]:
+@cache
+def select_unread_count(user: ActorPlaceholder) -> Select[int]:
     """Select the number on the badge, which stops counting at `MAX_UNREAD_COUNT`."""
     unread_ids = select(Notification.id).where(_build_inbox_condition(user), IS_UNREAD)
     return select(func.count()).select_from(unread_ids.limit(MAX_UNREAD_COUNT).subquery())
 
 
 async def count_unread_notifications(db_session: AsyncSession, user: Actor) -> UnreadCount:
-    return UnreadCount(count=(await db_session.scalars(select_unread_count(user))).one())
+    counts = await db_session.scalars(
+        select_unread_count(user.placeholder), user.build_parameters()
+    )
+    return UnreadCount(count=counts.one())
 
 
 async def list_notifications(
     db_session: AsyncSession, user: Actor, page_request: PageRequest, *, unread_only: bool
 ) -> Page[NotificationResponse]:
-    statement = select_notifications().where(_build_inbox_condition(user))
-    if unread_only:
-        statement = statement.where(IS_UNREAD)
     return await fetch_page(
         db_session,
-        statement.order_by(Notification.created_at.desc()),
+        _select_inbox(user.placeholder, unread_only=unread_only),
         page_request,
         id_column=Notification.id,
         build_item=NotificationResponse.model_validate,
+        parameters=user.build_parameters(),
     )
 
 
@@ -116,6 +119,14 @@ async def mark_all_notifications_read(
     await publish_event(db_session, tags=["Notification"], user_ids=user_ids)
 
 
-def _build_inbox_condition(user: Actor) -> ColumnElement[bool]:
+@cache
+def _select_inbox(user: ActorPlaceholder, *, unread_only: bool) -> AnySelect:
+    statement = select_notifications().where(_build_inbox_condition(user))
+    if unread_only:
+        statement = statement.where(IS_UNREAD)
+    return statement.order_by(Notification.created_at.desc())
+
+
+def _build_inbox_condition(user: ActorPlaceholder) -> ColumnElement[bool]:
     # The notification of a deleted record stays, and opens the "no longer available" state.
     return (Notification.user_id == user.id) & build_target_visibility(user).is_not(False)

@@ -4,26 +4,36 @@ Lock order: a project before its tasks. A change of the project takes FOR UPDATE
 inside it takes FOR KEY SHARE, so task writes wait for the former but not for each other.
 """
 
-from collections.abc import Collection, Iterable
-from typing import Any
+from collections.abc import Collection, Iterable, Sequence
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
     BindParameter,
     ColumnElement,
-    CompoundSelect,
     Select,
     SQLColumnExpression,
+    bindparam,
     select,
     true,
+    union,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.actor import Actor
-from tongban.accounts.models import Role, User
+from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
+from tongban.accounts.models import IS_ADMIN, Role, User
 from tongban.errors import ConflictError, ForbiddenError, NotFoundError
 from tongban.live_events import publish_event
 from tongban.projects.models import Project, ProjectMember, ProjectStatus
+
+UNLOCKED_PROJECTS = select(Project)
+SHARE_LOCKED_PROJECTS = select(Project).with_for_update(read=True, key_share=True)
+EXCLUSIVELY_LOCKED_PROJECTS = select(Project).with_for_update()
+
+VIEWER_IDS_STATEMENT = union(
+    select(ProjectMember.user_id).where(ProjectMember.project_id.in_(bindparam("project_ids"))),
+    select(User.id).where(User.company_id == bindparam("company_id"), IS_ADMIN),
+)
 
 
 def build_project_membership(
@@ -35,7 +45,7 @@ def build_project_membership(
 
 
 def build_project_visibility(
-    user: Actor, project_id_column: SQLColumnExpression[UUID | None]
+    user: AnyActor, project_id_column: SQLColumnExpression[UUID | None]
 ) -> ColumnElement[bool]:
     """Return the condition that `user` sees a project. The caller filters by company."""
     return true() if user.is_admin else build_project_membership(user.id, project_id_column)
@@ -57,13 +67,12 @@ def check_project_is_active(project_id: UUID | None, status: ProjectStatus | Non
 
 
 async def get_visible_project(db_session: AsyncSession, user: Actor, project_id: UUID) -> Project:
-    return await _load_project(db_session, user, project_id, select(Project))
+    return await _load_project(db_session, user, project_id, UNLOCKED_PROJECTS)
 
 
 async def get_writable_project(db_session: AsyncSession, user: Actor, project_id: UUID) -> Project:
     """Return an active project whose status and members are fixed until the transaction ends."""
-    statement = select(Project).with_for_update(read=True, key_share=True)
-    project = await _load_project(db_session, user, project_id, statement)
+    project = await _load_project(db_session, user, project_id, SHARE_LOCKED_PROJECTS)
     check_project_is_active(project.id, project.status)
     return project
 
@@ -72,7 +81,7 @@ async def get_managed_project(
     db_session: AsyncSession, user: Actor, project_id: UUID, *, allow_archived: bool = False
 ) -> Project:
     """Return an exclusively locked project that `user` can manage."""
-    project = await _load_project(db_session, user, project_id, select(Project).with_for_update())
+    project = await _load_project(db_session, user, project_id, EXCLUSIVELY_LOCKED_PROJECTS)
     if not can_manage_project(user, project.manager_id):
         raise ForbiddenError(
             "not_project_manager", f"user_id={user.id} cannot manage project_id={project_id}"
@@ -91,13 +100,12 @@ async def get_active_member_ids(db_session: AsyncSession, project_id: UUID) -> s
     return set(await db_session.scalars(statement))
 
 
-def select_project_viewer_ids(
-    company_id: UUID | BindParameter[UUID], project_ids: Collection[UUID] | BindParameter[Any]
-) -> CompoundSelect[UUID]:
-    """Select the members of `project_ids` and the admins of `company_id`."""
-    member_ids = select(ProjectMember.user_id).where(ProjectMember.project_id.in_(project_ids))
-    admin_ids = select(User.id).where(User.company_id == company_id, User.role == Role.ADMIN)
-    return member_ids.union(admin_ids)
+async def get_project_viewer_ids(
+    db_session: AsyncSession, company_id: UUID, project_ids: Collection[UUID]
+) -> Sequence[UUID]:
+    """Return the members of `project_ids` and the admins of `company_id`."""
+    parameters = {"company_id": company_id, "project_ids": list(project_ids)}
+    return (await db_session.scalars(VIEWER_IDS_STATEMENT, parameters)).all()
 
 
 async def publish_project_event(
@@ -107,7 +115,7 @@ async def publish_project_event(
     tags: Iterable[str] = (),
 ) -> None:
     """Tell the viewers of `project_ids` that those projects, their history and `tags` are stale."""
-    viewer_ids = await db_session.scalars(select_project_viewer_ids(company_id, project_ids))
+    viewer_ids = await get_project_viewer_ids(db_session, company_id, project_ids)
     project_tags = [f"Project:{project_id}" for project_id in project_ids]
     await publish_event(db_session, tags=[*project_tags, "Activity", *tags], user_ids=viewer_ids)
 
@@ -116,12 +124,18 @@ async def _load_project(
     db_session: AsyncSession, user: Actor, project_id: UUID, statement: Select[Project]
 ) -> Project:
     project = await db_session.scalar(
-        statement.where(
-            Project.id == project_id,
-            Project.company_id == user.company_id,
-            build_project_visibility(user, Project.id),
-        )
+        _select_visible_project(statement, user.placeholder),
+        user.build_parameters(project_id=project_id),
     )
     if project is None:
         raise NotFoundError(f"project_id={project_id} was not found")
     return project
+
+
+@cache
+def _select_visible_project(statement: Select[Project], user: ActorPlaceholder) -> Select[Project]:
+    return statement.where(
+        Project.id == bindparam("project_id"),
+        Project.company_id == user.company_id,
+        build_project_visibility(user, Project.id),
+    )

@@ -1,65 +1,60 @@
 """Who can see and change a task."""
 
 from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, and_, any_, bindparam, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.actor import Actor
+from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
 from tongban.accounts.models import User
+from tongban.conditions import match_any_row
 from tongban.errors import ForbiddenError, NotFoundError
 from tongban.projects.access import (
     can_manage_project,
     check_project_is_active,
+    get_project_viewer_ids,
     get_writable_project,
-    select_project_viewer_ids,
 )
 from tongban.projects.models import Project, ProjectMember
 from tongban.tasks.models import Task, TaskAction
-
-IdValue = UUID | BindParameter[UUID]
 
 OWNER_ACTIONS = [TaskAction.EDIT, TaskAction.DELETE, TaskAction.COMMENT]
 ASSIGNEE_ACTIONS = [TaskAction.EDIT, TaskAction.COMMENT]
 VIEWER_ACTIONS = [TaskAction.COMMENT]
 
-
-def build_visibility_condition(user: Actor) -> ColumnElement[bool]:
-    return _build_visibility(user.company_id, user.id, user.is_admin)
-
-
-def _build_visibility(company_id: IdValue, user_id: IdValue, is_admin: bool) -> ColumnElement[bool]:
-    is_in_company = Task.company_id == company_id
-    if is_admin:
-        return is_in_company
-    is_own_task = or_(Task.assignee_id == user_id, Task.creator_id == user_id)
-    project_ids = select(ProjectMember.project_id).where(ProjectMember.user_id == user_id)
-    # Inside an OR, `= ANY(ARRAY(...))` can use an index, whereas `IN (...)` scans every task.
-    is_project_member = Task.project_id == any_(func.array(project_ids.scalar_subquery()))
-    return and_(is_in_company, or_(is_project_member, and_(Task.project_id.is_(None), is_own_task)))
-
-
-# Every write runs these statements, so they are built once.
 IS_REQUESTED_TASK = Task.id.in_(bindparam("task_ids"))
 
 PROJECT_LOCK_STATEMENT = (
     select(Project)
     .where(Project.id.in_(select(Task.project_id).where(IS_REQUESTED_TASK)))
-    .where(Project.company_id == bindparam("company_id"))
+    .where(Project.company_id == ActorPlaceholder.company_id)
     .order_by(Project.id)
     .with_for_update(read=True, key_share=True)
 )
 
-TASK_LOCK_STATEMENTS = {
-    is_admin: select(Task)
-    .where(IS_REQUESTED_TASK)
-    .where(_build_visibility(bindparam("company_id"), bindparam("user_id"), is_admin))
-    # A fixed lock order prevents deadlocks between bulk calls.
-    .order_by(Task.id)
-    .with_for_update(key_share=True)
-    for is_admin in (False, True)
-}
+
+def build_visibility_condition(user: AnyActor) -> ColumnElement[bool]:
+    is_in_company = Task.company_id == user.company_id
+    return is_in_company if user.is_admin else and_(is_in_company, or_(*build_member_scopes(user)))
+
+
+def build_member_scopes(user: AnyActor) -> list[ColumnElement[bool]]:
+    """Return the two disjoint sets of tasks that a user other than an admin can see."""
+    project_ids = select(ProjectMember.project_id).where(ProjectMember.user_id == user.id)
+    is_own_task = or_(Task.assignee_id == user.id, Task.creator_id == user.id)
+    return [
+        match_any_row(Task.project_id, project_ids),
+        and_(Task.project_id.is_(None), is_own_task),
+    ]
 
 
 def get_allowed_actions(
@@ -73,7 +68,7 @@ def get_allowed_actions(
 
 async def get_visible_task(db_session: AsyncSession, user: Actor, task_id: UUID) -> Task:
     task = await db_session.scalar(
-        select(Task).where(Task.id == task_id, build_visibility_condition(user))
+        _select_visible_tasks(user.placeholder), user.build_parameters(task_ids=[task_id])
     )
     if task is None:
         raise NotFoundError(f"task_id={task_id} was not found")
@@ -88,10 +83,10 @@ async def lock_tasks(
     Raises 404, 409 or 403 for the first task that is not visible, is in an archived project,
     or does not allow `action`.
     """
-    parameters = {"task_ids": list(task_ids), "company_id": user.company_id, "user_id": user.id}
+    parameters = user.build_parameters(task_ids=list(task_ids))
     locked_projects = await db_session.scalars(PROJECT_LOCK_STATEMENT, parameters)
     projects: dict[UUID | None, Project] = {project.id: project for project in locked_projects}
-    locked_tasks = await db_session.scalars(TASK_LOCK_STATEMENTS[user.is_admin], parameters)
+    locked_tasks = await db_session.scalars(_select_locked_tasks(user.placeholder), parameters)
     tasks = {task.id: task for task in locked_tasks}
     for task_id in task_ids:
         task = tasks.get(task_id)
@@ -121,9 +116,20 @@ async def get_task_viewer_ids(db_session: AsyncSession, task: Task) -> set[UUID]
     """Return the active users who can see `task`."""
     project_ids = [task.project_id] if task.project_id else []
     participant_ids = [] if task.project_id else [task.creator_id, task.assignee_id]
-    viewer_ids = await db_session.scalars(select_project_viewer_ids(task.company_id, project_ids))
+    viewer_ids = await get_project_viewer_ids(db_session, task.company_id, project_ids)
     statement = select(User.id).where(User.id.in_([*viewer_ids, *participant_ids]), User.active)
     return set(await db_session.scalars(statement))
+
+
+@cache
+def _select_visible_tasks(user: ActorPlaceholder) -> Select[Task]:
+    return select(Task).where(IS_REQUESTED_TASK, build_visibility_condition(user))
+
+
+@cache
+def _select_locked_tasks(user: ActorPlaceholder) -> Select[Task]:
+    # A fixed lock order prevents deadlocks between bulk calls.
+    return _select_visible_tasks(user).order_by(Task.id).with_for_update(key_share=True)
 
 
 def _check_action_is_allowed(

@@ -4,10 +4,10 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, literal, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.actor import Actor
+from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.accounts.models import User
 from tongban.errors import InvalidInputError
 from tongban.projects.models import Project, ProjectMember
@@ -24,6 +24,13 @@ def build_eligibility_condition(
         .exists()
     )
     return and_(User.active, or_(project_id.is_(None), is_member))
+
+
+ELIGIBLE_IDS_STATEMENT = select(User.id).where(
+    User.id.in_(bindparam("user_ids")),
+    User.company_id == ActorPlaceholder.company_id,
+    build_eligibility_condition(bindparam("project_id", type_=Uuid)),
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,10 +65,8 @@ async def get_eligible_assignees(
     """Return the eligibility of `candidate_ids` in `project`, or outside any project."""
     project_id = project.id if project else None
     fallback_ids = [project.manager_id, user.id] if project else [user.id]
-    statement = select(User.id).where(
-        User.id.in_({*candidate_ids, *fallback_ids}),
-        User.company_id == user.company_id,
-        build_eligibility_condition(literal(project_id, Uuid)),
+    parameters = user.build_parameters(
+        user_ids=list({*candidate_ids, *fallback_ids}), project_id=project_id
     )
-    user_ids = set(await db_session.scalars(statement))
+    user_ids = set(await db_session.scalars(ELIGIBLE_IDS_STATEMENT, parameters))
     return EligibleAssignees(project_id, user_ids, fallback_ids)

@@ -1,17 +1,18 @@
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.actor import Actor
+from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.activity.models import ActivityKind
 from tongban.activity.service import ActivityEntry, record_activities
 from tongban.errors import ConflictError
 from tongban.idempotency import acquire_advisory_lock
 from tongban.projects.access import get_writable_project
-from tongban.tasks.access import build_visibility_condition
+from tongban.tasks.access import IS_REQUESTED_TASK, build_visibility_condition
 from tongban.tasks.assignees import get_eligible_assignees
 from tongban.tasks.attachments import set_task_attachments
 from tongban.tasks.events import TaskEvent, notify_assignees
@@ -67,13 +68,18 @@ async def _get_existing_task_ids(
         return set()
     # One lock a user, not one an id, serializes a call and its concurrent repetition.
     await acquire_advisory_lock(db_session, user.id)
-    is_own_task = and_(Task.creator_id == user.id, build_visibility_condition(user))
-    statement = select(Task.id, is_own_task).where(Task.id.in_(client_ids))
-    rows = (await db_session.execute(statement)).all()
+    parameters = user.build_parameters(task_ids=client_ids)
+    rows = (await db_session.execute(_select_existing_tasks(user.placeholder), parameters)).all()
     for task_id, is_repetition in rows:
         if not is_repetition:
             raise ConflictError("id_conflict", f"id={task_id} is already in use")
     return {row.id for row in rows}
+
+
+@cache
+def _select_existing_tasks(user: ActorPlaceholder) -> Select[UUID, bool]:
+    is_own_task = and_(Task.creator_id == user.id, build_visibility_condition(user))
+    return select(Task.id, is_own_task).where(IS_REQUESTED_TASK)
 
 
 def _build_task(user: Actor, new_task: NewTask, values: SharedTaskValues, now: datetime) -> Task:

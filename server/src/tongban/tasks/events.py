@@ -5,7 +5,6 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -13,10 +12,8 @@ from tongban.activity.service import ActivityEntry, record_activities
 from tongban.live_events import publish_event
 from tongban.notifications.kinds import NotificationKind, NotificationTarget, TargetType
 from tongban.notifications.service import notify_users_in_bulk
-from tongban.projects.access import select_project_viewer_ids
+from tongban.projects.access import get_project_viewer_ids
 from tongban.tasks.models import Task
-
-VIEWER_IDS_STATEMENT = select_project_viewer_ids(bindparam("company_id"), bindparam("project_ids"))
 
 
 class TaskEvent:
@@ -46,8 +43,7 @@ class TaskEvent:
         is_bulk = len(self.task_ids) > 1
         task_tags = ["Task"] if is_bulk else [f"Task:{task_id}" for task_id in self.task_ids]
         project_tags = [f"Project:{project_id}" for project_id in self.project_ids]
-        parameters = {"company_id": company_id, "project_ids": list(self.project_ids)}
-        viewer_ids = await db_session.scalars(VIEWER_IDS_STATEMENT, parameters)
+        viewer_ids = await get_project_viewer_ids(db_session, company_id, self.project_ids)
         await publish_event(
             db_session,
             tags=[*task_tags, *project_tags, "Activity"],

@@ -1,20 +1,32 @@
 """The query parameters of task lists, and their translation to SQL."""
 
-from datetime import date, timedelta
+from datetime import date
 from enum import StrEnum
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, or_
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    and_,
+    bindparam,
+    case,
+    func,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import array
 
-from tongban.accounts.actor import Actor
+from tongban.accounts.actor import Actor, ActorPlaceholder
+from tongban.conditions import build_literal, match_any_row
 from tongban.projects.models import Project, ProjectStatus
 from tongban.schemas import RequestModel, SearchText
-from tongban.tasks.access import build_visibility_condition
-from tongban.tasks.models import Task, TaskPriority, TaskStatus, build_overdue_condition
-from tongban.text_search import match_substring
+from tongban.tasks.access import build_member_scopes, build_visibility_condition
+from tongban.tasks.models import TODAY, Task, TaskPriority, TaskStatus, build_overdue_condition
+from tongban.text_search import build_substring_pattern
 
 TRIGRAM_LENGTH = 3
 
@@ -41,12 +53,31 @@ class TaskSort(StrEnum):
 class TaskFilters(RequestModel):
     segment: TaskSegment | None = None
     project_id: UUID | None = None
-    status: list[TaskStatus] = Field(default_factory=list)
+    status: list[TaskStatus] = Field(default=[])
     assignee_id: UUID | None = None
     priority: TaskPriority | None = None
     due: DueFilter | None = None
     query: SearchText = ""
     sort: TaskSort = TaskSort.DUE_DATE
+
+
+class FilterShape(NamedTuple):
+    """The part of `TaskFilters` that determines the SQL text. The rest are parameters."""
+
+    user: ActorPlaceholder
+    segment: TaskSegment | None = None
+    statuses: frozenset[TaskStatus] = frozenset()
+    priority: TaskPriority | None = None
+    due: DueFilter | None = None
+    sort: TaskSort = TaskSort.DUE_DATE
+    has_project: bool = False
+    has_assignee: bool = False
+    has_query: bool = False
+    has_trigram: bool = False
+
+    @property
+    def covers_all_visible_tasks(self) -> bool:
+        return not (self.segment or self.has_project or self.has_assignee)
 
 
 PRIORITY_RANK = case({TaskPriority.HIGH: 0, TaskPriority.NORMAL: 1}, value=Task.priority, else_=2)
@@ -70,60 +101,96 @@ SORT_KEYS: dict[TaskSort, list[SQLColumnExpression[Any]]] = {
 }
 
 
-def build_sort_keys(user: Actor, filters: TaskFilters) -> list[SQLColumnExpression[Any]]:
-    if filters.segment == TaskSegment.OVERDUE:
-        return [Task.assignee_id != user.id, *SORT_KEYS[filters.sort]]
-    return SORT_KEYS[filters.sort]
+def build_filter_shape(user: Actor, filters: TaskFilters) -> FilterShape:
+    return FilterShape(
+        user.placeholder,
+        filters.segment,
+        frozenset(filters.status),
+        filters.priority,
+        filters.due,
+        filters.sort,
+        has_project=filters.project_id is not None,
+        has_assignee=filters.assignee_id is not None,
+        has_query=bool(filters.query),
+        has_trigram=len(filters.query) >= TRIGRAM_LENGTH,
+    )
 
 
-def build_conditions(user: Actor, filters: TaskFilters, today: date) -> list[ColumnElement[bool]]:
+def build_filter_parameters(user: Actor, filters: TaskFilters, today: date) -> dict[str, object]:
+    return user.build_parameters(
+        project_id=filters.project_id,
+        assignee_id=filters.assignee_id,
+        query=filters.query,
+        pattern=build_substring_pattern(filters.query),
+        today=today,
+    )
+
+
+def build_sort_keys(shape: FilterShape) -> list[SQLColumnExpression[Any]]:
+    if shape.segment == TaskSegment.OVERDUE:
+        return [Task.assignee_id != shape.user.id, *SORT_KEYS[shape.sort]]
+    return SORT_KEYS[shape.sort]
+
+
+def build_conditions(shape: FilterShape) -> list[ColumnElement[bool]]:
     """Return the conditions on `Task`, outer-joined to `Project`, including visibility."""
-    conditions = [build_visibility_condition(user)]
-    if filters.segment:
-        conditions.append(_build_segment_condition(user, filters.segment, today))
+    conditions = [build_visibility_condition(shape.user)]
+    if shape.segment:
+        conditions.append(_build_segment_condition(shape.user, shape.segment))
         conditions.append(Project.status.is_distinct_from(ProjectStatus.ARCHIVED))
-    if filters.project_id:
-        conditions.append(Task.project_id == filters.project_id)
-    if filters.status:
-        conditions.append(Task.status.in_(set(filters.status)))
-    if filters.assignee_id:
-        conditions.append(Task.assignee_id == filters.assignee_id)
-    if filters.priority:
-        conditions.append(Task.priority == filters.priority)
-    if filters.due:
-        conditions.append(_build_due_condition(filters.due, today))
-    if filters.query:
-        conditions.append(_build_search_condition(user, filters))
+    if shape.has_project:
+        conditions.append(Task.project_id == bindparam("project_id"))
+    if shape.statuses:
+        conditions.append(Task.status.in_([build_literal(status) for status in shape.statuses]))
+    if shape.has_assignee:
+        conditions.append(Task.assignee_id == bindparam("assignee_id"))
+    if shape.priority:
+        conditions.append(Task.priority == shape.priority)
+    if shape.due:
+        conditions.append(_build_due_condition(shape.due))
+    if shape.has_query:
+        conditions.append(_build_search_condition(shape))
     return conditions
 
 
-def _build_segment_condition(user: Actor, segment: TaskSegment, today: date) -> ColumnElement[bool]:
+def _build_segment_condition(user: ActorPlaceholder, segment: TaskSegment) -> ColumnElement[bool]:
     is_assignee = Task.assignee_id == user.id
     if segment == TaskSegment.MINE:
         return is_assignee
     is_assigner = or_(Task.creator_id == user.id, Task.assigner_id == user.id)
     if segment == TaskSegment.ASSIGNED_BY_ME:
         return and_(is_assigner, ~is_assignee)
-    return and_(or_(is_assignee, is_assigner), build_overdue_condition(today))
+    return and_(or_(is_assignee, is_assigner), build_overdue_condition(TODAY))
 
 
-def _build_due_condition(due: DueFilter, today: date) -> ColumnElement[bool]:
+def _build_due_condition(due: DueFilter) -> ColumnElement[bool]:
     match due:
         case DueFilter.OVERDUE:
-            return build_overdue_condition(today)
+            return build_overdue_condition(TODAY)
         case DueFilter.TODAY:
-            return Task.due_date == today
+            return Task.due_date == TODAY
         case DueFilter.NEXT_7_DAYS:
-            return Task.due_date.between(today, today + timedelta(days=6))
+            return Task.due_date.between(TODAY, TODAY + 6)
         case DueFilter.NONE:
             return Task.due_date.is_(None)
 
 
-def _build_search_condition(user: Actor, filters: TaskFilters) -> ColumnElement[bool]:
-    has_substring = match_substring(Task.title, filters.query)
-    is_company_wide = user.is_admin and not (filters.project_id or filters.segment)
-    if len(filters.query) >= TRIGRAM_LENGTH or not is_company_wide:
+def _build_search_condition(shape: FilterShape) -> ColumnElement[bool]:
+    pattern = bindparam("pattern", type_=Text)
+    if shape.user.is_admin and shape.covers_all_visible_tasks:
+        if shape.has_trigram:
+            return Task.title.ilike(pattern)
+        # Implied by the pattern, but can use the index `ix_tasks_title_short_ngrams`.
+        query_ngrams = array([func.lower(bindparam("query", type_=Text))])
+        has_ngram = func.extract_short_ngrams(Task.title).bool_op("@>")(query_ngrams)
+        return and_(Task.title.ilike(pattern), has_ngram)
+    # Equivalent to ILIKE, but avoids the title indexes, whose cost grows with the company.
+    has_substring = func.lower(Task.title).like(func.lower(pattern))
+    if not shape.covers_all_visible_tasks:
         return has_substring
-    # Implied by `has_substring`, but can use the index `ix_tasks_title_short_ngrams`.
-    title_ngrams = func.extract_short_ngrams(Task.title)
-    return and_(has_substring, title_ngrams.bool_op("@>")(array([func.lower(filters.query)])))
+    # Without an OR, a member's projects are searched in `ix_tasks_project_listing` alone.
+    matching_ids = [
+        select(Task.id).where(scope, has_substring).correlate(None)
+        for scope in build_member_scopes(shape.user)
+    ]
+    return match_any_row(Task.id, union_all(*matching_ids))

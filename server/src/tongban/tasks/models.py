@@ -8,17 +8,20 @@ from sqlalchemy import (
     CheckConstraint,
     ColumnElement,
     Computed,
+    Date,
     ForeignKey,
     Identity,
     Index,
     SQLColumnExpression,
     and_,
+    bindparam,
     func,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tongban.conditions import build_literal
 from tongban.database import Base, CompanyId, PrimaryKey, build_enum_type
 
 MAX_TITLE_LENGTH = 100
@@ -69,6 +72,18 @@ class Task(Base):
             "(status = 'done') = (completed_at IS NOT NULL)", name="completed_at_matches_status"
         ),
         Index(None, "project_id", "status", "due_date"),
+        # A project's rows are scattered over the table. This index alone suffices to sort, count
+        # and search them.
+        Index(
+            "ix_tasks_project_listing",
+            "project_id",
+            text("completed_at DESC"),
+            "due_date",
+            postgresql_include=[
+                *("id", "company_id", "assignee_id", "creator_id", "sequence_number"),
+                *("created_at", "status", "priority", "title"),
+            ],
+        ),
         Index(None, "assignee_id", "status", "due_date"),
         Index(None, "company_id", "sequence_number"),
         Index("ix_tasks_default_order", "company_id", text("completed_at DESC"), "due_date"),
@@ -119,7 +134,8 @@ class Task(Base):
     assignee_read_at: Mapped[datetime | None]
 
 
-IS_TASK_OPEN = Task.status.in_(OPEN_STATUSES)
+TODAY = bindparam("today", type_=Date)
+IS_TASK_OPEN = Task.status.in_([build_literal(status) for status in OPEN_STATUSES])
 
 
 def build_overdue_condition(today: date | SQLColumnExpression[date]) -> ColumnElement[bool]:

@@ -1,0 +1,20 @@
+"""SQL conditions that several features use."""
+
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import ColumnElement, SelectBase, SQLColumnExpression, any_, func, literal_column
+
+
+def build_literal(member: StrEnum) -> ColumnElement[str]:
+    """Return `member` as SQL text. Unlike a parameter, its frequency is known to a cached plan."""
+    return literal_column(f"'{member}'")
+
+
+def match_any_row(column: SQLColumnExpression[Any], subquery: SelectBase) -> ColumnElement[bool]:
+    """Return `column = ANY(ARRAY(subquery))`, for a `subquery` with few rows.
+
+    PostgreSQL then runs `subquery` first and looks its values up in an index of `column`, whereas
+    `IN (subquery)` can scan the whole table, and always does inside an OR.
+    """
+    return column == any_(func.array(subquery.scalar_subquery()))
