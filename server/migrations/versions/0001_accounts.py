@@ -6,9 +6,20 @@ from alembic import op
 revision = "0001"
 down_revision = None
 
+# Returns each lower-case substring of one or two characters.
+CREATE_NGRAM_FUNCTION = """
+CREATE FUNCTION extract_short_ngrams(value text) RETURNS text[]
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
+    SELECT array_agg(lower(substr(value, start_index, ngram_length)))
+    FROM generate_series(1, char_length(value)) AS start_index,
+        generate_series(1, 2) AS ngram_length
+$$
+"""
+
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute(CREATE_NGRAM_FUNCTION)
     op.create_table(
         "companies",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -134,6 +145,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_company_id_role"), "users", ["company_id", "role"], unique=False)
     op.create_index(op.f("ix_users_department_id"), "users", ["department_id"], unique=False)
+    op.create_index(
+        "ix_users_deactivated", "users", ["company_id"], postgresql_where=sa.text("NOT active")
+    )
+    for column_name in ("name", "email"):
+        op.create_index(
+            f"ix_users_{column_name}_short_ngrams",
+            "users",
+            [sa.text(f"extract_short_ngrams({column_name})")],
+            postgresql_using="gin",
+        )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -156,3 +177,4 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_table("outgoing_emails")
     op.drop_table("companies")
+    op.execute("DROP FUNCTION extract_short_ngrams")

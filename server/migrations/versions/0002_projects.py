@@ -50,6 +50,12 @@ def upgrade() -> None:
         "projects",
         ["company_id", "status", sa.text("lower(name)")],
     )
+    op.create_index(
+        "ix_projects_name_short_ngrams",
+        "projects",
+        [sa.text("extract_short_ngrams(name)")],
+        postgresql_using="gin",
+    )
     op.create_table(
         "project_members",
         sa.Column("project_id", sa.Uuid(), primary_key=True),

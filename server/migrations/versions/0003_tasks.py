@@ -7,19 +7,8 @@ from sqlalchemy.dialects import postgresql
 revision = "0003"
 down_revision = "0002"
 
-# Returns each lower-case substring of one or two characters.
-CREATE_NGRAM_FUNCTION = """
-CREATE FUNCTION extract_short_ngrams(value text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
-    SELECT array_agg(lower(substr(value, start_index, ngram_length)))
-    FROM generate_series(1, char_length(value)) AS start_index,
-        generate_series(1, 2) AS ngram_length
-$$
-"""
-
 
 def upgrade() -> None:
-    op.execute(CREATE_NGRAM_FUNCTION)
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -141,6 +130,13 @@ def upgrade() -> None:
         ["project_id", "status", "due_date"],
         unique=False,
     )
+    for column_name in ("assignee_id", "creator_id"):
+        op.create_index(
+            f"ix_tasks_personal_{column_name}",
+            "tasks",
+            [column_name],
+            postgresql_where=sa.text("project_id IS NULL"),
+        )
     op.create_index(
         "ix_tasks_project_listing",
         "tasks",
@@ -170,4 +166,3 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("tasks")
-    op.execute("DROP FUNCTION extract_short_ngrams")

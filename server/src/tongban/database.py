@@ -28,6 +28,12 @@ CONNECT_TIMEOUT_SECONDS = 10
 MAX_IDLE_SECONDS_WITHOUT_PING = 1
 # Above the number of distinct statements in the server; the default is 100.
 PREPARED_STATEMENT_CACHE_SIZE = 500
+PLANNER_SETTINGS = {
+    # JIT compilation takes longer than any of the server's statements.
+    "jit": "off",
+    # The default of 4 models a rotating disk, and prefers a table scan to a few index lookups.
+    "random_page_cost": "1.1",
+}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -78,8 +84,7 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine
             "dsn": build_dsn(database_url),
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
-            # JIT compilation takes longer than any of the server's statements.
-            "server_settings": {"jit": "off"},
+            "server_settings": PLANNER_SETTINGS,
         },
         pool_size=pool_size,
         max_overflow=pool_size,

@@ -1,8 +1,9 @@
 """Idempotent creates: a client that repeats a request with the same `id` creates one record."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, select, text
+from sqlalchemy import Select, SQLColumnExpression, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.errors import ConflictError
@@ -31,9 +32,18 @@ async def is_repeated_create(
     if record_id is None:
         return False
     await acquire_advisory_lock(db_session, record_id)
-    creator_id = await db_session.scalar(select(creator_column).where(id_column == record_id))
+    creator_id = await db_session.scalar(
+        _select_creator(id_column, creator_column), {"record_id": record_id}
+    )
     if creator_id is None:
         return False
     if creator_id != user_id:
         raise ConflictError("id_conflict", f"id={record_id} is already in use")
     return True
+
+
+@cache
+def _select_creator(
+    id_column: SQLColumnExpression[UUID], creator_column: SQLColumnExpression[UUID]
+) -> Select[UUID]:
+    return select(creator_column).where(id_column == bindparam("record_id"))

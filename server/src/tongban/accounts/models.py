@@ -2,12 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, func
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tongban.conditions import build_literal
 from tongban.database import Base, PrimaryKey, build_enum_type
 from tongban.locales import DEFAULT_LOCALE, Locale
+from tongban.text_search import build_ngram_index
 
 
 class Role(StrEnum):
@@ -23,6 +24,9 @@ class User(Base):
         CheckConstraint("active = (deactivated_at IS NULL)", name="active_matches_deactivated_at"),
         Index(None, "company_id", "name", "id"),
         Index(None, "company_id", "role"),
+        Index("ix_users_deactivated", "company_id", postgresql_where=text("NOT active")),
+        build_ngram_index("users", "name"),
+        build_ngram_index("users", "email"),
     )
 
     id: Mapped[PrimaryKey]

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import case, update
+from sqlalchemy import bindparam, case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,27 @@ from tongban.errors import RateLimitError
 from tongban.settings import Settings
 
 RATE_LIMIT_WINDOW = timedelta(hours=1)
+
+IS_WINDOW_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
+WINDOW_END = bindparam("window_end", type_=RateLimitCounter.expires_at.type)
+
+INCREMENT_STATEMENT = (
+    insert(RateLimitCounter)
+    .values(key=bindparam("counter_key"), attempt_count=1, expires_at=WINDOW_END)
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "attempt_count": case((IS_WINDOW_EXPIRED, 1), else_=RateLimitCounter.attempt_count + 1),
+            "expires_at": case((IS_WINDOW_EXPIRED, WINDOW_END), else_=RateLimitCounter.expires_at),
+        },
+    )
+    .returning(RateLimitCounter.attempt_count)
+)
+DECREMENT_STATEMENT = (
+    update(RateLimitCounter)
+    .where(RateLimitCounter.key == bindparam("counter_key"))
+    .values(attempt_count=RateLimitCounter.attempt_count - 1)
+)
 
 
 class AttemptKind(StrEnum):
@@ -44,12 +65,9 @@ class RateLimiter:
 
     async def refund_attempt(self, kind: AttemptKind, email: str) -> None:
         """Undo `consume_attempt` after a success, so that only failures count."""
-        for key in self._get_limits_by_key(kind, email):
-            await self.db_session.execute(
-                update(RateLimitCounter)
-                .where(RateLimitCounter.key == key)
-                .values(attempt_count=RateLimitCounter.attempt_count - 1)
-            )
+        parameters = [{"counter_key": key} for key in self._get_limits_by_key(kind, email)]
+        connection = await self.db_session.connection()
+        await connection.execute(DECREMENT_STATEMENT, parameters)
 
     def _get_limits_by_key(self, kind: AttemptKind, email: str) -> dict[str, int]:
         if kind == AttemptKind.CODE_REQUEST:
@@ -65,15 +83,6 @@ class RateLimiter:
 
     async def _increment_counter(self, key: str) -> int:
         window_end = self.now + RATE_LIMIT_WINDOW
-        is_expired = RateLimitCounter.expires_at <= self.now
-        next_values = {
-            "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
-            "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
-        }
-        statement = (
-            insert(RateLimitCounter)
-            .values(key=key, attempt_count=1, expires_at=window_end)
-            .on_conflict_do_update(index_elements=[RateLimitCounter.key], set_=next_values)
-            .returning(RateLimitCounter.attempt_count)
-        )
-        return (await self.db_session.scalars(statement)).one()
+        parameters = {"counter_key": key, "now": self.now, "window_end": window_end}
+        connection = await self.db_session.connection()
+        return (await connection.scalars(INCREMENT_STATEMENT, parameters)).one()

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +16,16 @@ from tongban.errors import InvalidInputError
 from tongban.live_events import publish_event
 from tongban.schemas import MAX_NAME_LENGTH
 
+PROFILE_STATEMENT = (
+    select(User, Company, Department.name)
+    .outerjoin(Company, Company.id == User.company_id)
+    .outerjoin(Department, Department.id == User.department_id)
+    .where(User.id == bindparam("user_id"))
+)
+USER_LOCK_STATEMENT = (
+    select(User).where(User.email == bindparam("email")).with_for_update(key_share=True)
+)
+
 
 def get_default_name(email: str) -> str:
     """Return the name of a user who has not entered one: the local part of `email`."""
@@ -24,13 +34,15 @@ def get_default_name(email: str) -> str:
 
 async def get_or_create_user(db_session: AsyncSession, email: str) -> User:
     """Return the locked user of `email`. A new user has no company."""
+    user = await db_session.scalar(USER_LOCK_STATEMENT, {"email": email})
+    if user is not None:
+        return user
     await db_session.execute(
         insert(User)
         .values(email=email, name=get_default_name(email))
         .on_conflict_do_nothing(index_elements=[User.email])
     )
-    statement = select(User).where(User.email == email).with_for_update(key_share=True)
-    return (await db_session.scalars(statement)).one()
+    return (await db_session.scalars(USER_LOCK_STATEMENT, {"email": email})).one()
 
 
 async def publish_account_change(db_session: AsyncSession, user_id: UUID) -> None:
@@ -39,13 +51,8 @@ async def publish_account_change(db_session: AsyncSession, user_id: UUID) -> Non
 
 
 async def get_profile(db_session: AsyncSession, user_id: UUID) -> ProfileResponse:
-    statement = (
-        select(User, Company, Department.name)
-        .outerjoin(Company, Company.id == User.company_id)
-        .outerjoin(Department, Department.id == User.department_id)
-        .where(User.id == user_id)
-    )
-    user, company, department_name = (await db_session.execute(statement)).one()
+    rows = await db_session.execute(PROFILE_STATEMENT, {"user_id": user_id})
+    user, company, department_name = rows.one()
     return ProfileResponse(
         id=user.id,
         email=user.email,

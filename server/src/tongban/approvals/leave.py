@@ -1,13 +1,17 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import BindParameter, select
 
 from tongban.approvals.models import ApprovalRequest, RequestState
 from tongban.pagination import AnySelect
 
 
-def build_approved_leave_statement(company_id: UUID, start_date: date, end_date: date) -> AnySelect:
+def build_approved_leave_statement(
+    company_id: UUID | BindParameter[UUID],
+    start_date: date | BindParameter[date],
+    end_date: date | BindParameter[date],
+) -> AnySelect:
     """Select the approved leave that overlaps the period. All dates are inclusive."""
     return select(
         ApprovalRequest.submitter_id.label("user_id"),

@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -11,9 +11,10 @@ from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
 from tongban.accounts.models import User
 from tongban.approvals.models import ApprovalRequest, ReadReceipt, RequestParticipant, RequestStep
 from tongban.approvals.schemas import RequestSegment, RequestSummary
+from tongban.conditions import match_any_row
 from tongban.errors import ForbiddenError
 from tongban.pagination import AnySelect, Page, PageRequest, RowValues, fetch_page
-from tongban.text_search import build_substring_pattern
+from tongban.text_search import SEARCH_PATTERN, build_search_parameters
 
 ADMIN_SEGMENTS = (RequestSegment.ALL_PENDING, RequestSegment.BLOCKED)
 
@@ -68,16 +69,16 @@ async def list_requests(
         page_request,
         id_column=ApprovalRequest.id,
         build_item=_build_summary,
-        parameters=user.build_parameters(pattern=build_substring_pattern(search_text)),
+        parameters=user.build_parameters(**build_search_parameters(search_text)),
     )
 
 
 def select_blocked_request_ids(user: AnyActor) -> Select[UUID]:
     """Select the requests that have a pending step with a deactivated approver."""
+    deactivated_ids = select(User.id).where(User.company_id == user.company_id, ~User.active)
     return (
         select(RequestStep.request_id)
-        .join(User, User.id == RequestStep.approver_id)
-        .where(User.company_id == user.company_id, ~User.active, RequestStep.is_pending)
+        .where(match_any_row(RequestStep.approver_id, deactivated_ids), RequestStep.is_pending)
         .distinct()
     )
 
@@ -105,8 +106,8 @@ def _build_search_condition() -> ColumnElement[bool]:
     # of the company before it applies the segment.
     submitter_name = select(User.name).where(User.id == ApprovalRequest.submitter_id)
     return or_(
-        ApprovalRequest.search_text.ilike(bindparam("pattern")),
-        submitter_name.scalar_subquery().ilike(bindparam("pattern")),
+        ApprovalRequest.search_text.ilike(SEARCH_PATTERN),
+        submitter_name.scalar_subquery().ilike(SEARCH_PATTERN),
     )
 
 
@@ -130,7 +131,7 @@ def _select_segment(user: ActorPlaceholder, segment: RequestSegment) -> AnySelec
             statement = SUMMARY_STATEMENT.where(ApprovalRequest.current_approver_id.is_not(None))
             return statement.order_by(ApprovalRequest.updated_at)
         case RequestSegment.BLOCKED:
-            is_blocked = ApprovalRequest.id.in_(select_blocked_request_ids(user))
+            is_blocked = match_any_row(ApprovalRequest.id, select_blocked_request_ids(user))
             return _select_segment(user, RequestSegment.ALL_PENDING).where(is_blocked)
 
 

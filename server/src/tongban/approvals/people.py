@@ -4,26 +4,19 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tongban.accounts.active_users import get_active_user_ids
 from tongban.accounts.models import User
 from tongban.approvals.template_schemas import Approver
 from tongban.companies.models import Department
 from tongban.errors import InvalidInputError
 from tongban.pagination import fetch_rows
 
-IS_REQUESTED_USER = User.id == any_(bindparam("user_ids"))
-
 PEOPLE_STATEMENT = select(
     User.id,
     User.name,
     User.active,
     select(Department.name).where(Department.id == User.department_id).label("department_name"),
-).where(IS_REQUESTED_USER)
-
-ACTIVE_USER_LOCK_STATEMENT = (
-    select(User.id)
-    .where(IS_REQUESTED_USER, User.company_id == bindparam("company_id"), User.active)
-    .with_for_update(read=True)
-)
+).where(User.id == any_(bindparam("user_ids")))
 
 
 async def get_people_by_id(
@@ -37,8 +30,7 @@ async def lock_active_user_ids(
     db_session: AsyncSession, company_id: UUID, user_ids: Iterable[UUID]
 ) -> set[UUID]:
     """Return the active `user_ids` of `company_id`, and block their deactivation until commit."""
-    parameters = {"user_ids": list(user_ids), "company_id": company_id}
-    return set(await db_session.scalars(ACTIVE_USER_LOCK_STATEMENT, parameters))
+    return await get_active_user_ids(db_session, company_id, user_ids, for_share=True)
 
 
 async def check_users_are_active(

@@ -3,7 +3,12 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from sqlalchemy import Date, bindparam
+
 ONE_DAY = timedelta(days=1)
+
+RANGE_START = bindparam("range_start", type_=Date)
+RANGE_END = bindparam("range_end", type_=Date)
 
 
 @dataclass(frozen=True, slots=True)
@@ -15,6 +20,10 @@ class DateRange:
 
     def __contains__(self, day: date) -> bool:
         return self.start_date <= day <= self.end_date
+
+    def build_parameters(self) -> dict[str, object]:
+        """Return the values of `RANGE_START` and `RANGE_END`."""
+        return {"range_start": self.start_date, "range_end": self.end_date}
 
     def count_days(self) -> int:
         return (self.end_date - self.start_date).days + 1

@@ -23,7 +23,7 @@ from tongban.attendance.models import AttendanceRecord
 from tongban.attendance.record_queries import IS_UPLOAD_DELAYED, list_records
 from tongban.attendance.schemas import DayReport, DayReportRow, DayReportSummary
 from tongban.attendance.statuses import DayContext, DayFacts, get_day_status
-from tongban.pagination import PageRequest, RowValues, fetch_page_rows, fetch_rows
+from tongban.pagination import PageRequest, Parameters, RowValues, fetch_page_rows, fetch_rows
 
 EXCEPTION_STATUSES = (
     DayStatus.ABSENT,
@@ -75,7 +75,8 @@ async def get_day_report(
     calendar = await load_work_calendar(db_session, admin, day_range)
     [context] = calendar.list_day_contexts(day_range, now)
     user_days = _select_user_days(admin, day, department_id)
-    groups = await _load_user_groups(db_session, user_days, context)
+    parameters = admin.build_parameters(**day_range.build_parameters())
+    groups = await _load_user_groups(db_session, user_days, parameters, context)
     summary = _build_summary(groups, context)
 
     listed_groups = [group for group in groups if group.is_exception or not exceptions_only]
@@ -89,6 +90,7 @@ async def get_day_report(
         select(user_days).where(sort_rank.is_not(None)).order_by(sort_rank, user_days.c.name),
         page_request,
         id_column=user_days.c.id,
+        parameters=parameters,
     )
     user_ids = [row["id"] for row in rows]
     records = await list_records(db_session, admin.company_id, user_ids, day_range)
@@ -123,18 +125,16 @@ def _select_user_days(admin: Actor, day: date, department_id: UUID | None) -> Su
         .group_by(AttendanceRecord.user_id)
         .subquery()
     )
-    leave_periods = roster.select_leave_periods(admin.company_id, day_range)
-    inactive_periods = roster.select_inactive_periods(admin.company_id, day_range)
     is_employed = and_(
         roster.build_employment_condition(day_range, admin.timezone),
-        User.id.not_in(select(inactive_periods.c.user_id)),
+        User.id.not_in(select(roster.INACTIVE_PERIODS.c.user_id)),
     )
     return (
         roster.select_roster(admin.company_id, department_id)
         .outerjoin(record_facts, record_facts.c.user_id == User.id)
         .add_columns(
             is_employed.label("is_employed"),
-            User.id.in_(select(leave_periods.c.user_id)).label("is_on_leave"),
+            User.id.in_(select(roster.LEAVE_PERIODS.c.user_id)).label("is_on_leave"),
             *(
                 func.coalesce(record_facts.c[name], false()).label(name)
                 for name in record_conditions
@@ -146,12 +146,12 @@ def _select_user_days(admin: Actor, day: date, department_id: UUID | None) -> Su
 
 
 async def _load_user_groups(
-    db_session: AsyncSession, user_days: Subquery, context: DayContext
+    db_session: AsyncSession, user_days: Subquery, parameters: Parameters, context: DayContext
 ) -> list[UserGroup]:
     columns = [user_days.c[name] for name in (*DayFacts._fields, "is_flagged")]
     statement = select(*columns, func.count().label("user_count")).group_by(*columns)
     groups = []
-    for row in await fetch_rows(db_session, statement):
+    for row in await fetch_rows(db_session, statement, parameters):
         facts = _get_day_facts(row)
         status = get_day_status(context, facts)
         groups.append(UserGroup(facts, row["is_flagged"], status, row["user_count"]))

@@ -3,11 +3,11 @@ from collections.abc import Collection
 from datetime import date, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import and_, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.attendance.capture_time import MAX_UNFLAGGED_UPLOAD_DELAY
-from tongban.attendance.date_ranges import DateRange
+from tongban.attendance.date_ranges import RANGE_END, RANGE_START, DateRange
 from tongban.attendance.enums import RecordFlag, RecordKind
 from tongban.attendance.models import AttendanceRecord
 from tongban.attendance.schemas import AttendanceRecordResponse
@@ -16,16 +16,29 @@ from tongban.pagination import RowValues, fetch_rows
 
 IS_UPLOAD_DELAYED = AttendanceRecord.received_at - AttendanceRecord.at > MAX_UNFLAGGED_UPLOAD_DELAY
 
+IS_REQUESTED_RECORD = and_(
+    AttendanceRecord.company_id == bindparam("company_id"),
+    AttendanceRecord.user_id == any_(bindparam("user_ids")),
+    AttendanceRecord.date.between(RANGE_START, RANGE_END),
+)
+RECORDS_STATEMENT = (
+    select(AttendanceRecord.__table__, IS_UPLOAD_DELAYED.label("is_upload_delayed"))
+    .where(IS_REQUESTED_RECORD)
+    .order_by(AttendanceRecord.user_id, AttendanceRecord.date, AttendanceRecord.kind)
+)
+RESULTS_STATEMENT = select(
+    AttendanceRecord.user_id,
+    AttendanceRecord.date,
+    *(getattr(AttendanceRecord, name) for name in RecordResult._fields),
+).where(IS_REQUESTED_RECORD)
+
 
 async def list_records(
     db_session: AsyncSession, company_id: UUID, user_ids: Collection[UUID], date_range: DateRange
 ) -> list[AttendanceRecordResponse]:
     """Return the records of `user_ids` by date, with a check-in before its check-out."""
     rows = await fetch_rows(
-        db_session,
-        select(AttendanceRecord.__table__, IS_UPLOAD_DELAYED.label("is_upload_delayed"))
-        .where(_build_record_filter(company_id, user_ids, date_range))
-        .order_by(AttendanceRecord.user_id, AttendanceRecord.date, AttendanceRecord.kind),
+        db_session, RECORDS_STATEMENT, _build_parameters(company_id, user_ids, date_range)
     )
     check_in_keys = {(row["user_id"], row["date"]) for row in rows if row["kind"] == RecordKind.IN}
     return [
@@ -38,25 +51,17 @@ async def load_record_results(
     db_session: AsyncSession, company_id: UUID, user_ids: Collection[UUID], date_range: DateRange
 ) -> defaultdict[tuple[UUID, date], list[RecordResult]]:
     """Return the results of the records of `user_ids`, by user id and date."""
-    statement = select(
-        AttendanceRecord.user_id,
-        AttendanceRecord.date,
-        *(getattr(AttendanceRecord, name) for name in RecordResult._fields),
-    ).where(_build_record_filter(company_id, user_ids, date_range))
+    parameters = _build_parameters(company_id, user_ids, date_range)
     results_by_user_day = defaultdict(list)
-    for user_id, day, *values in (await db_session.execute(statement)).all():
+    for user_id, day, *values in (await db_session.execute(RESULTS_STATEMENT, parameters)).all():
         results_by_user_day[user_id, day].append(RecordResult(*values))
     return results_by_user_day
 
 
-def _build_record_filter(
+def _build_parameters(
     company_id: UUID, user_ids: Collection[UUID], date_range: DateRange
-) -> ColumnElement[bool]:
-    return and_(
-        AttendanceRecord.company_id == company_id,
-        AttendanceRecord.user_id.in_(user_ids),
-        AttendanceRecord.date.between(date_range.start_date, date_range.end_date),
-    )
+) -> dict[str, object]:
+    return {"company_id": company_id, "user_ids": list(user_ids), **date_range.build_parameters()}
 
 
 def _build_record_response(row: RowValues, *, has_check_in: bool) -> AttendanceRecordResponse:

@@ -4,11 +4,12 @@ from datetime import date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Subquery, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
+from tongban.accounts.actor import ActorPlaceholder
 from tongban.accounts.models import User
 from tongban.approvals.leave import build_approved_leave_statement
-from tongban.attendance.date_ranges import ONE_DAY, DateRange
+from tongban.attendance.date_ranges import ONE_DAY, RANGE_END, RANGE_START, DateRange
 from tongban.attendance.models import InactivePeriod
 from tongban.companies.models import Department
 from tongban.pagination import AnySelect
@@ -16,6 +17,21 @@ from tongban.pagination import AnySelect
 # NULL until the first sign-in. A user can sign in before joining the company.
 EMPLOYED_SINCE = case(
     (User.first_signed_in_at.is_not(None), func.greatest(User.first_signed_in_at, User.joined_at))
+)
+
+# The actor's company's approved leave and ended deactivations that overlap a `DateRange`. Both have
+# the columns `user_id`, `start_date` and `end_date`.
+LEAVE_PERIODS = build_approved_leave_statement(
+    ActorPlaceholder.company_id, RANGE_START, RANGE_END
+).subquery()
+INACTIVE_PERIODS = (
+    select(InactivePeriod.user_id, InactivePeriod.start_date, InactivePeriod.end_date)
+    .where(
+        InactivePeriod.company_id == ActorPlaceholder.company_id,
+        InactivePeriod.end_date >= RANGE_START,
+        InactivePeriod.start_date <= RANGE_END,
+    )
+    .subquery()
 )
 
 
@@ -46,26 +62,6 @@ def build_employment_condition(date_range: DateRange, timezone: str) -> ColumnEl
     return and_(
         func.coalesce(ends_at > EMPLOYED_SINCE, False),
         or_(User.deactivated_at.is_(None), User.deactivated_at >= starts_at),
-    )
-
-
-def select_leave_periods(company_id: UUID, date_range: DateRange) -> Subquery:
-    """Select `user_id`, `start_date` and `end_date` of the approved leave in `date_range`."""
-    return build_approved_leave_statement(
-        company_id, date_range.start_date, date_range.end_date
-    ).subquery()
-
-
-def select_inactive_periods(company_id: UUID, date_range: DateRange) -> Subquery:
-    """Select `user_id`, `start_date` and `end_date` of the ended deactivations in `date_range`."""
-    return (
-        select(InactivePeriod.user_id, InactivePeriod.start_date, InactivePeriod.end_date)
-        .where(
-            InactivePeriod.company_id == company_id,
-            InactivePeriod.end_date >= date_range.start_date,
-            InactivePeriod.start_date <= date_range.end_date,
-        )
-        .subquery()
     )
 
 

@@ -83,4 +83,4 @@ async def save_rule(
 
 
 async def _list_rule_versions(db_session: AsyncSession, user: Actor) -> list[AttendanceRule]:
-    return list(await db_session.scalars(select_rule_versions(user.company_id)))
+    return list(await db_session.scalars(select_rule_versions(), user.build_parameters()))

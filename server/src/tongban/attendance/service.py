@@ -7,8 +7,8 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.actor import Actor
-from tongban.accounts.models import Role, User
+from tongban.accounts.actor import Actor, ActorPlaceholder
+from tongban.accounts.models import IS_ADMIN, User
 from tongban.attendance.capture_time import compute_record_time
 from tongban.attendance.date_ranges import DateRange
 from tongban.attendance.enums import RecordKind
@@ -27,6 +27,10 @@ from tongban.media.models import Media
 
 MAX_PHOTO_EDGE_PX = 1280
 MAX_PHOTO_SIZE_BYTES = 512_000
+
+ADMIN_IDS_STATEMENT = select(User.id).where(
+    User.company_id == ActorPlaceholder.company_id, IS_ADMIN
+)
 
 
 async def create_record(
@@ -147,9 +151,7 @@ async def _store_record(
 
 
 async def _publish_record_event(db_session: AsyncSession, user: Actor) -> None:
-    admin_ids = await db_session.scalars(
-        select(User.id).where(User.company_id == user.company_id, User.role == Role.ADMIN)
-    )
+    admin_ids = await db_session.scalars(ADMIN_IDS_STATEMENT, user.build_parameters())
     await publish_event(db_session, tags=["Attendance"], user_ids=[user.id, *admin_ids])
 
 

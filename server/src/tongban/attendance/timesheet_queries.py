@@ -1,20 +1,21 @@
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import date, datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Subquery, select
+from sqlalchemy import Subquery, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
 from tongban.attendance.calendar_queries import load_work_calendar
 from tongban.attendance.date_ranges import DateRange, is_in_any_range
 from tongban.attendance.record_queries import load_record_results
-from tongban.attendance.roster import select_inactive_periods, select_leave_periods
+from tongban.attendance.roster import INACTIVE_PERIODS, LEAVE_PERIODS
 from tongban.attendance.schemas import AttendanceUser
 from tongban.attendance.timesheets import Timesheet, build_timesheet_day
 from tongban.clock import get_local_date
-from tongban.pagination import RowValues
+from tongban.pagination import AnySelect, Parameters, RowValues
 
 
 async def load_timesheets(
@@ -29,12 +30,9 @@ async def load_timesheets(
     calendar = await load_work_calendar(db_session, viewer, date_range)
     day_contexts = calendar.list_day_contexts(date_range, now)
     user_ids = [row["id"] for row in roster_rows]
-    leave_ranges = await _load_ranges_by_user_id(
-        db_session, select_leave_periods(company_id, date_range), user_ids
-    )
-    inactive_ranges = await _load_ranges_by_user_id(
-        db_session, select_inactive_periods(company_id, date_range), user_ids
-    )
+    parameters = viewer.build_parameters(user_ids=user_ids, **date_range.build_parameters())
+    leave_ranges = await _load_ranges_by_user_id(db_session, LEAVE_PERIODS, parameters)
+    inactive_ranges = await _load_ranges_by_user_id(db_session, INACTIVE_PERIODS, parameters)
     results_by_user_day = await load_record_results(db_session, company_id, user_ids, date_range)
 
     def build_timesheet(roster_row: RowValues) -> Timesheet:
@@ -56,12 +54,17 @@ async def load_timesheets(
 
 
 async def _load_ranges_by_user_id(
-    db_session: AsyncSession, periods: Subquery, user_ids: Collection[UUID]
+    db_session: AsyncSession, periods: Subquery, parameters: Parameters
 ) -> defaultdict[UUID, list[DateRange]]:
     ranges_by_user_id = defaultdict(list)
-    for row in await db_session.execute(select(periods).where(periods.c.user_id.in_(user_ids))):
+    for row in await db_session.execute(_select_periods_of_users(periods), parameters):
         ranges_by_user_id[row.user_id].append(DateRange(row.start_date, row.end_date))
     return ranges_by_user_id
+
+
+@cache
+def _select_periods_of_users(periods: Subquery) -> AnySelect:
+    return select(periods).where(periods.c.user_id == any_(bindparam("user_ids")))
 
 
 def _get_employment_range(roster_row: RowValues, timezone: str) -> DateRange:

@@ -9,7 +9,6 @@ from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
-    BindParameter,
     ColumnElement,
     Select,
     SQLColumnExpression,
@@ -22,6 +21,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
 from tongban.accounts.models import IS_ADMIN, Role, User
+from tongban.conditions import match_any_row
 from tongban.errors import ConflictError, ForbiddenError, NotFoundError
 from tongban.live_events import publish_event
 from tongban.projects.models import Project, ProjectMember, ProjectStatus
@@ -37,18 +37,17 @@ VIEWER_IDS_STATEMENT = union(
 
 
 def build_project_membership(
-    user_id: UUID | BindParameter[UUID], project_id_column: SQLColumnExpression[UUID | None]
+    user: AnyActor, project_id_column: SQLColumnExpression[UUID | None]
 ) -> ColumnElement[bool]:
-    return project_id_column.in_(
-        select(ProjectMember.project_id).where(ProjectMember.user_id == user_id)
-    )
+    project_ids = select(ProjectMember.project_id).where(ProjectMember.user_id == user.id)
+    return match_any_row(project_id_column, project_ids)
 
 
 def build_project_visibility(
     user: AnyActor, project_id_column: SQLColumnExpression[UUID | None]
 ) -> ColumnElement[bool]:
     """Return the condition that `user` sees a project. The caller filters by company."""
-    return true() if user.is_admin else build_project_membership(user.id, project_id_column)
+    return true() if user.is_admin else build_project_membership(user, project_id_column)
 
 
 def can_create_project(user: Actor) -> bool:

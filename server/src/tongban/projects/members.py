@@ -1,15 +1,14 @@
 """Changes to a project's members and manager."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Row, bindparam, delete, exists, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tongban.accounts.active_users import get_active_user_ids
 from tongban.accounts.actor import Actor
-from tongban.accounts.models import User
 from tongban.activity.models import ActivityKind
 from tongban.activity.service import ActivityEntry, build_change_entries, record_activities
 from tongban.errors import ConflictError, InvalidInputError, NotFoundError
@@ -22,6 +21,22 @@ from tongban.projects.access import (
 )
 from tongban.projects.models import MAX_MEMBER_COUNT, Project, ProjectMember, ProjectStatus
 from tongban.tasks.models import IS_TASK_OPEN, Task
+
+INSERT_MEMBERSHIPS_STATEMENT = text("""
+    INSERT INTO project_members (company_id, project_id, user_id)
+    SELECT :company_id, project_id, user_id
+    FROM unnest(CAST(:project_ids AS uuid[])) AS project_id,
+        unnest(CAST(:user_ids AS uuid[])) AS user_id
+    ON CONFLICT DO NOTHING
+    RETURNING project_id, user_id
+""")
+
+OVERSIZED_PROJECT_STATEMENT = (
+    select(ProjectMember.project_id)
+    .where(ProjectMember.project_id.in_(bindparam("project_ids")))
+    .group_by(ProjectMember.project_id)
+    .having(func.count() > bindparam("max_member_count"))
+)
 
 
 async def add_members(
@@ -116,21 +131,16 @@ async def insert_memberships(
     company_id: UUID,
     project_ids: Collection[UUID],
     user_ids: Collection[UUID],
-) -> list[ProjectMember]:
+) -> Sequence[Row[UUID, UUID]]:
     """Make each of `user_ids` a member of each of `project_ids`, and return the new rows."""
-    rows = [
-        {"company_id": company_id, "project_id": project_id, "user_id": user_id}
-        for project_id in project_ids
-        for user_id in dict.fromkeys(user_ids)
-    ]
-    statement = insert(ProjectMember).on_conflict_do_nothing().returning(ProjectMember)
-    memberships = list(await db_session.scalars(statement, rows))
-    oversized_project_id = await db_session.scalar(
-        select(ProjectMember.project_id)
-        .where(ProjectMember.project_id.in_(project_ids))
-        .group_by(ProjectMember.project_id)
-        .having(func.count() > MAX_MEMBER_COUNT)
-    )
+    parameters = {
+        "company_id": company_id,
+        "project_ids": list(project_ids),
+        "user_ids": list(user_ids),
+        "max_member_count": MAX_MEMBER_COUNT,
+    }
+    memberships = (await db_session.execute(INSERT_MEMBERSHIPS_STATEMENT, parameters)).all()
+    oversized_project_id = await db_session.scalar(OVERSIZED_PROJECT_STATEMENT, parameters)
     if oversized_project_id is not None:
         raise InvalidInputError(
             "too_many_members",
@@ -142,9 +152,7 @@ async def insert_memberships(
 async def check_users_are_active(
     db_session: AsyncSession, company_id: UUID, user_ids: Collection[UUID], *, field: str
 ) -> None:
-    active_ids = await db_session.scalars(
-        select(User.id).where(User.id.in_(user_ids), User.company_id == company_id, User.active)
-    )
+    active_ids = await get_active_user_ids(db_session, company_id, user_ids)
     invalid_ids = set(user_ids).difference(active_ids)
     if invalid_ids:
         raise InvalidInputError(

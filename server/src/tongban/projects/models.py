@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tongban.database import Base, CompanyId, PrimaryKey, build_enum_type
+from tongban.text_search import build_ngram_index
 
 MAX_MEMBER_COUNT = 500
 
@@ -36,6 +37,7 @@ class Project(Base):
         ),
         Index(None, "company_id", "status", "due_date", "id"),
         Index("ix_projects_company_id_status_name", "company_id", "status", text("lower(name)")),
+        build_ngram_index("projects", "name"),
     )
 
     id: Mapped[PrimaryKey]

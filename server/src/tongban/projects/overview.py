@@ -4,7 +4,7 @@ from datetime import date, datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Date, Select, SQLColumnExpression, Text, bindparam, cast, func, select, true
+from sqlalchemy import Date, Select, SQLColumnExpression, Text, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -60,17 +60,10 @@ def _select_counts_by_assignee() -> AnySelect:
         .group_by(Task.assignee_id)
         .subquery()
     )
-    # The LIMIT makes PostgreSQL look each assignee up, instead of hashing every user.
-    assignee = (
-        select(User.id, User.name, User.active)
-        .where(User.id == counts.c.assignee_id)
-        .limit(1)
-        .lateral()
-    )
     return (
-        select(counts, assignee)
-        .join_from(counts, assignee, true())
-        .order_by(counts.c.open_count.desc(), assignee.c.name, assignee.c.id)
+        select(User.id, User.name, User.active, counts)
+        .join(counts, counts.c.assignee_id == User.id)
+        .order_by(counts.c.open_count.desc(), User.name, User.id)
     )
 
 

@@ -41,7 +41,12 @@ from tongban.projects.schemas import (
     ProjectSummary,
 )
 from tongban.tasks.models import IS_TASK_OPEN, TODAY, Task, TaskStatus, build_overdue_condition
-from tongban.text_search import build_substring_pattern
+from tongban.text_search import (
+    SEARCH_PATTERN,
+    build_search_parameters,
+    disable_plan_cache,
+    match_indexed_substring,
+)
 
 MEMBER_PREVIEW_COUNT = 3
 
@@ -99,12 +104,14 @@ async def list_projects(
     page_request: PageRequest,
     today: date,
 ) -> Page[ProjectSummary]:
+    if filters.query and user.is_admin:
+        await disable_plan_cache(db_session)
     statement = _select_page(
         user.placeholder, filters.status, filters.sort, has_query=bool(filters.query)
     )
     parameters = user.build_parameters(
-        pattern=build_substring_pattern(filters.query),
         today=today,
+        **build_search_parameters(filters.query),
         **page_request.build_parameters(),
     )
     rows, next_offset = page_request.split_rows(await fetch_rows(db_session, statement, parameters))
@@ -138,8 +145,10 @@ def _select_page(
     conditions = [Project.company_id == user.company_id, build_project_visibility(user, Project.id)]
     if status:
         conditions.append(Project.status == status)
-    if has_query:
-        conditions.append(Project.name.ilike(bindparam("pattern")))
+    if has_query and user.is_admin:
+        conditions.append(match_indexed_substring(Project.name))
+    elif has_query:
+        conditions.append(Project.name.ilike(SEARCH_PATTERN))
     sort_keys = (Project.status, SORT_KEYS[sort])
     ids = select(Project.id).where(*conditions).order_by(*sort_keys).correlate(None)
     is_on_page = match_any_row(Project.id, paginate_statement(ids, Project.id))

@@ -13,7 +13,11 @@ from tongban.companies.models import Department
 from tongban.errors import NotFoundError
 from tongban.pagination import AnySelect, Page, PageRequest, RowValues, fetch_page, fetch_rows
 from tongban.staff.schemas import StaffAction, StaffCounts, StaffFilters, StaffMember, StaffStatus
-from tongban.text_search import match_substring
+from tongban.text_search import (
+    build_search_parameters,
+    disable_plan_cache,
+    match_indexed_substring,
+)
 
 STAFF_STATUS = case(
     (~User.active, StaffStatus.DEACTIVATED.value),
@@ -63,10 +67,17 @@ async def get_staff_members(
 async def list_staff(
     db_session: AsyncSession, user: Actor, filters: StaffFilters, page_request: PageRequest
 ) -> Page[StaffMember]:
+    if filters.query:
+        await disable_plan_cache(db_session)
     statement = _select_staff(user).where(*_build_filter_conditions(filters)).order_by(User.name)
     build_item = partial(_build_staff_member, user)
     return await fetch_page(
-        db_session, statement, page_request, id_column=User.id, build_item=build_item
+        db_session,
+        statement,
+        page_request,
+        id_column=User.id,
+        build_item=build_item,
+        parameters=build_search_parameters(filters.query),
     )
 
 
@@ -110,7 +121,7 @@ def _build_filter_conditions(filters: StaffFilters) -> list[ColumnElement[bool]]
     conditions = [column == value for column, value in expected_values if value is not None]
     if filters.query:
         conditions.append(
-            or_(*(match_substring(column, filters.query) for column in (User.name, User.email)))
+            or_(*(match_indexed_substring(column) for column in (User.name, User.email)))
         )
     return conditions
 

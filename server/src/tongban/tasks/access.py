@@ -14,17 +14,17 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tongban.accounts.active_users import get_active_user_ids
 from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
-from tongban.accounts.models import User
-from tongban.conditions import match_any_row
 from tongban.errors import ForbiddenError, NotFoundError
 from tongban.projects.access import (
+    build_project_membership,
     can_manage_project,
     check_project_is_active,
     get_project_viewer_ids,
     get_writable_project,
 )
-from tongban.projects.models import Project, ProjectMember
+from tongban.projects.models import Project
 from tongban.tasks.models import Task, TaskAction
 
 OWNER_ACTIONS = [TaskAction.EDIT, TaskAction.DELETE, TaskAction.COMMENT]
@@ -49,10 +49,9 @@ def build_visibility_condition(user: AnyActor) -> ColumnElement[bool]:
 
 def build_member_scopes(user: AnyActor) -> list[ColumnElement[bool]]:
     """Return the two disjoint sets of tasks that a user other than an admin can see."""
-    project_ids = select(ProjectMember.project_id).where(ProjectMember.user_id == user.id)
     is_own_task = or_(Task.assignee_id == user.id, Task.creator_id == user.id)
     return [
-        match_any_row(Task.project_id, project_ids),
+        build_project_membership(user, Task.project_id),
         and_(Task.project_id.is_(None), is_own_task),
     ]
 
@@ -117,8 +116,7 @@ async def get_task_viewer_ids(db_session: AsyncSession, task: Task) -> set[UUID]
     project_ids = [task.project_id] if task.project_id else []
     participant_ids = [] if task.project_id else [task.creator_id, task.assignee_id]
     viewer_ids = await get_project_viewer_ids(db_session, task.company_id, project_ids)
-    statement = select(User.id).where(User.id.in_([*viewer_ids, *participant_ids]), User.active)
-    return set(await db_session.scalars(statement))
+    return await get_active_user_ids(db_session, task.company_id, [*viewer_ids, *participant_ids])
 
 
 @cache

@@ -9,7 +9,6 @@ from pydantic import Field
 from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
-    Text,
     and_,
     bindparam,
     case,
@@ -26,7 +25,7 @@ from tongban.projects.models import Project, ProjectStatus
 from tongban.schemas import RequestModel, SearchText
 from tongban.tasks.access import build_member_scopes, build_visibility_condition
 from tongban.tasks.models import TODAY, Task, TaskPriority, TaskStatus, build_overdue_condition
-from tongban.text_search import build_substring_pattern
+from tongban.text_search import SEARCH_PATTERN, SEARCH_TEXT, build_search_parameters
 
 TRIGRAM_LENGTH = 3
 
@@ -120,9 +119,8 @@ def build_filter_parameters(user: Actor, filters: TaskFilters, today: date) -> d
     return user.build_parameters(
         project_id=filters.project_id,
         assignee_id=filters.assignee_id,
-        query=filters.query,
-        pattern=build_substring_pattern(filters.query),
         today=today,
+        **build_search_parameters(filters.query),
     )
 
 
@@ -176,16 +174,15 @@ def _build_due_condition(due: DueFilter) -> ColumnElement[bool]:
 
 
 def _build_search_condition(shape: FilterShape) -> ColumnElement[bool]:
-    pattern = bindparam("pattern", type_=Text)
     if shape.user.is_admin and shape.covers_all_visible_tasks:
         if shape.has_trigram:
-            return Task.title.ilike(pattern)
-        # Implied by the pattern, but can use the index `ix_tasks_title_short_ngrams`.
-        query_ngrams = array([func.lower(bindparam("query", type_=Text))])
+            return Task.title.ilike(SEARCH_PATTERN)
+        # One n-gram gives a better row estimate than the several of `match_indexed_substring`.
+        query_ngrams = array([func.lower(SEARCH_TEXT)])
         has_ngram = func.extract_short_ngrams(Task.title).bool_op("@>")(query_ngrams)
-        return and_(Task.title.ilike(pattern), has_ngram)
+        return and_(Task.title.ilike(SEARCH_PATTERN), has_ngram)
     # Equivalent to ILIKE, but avoids the title indexes, whose cost grows with the company.
-    has_substring = func.lower(Task.title).like(func.lower(pattern))
+    has_substring = func.lower(Task.title).like(func.lower(SEARCH_PATTERN))
     if not shape.covers_all_visible_tasks:
         return has_substring
     # Without an OR, a member's projects are searched in `ix_tasks_project_listing` alone.

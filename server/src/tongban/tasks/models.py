@@ -23,6 +23,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tongban.conditions import build_literal
 from tongban.database import Base, CompanyId, PrimaryKey, build_enum_type
+from tongban.text_search import build_ngram_index
 
 MAX_TITLE_LENGTH = 100
 MAX_CHECKLIST_ITEM_COUNT = 50
@@ -85,6 +86,10 @@ class Task(Base):
             ],
         ),
         Index(None, "assignee_id", "status", "due_date"),
+        *(
+            Index(f"ix_tasks_personal_{name}", name, postgresql_where=text("project_id IS NULL"))
+            for name in ("assignee_id", "creator_id")
+        ),
         Index(None, "company_id", "sequence_number"),
         Index("ix_tasks_default_order", "company_id", text("completed_at DESC"), "due_date"),
         Index(
@@ -93,12 +98,7 @@ class Task(Base):
             postgresql_using="gin",
             postgresql_ops={"title": "gin_trgm_ops"},
         ),
-        # Serves search terms that are shorter than a trigram, as most Chinese words are.
-        Index(
-            "ix_tasks_title_short_ngrams",
-            text("extract_short_ngrams(title)"),
-            postgresql_using="gin",
-        ),
+        build_ngram_index("tasks", "title"),
     )
 
     id: Mapped[PrimaryKey]
