@@ -29,8 +29,9 @@ MAX_IDLE_SECONDS_WITHOUT_PING = 1
 # Above the number of distinct statements in the server; the default is 100.
 PREPARED_STATEMENT_CACHE_SIZE = 500
 PLANNER_SETTINGS = {
-    # JIT compilation takes longer than any of the server's statements.
+    # JIT compilation and starting a parallel worker both take longer than a typical statement.
     "jit": "off",
+    "max_parallel_workers_per_gather": "0",
     # The default of 4 models a rotating disk, and prefers a table scan to a few index lookups.
     "random_page_cost": "1.1",
 }

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
 from tongban.approvals.access import REQUEST_ID, get_visible_request
+from tongban.approvals.fields import FieldType
 from tongban.approvals.flow import get_allowed_operations, get_next_reminder_time
 from tongban.approvals.lists import HEADER_COLUMNS
 from tongban.approvals.models import (
@@ -62,7 +63,12 @@ async def get_request_response(
     actions = await db_session.scalars(ACTIONS_STATEMENT, parameters)
     reassignments = (await db_session.scalars(REASSIGNMENTS_STATEMENT, parameters)).all()
     read_times = dict((await db_session.execute(READ_TIMES_STATEMENT, parameters)).all())
-    attachments = await list_attachments(db_session, Media.request_id, request_id)
+    attachments = []
+    if any(
+        field["type"] == FieldType.ATTACHMENT and field["key"] in request.values
+        for field in request.fields
+    ):
+        attachments = await list_attachments(db_session, Media.request_id, request_id)
     people = await get_people_by_id(db_session, _collect_user_ids(request, reassignments))
     approver_id = request.current_approver_id
     return RequestResponse(

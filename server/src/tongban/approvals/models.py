@@ -79,10 +79,10 @@ class ApprovalTemplate(Base):
     created_at: Mapped[datetime]
 
     steps: Mapped[list[TemplateStep]] = relationship(
-        order_by=TemplateStep.order, cascade="all, delete-orphan", lazy="selectin"
+        order_by=TemplateStep.order, cascade="all, delete-orphan", lazy="joined"
     )
     cc_users: Mapped[list[TemplateCcUser]] = relationship(
-        order_by=TemplateCcUser.position, cascade="all, delete-orphan", lazy="selectin"
+        order_by=TemplateCcUser.position, cascade="all, delete-orphan", lazy="joined"
     )
 
     @property

@@ -15,7 +15,7 @@ from tongban.approvals.template_schemas import (
     TemplateStepResponse,
 )
 from tongban.errors import NotFoundError
-from tongban.pagination import Page, PageRequest, fetch_page_rows
+from tongban.pagination import Page, PageRequest, paginate_statement
 
 
 async def list_templates(
@@ -70,9 +70,10 @@ async def _fetch_template_page(
         .where(ApprovalTemplate.company_id == user.company_id, *conditions)
         .order_by(ApprovalTemplate.active.desc(), ApprovalTemplate.created_at)
     )
-    rows, next_offset = await fetch_page_rows(
-        db_session, statement, page_request, id_column=ApprovalTemplate.id
+    result = await db_session.execute(
+        paginate_statement(statement, ApprovalTemplate.id), page_request.build_parameters()
     )
+    rows, next_offset = page_request.split_rows([row._asdict() for row in result.unique()])
     templates: list[ApprovalTemplate] = [row["ApprovalTemplate"] for row in rows]
     people_by_id = await get_people_by_id(
         db_session,

@@ -2,10 +2,10 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.actor import Actor
+from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.approvals.fields import get_leave_field, parse_fields
 from tongban.approvals.models import ApprovalRequest, ApprovalTemplate, TemplateCcUser, TemplateStep
 from tongban.approvals.people import check_users_are_active
@@ -14,19 +14,24 @@ from tongban.errors import ConflictError, InvalidInputError, NotFoundError
 from tongban.idempotency import is_repeated_create
 from tongban.live_events import publish_event
 
+TEMPLATE_STATEMENT = select(ApprovalTemplate).where(
+    ApprovalTemplate.id == bindparam("template_id"),
+    ApprovalTemplate.company_id == ActorPlaceholder.company_id,
+)
+LOCK_STATEMENTS = {
+    shared: TEMPLATE_STATEMENT.with_only_columns(ApprovalTemplate.id).with_for_update(read=shared)
+    for shared in (False, True)
+}
+
 
 async def lock_template(
     db_session: AsyncSession, user: Actor, template_id: UUID, *, shared: bool = False
 ) -> ApprovalTemplate:
-    statement = (
-        select(ApprovalTemplate)
-        .where(ApprovalTemplate.id == template_id, ApprovalTemplate.company_id == user.company_id)
-        .with_for_update(read=shared)
-    )
-    template = await db_session.scalar(statement)
-    if template is None:
+    parameters = user.build_parameters(template_id=template_id)
+    # The lock is a statement of its own, so that the steps are read after any wait for it.
+    if await db_session.scalar(LOCK_STATEMENTS[shared], parameters) is None:
         raise NotFoundError(f"template_id={template_id} does not exist")
-    return template
+    return (await db_session.scalars(TEMPLATE_STATEMENT, parameters)).unique().one()
 
 
 async def create_template(

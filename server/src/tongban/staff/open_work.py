@@ -1,9 +1,10 @@
 """The unfinished work of a user, and its transfer to a colleague."""
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, Uuid, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -11,6 +12,7 @@ from tongban.accounts.models import User
 from tongban.approvals.models import ApprovalRequest, ApprovalTemplate, RequestStep, TemplateStep
 from tongban.approvals.reassignment import transfer_approver_steps
 from tongban.errors import InvalidInputError
+from tongban.pagination import AnySelect
 from tongban.projects.members import join_projects, transfer_managed_projects
 from tongban.projects.models import Project, ProjectStatus
 from tongban.staff.directory import build_staff_condition, get_staff_user
@@ -20,23 +22,43 @@ from tongban.tasks.service import reassign_open_tasks
 
 MAX_TITLE_COUNT = 5
 
+OWNER_ID = bindparam("owner_id", type_=Uuid)
+OPEN_TASK_TITLES = (
+    select(Task.title)
+    .outerjoin(Project, Project.id == Task.project_id)
+    .where(
+        Task.assignee_id == OWNER_ID,
+        IS_TASK_OPEN,
+        Project.status.is_distinct_from(ProjectStatus.ARCHIVED),
+    )
+    .order_by(Task.due_date)
+)
+PROJECT_NAMES = (
+    select(Project.name)
+    .where(Project.manager_id == OWNER_ID, Project.status == ProjectStatus.ACTIVE)
+    .order_by(Project.name)
+)
+REQUEST_TITLES = (
+    select(ApprovalRequest.title)
+    .where(
+        ApprovalRequest.steps.any((RequestStep.approver_id == OWNER_ID) & RequestStep.is_pending)
+    )
+    .order_by(ApprovalRequest.created_at)
+)
+TEMPLATE_NAMES = (
+    select(ApprovalTemplate.name)
+    .where(ApprovalTemplate.steps.any(TemplateStep.approver_id == OWNER_ID))
+    .order_by(ApprovalTemplate.created_at)
+)
+
 
 async def get_open_work(db_session: AsyncSession, admin: Actor, user_id: UUID) -> OpenWork:
     await get_staff_user(db_session, admin, user_id)
-    projects = select(Project.name).where(
-        Project.manager_id == user_id, Project.status == ProjectStatus.ACTIVE
-    )
-    requests = select(ApprovalRequest.title).where(
-        ApprovalRequest.steps.any((RequestStep.approver_id == user_id) & RequestStep.is_pending)
-    )
-    templates = select(ApprovalTemplate.name).where(
-        ApprovalTemplate.steps.any(TemplateStep.approver_id == user_id)
-    )
     return OpenWork(
-        tasks=await _fetch_group(db_session, _select_open_tasks(user_id).order_by(Task.due_date)),
-        projects=await _fetch_group(db_session, projects.order_by(Project.name)),
-        requests=await _fetch_group(db_session, requests.order_by(ApprovalRequest.created_at)),
-        templates=await _fetch_group(db_session, templates.order_by(ApprovalTemplate.created_at)),
+        tasks=await _fetch_group(db_session, OPEN_TASK_TITLES, user_id),
+        projects=await _fetch_group(db_session, PROJECT_NAMES, user_id),
+        requests=await _fetch_group(db_session, REQUEST_TITLES, user_id),
+        templates=await _fetch_group(db_session, TEMPLATE_NAMES, user_id),
     )
 
 
@@ -54,9 +76,10 @@ async def transfer_open_work(
         )
     project_ids = await db_session.scalars(
         select(Project.id)
-        .where(Project.id.in_(_select_open_tasks(from_user_id).with_only_columns(Task.project_id)))
+        .where(Project.id.in_(OPEN_TASK_TITLES.with_only_columns(Task.project_id)))
         .order_by(Project.id)
-        .with_for_update()
+        .with_for_update(),
+        {"owner_id": from_user_id},
     )
     await join_projects(db_session, admin, list(project_ids), to_user_id, now)
     await transfer_managed_projects(db_session, admin, from_user_id, to_user_id, now)
@@ -68,21 +91,15 @@ async def transfer_open_work(
     )
 
 
-def _select_open_tasks(user_id: UUID) -> Select[str]:
-    return (
-        select(Task.title)
-        .outerjoin(Project, Project.id == Task.project_id)
-        .where(
-            Task.assignee_id == user_id,
-            IS_TASK_OPEN,
-            Project.status.is_distinct_from(ProjectStatus.ARCHIVED),
-        )
-    )
+@cache
+def _select_group(titles: Select[str]) -> AnySelect:
+    return titles.add_columns(func.count().over().label("total_count")).limit(MAX_TITLE_COUNT)
 
 
-async def _fetch_group(db_session: AsyncSession, titles: Select[str]) -> OpenWorkGroup:
-    statement = titles.add_columns(func.count().over().label("total_count")).limit(MAX_TITLE_COUNT)
-    rows = (await db_session.execute(statement)).all()
+async def _fetch_group(
+    db_session: AsyncSession, titles: Select[str], user_id: UUID
+) -> OpenWorkGroup:
+    rows = (await db_session.execute(_select_group(titles), {"owner_id": user_id})).all()
     return OpenWorkGroup(
         count=rows[0].total_count if rows else 0, titles=[title for title, _total_count in rows]
     )

@@ -125,7 +125,9 @@ def build_filter_parameters(user: Actor, filters: TaskFilters, today: date) -> d
 
 
 def build_sort_keys(shape: FilterShape) -> list[SQLColumnExpression[Any]]:
-    if shape.segment == TaskSegment.OVERDUE:
+    if shape.segment:
+        # Own tasks come first in Overdue. In the other segments this key is constant, and keeps
+        # PostgreSQL from scanning the whole company in sort order for one user's tasks.
         return [Task.assignee_id != shape.user.id, *SORT_KEYS[shape.sort]]
     return SORT_KEYS[shape.sort]
 
