@@ -6,13 +6,18 @@ const XLSX_CONTENT_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /**
- * Returns `shareDownload({path, name, type})`, which downloads an API `path`,
- * including its query string, and opens the system share sheet.
+ * Returns `shareDownload({path, name})`, which downloads the spreadsheet at an
+ * API `path`, including its query string, and opens the system share sheet.
  */
 export const useShareDownload = () => {
   const {files} = useAdapters();
   const {startDownload, isDownloading} = useDownload(files.shareFile);
-  const shareDownload = ({path, name, type = XLSX_CONTENT_TYPE}) =>
-    startDownload({path, name, type, firstByteTimeoutMs: EXPORT_TIMEOUT_MS});
+  const shareDownload = ({path, name}) =>
+    startDownload({
+      path,
+      name,
+      type: XLSX_CONTENT_TYPE,
+      firstByteTimeoutMs: EXPORT_TIMEOUT_MS,
+    });
   return {shareDownload, isDownloading};
 };

@@ -34,7 +34,6 @@ const MentionPickerSheet = ({parent, onSelect, onClose}) => {
     <SearchSheet
       ref={sheetRef}
       title={t('comments.mention')}
-
       search={search}
       searchPlaceholder={t('people.search')}
       query={query}

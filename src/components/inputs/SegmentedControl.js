@@ -22,7 +22,6 @@ const SegmentedControl = ({label, options, value, onChange}) => {
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-
             hitSlop={TRACK_PADDING}
             onPress={() => !isSelected && onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}>

@@ -14,7 +14,6 @@ const SwitchRow = ({value, onChange, accessibleName, ...rowProps}) => {
           accessibilityLabel={accessibleName ?? rowProps.title}
           value={value}
           onValueChange={onChange}
-
           thumbColor={colors.onFill}
           trackColor={{false: chartColors.grey, true: colors.primary}}
         />

@@ -28,7 +28,6 @@ const DepartmentPickerSheet = ({
     <SearchSheet
       ref={sheetRef}
       title={t('staff.department')}
-
       search={search}
       searchPlaceholder={t('departments.search')}
       query={query}

@@ -28,7 +28,6 @@ const DiscardGuard = ({form, isEnabled = true}) => {
         message={t('forms.discard.message')}
         confirmLabel={t('common.discard')}
         cancelLabel={t('forms.discard.keepEditing')}
-
         onSuccess={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -82,9 +82,7 @@ const PeoplePickerSheet = ({
     <SearchSheet
       ref={sheetRef}
       title={title}
-
       footer={footer}
-
       search={search}
       searchPlaceholder={t('people.search')}
       query={query}

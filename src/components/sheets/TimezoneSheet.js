@@ -17,7 +17,6 @@ const TimezoneSheet = ({value, onChange, onClose}) => {
     <SearchSheet
       ref={sheetRef}
       title={t('timezones.label')}
-
       search={search}
       searchPlaceholder={t('timezones.search')}
       query={{items}}

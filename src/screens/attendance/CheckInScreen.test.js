@@ -13,7 +13,7 @@ import {pressButton} from '@testing/interactions';
 import {renderWithProviders} from '@testing/renderWithProviders';
 import {createEmitter} from '@utils/createEmitter';
 import DeviceError from '@utils/DeviceError';
-import AttendanceCard from './AttendanceCard';
+import CheckInCard from './CheckInCard';
 import {attendanceScreens} from './screens';
 
 const CHECK_OUT_LINK = 'Leaving? Check out instead';
@@ -24,7 +24,7 @@ let store;
 const openCheckIn = async (buttonName = 'Check in', cardOverrides = {}) => {
   const attendance = buildAttendanceCard(cardOverrides);
   startFakeServer({'GET /workbench': {attendance}});
-  renderWithProviders(<AttendanceCard attendance={attendance} />, {
+  renderWithProviders(<CheckInCard attendance={attendance} />, {
     adapters,
     store,
     screens: attendanceScreens,

@@ -2,7 +2,7 @@ import {workbenchApi} from '@api/workbenchApi';
 import QueryContent from '@components/layout/QueryContent';
 import Screen from '@components/layout/Screen';
 import {useCachedQuery} from '@hooks/useCachedQuery';
-import AttendanceCard from '@screens/attendance/AttendanceCard';
+import CheckInCard from '@screens/attendance/CheckInCard';
 import CountTiles from './CountTiles';
 import DueTodaySection from './DueTodaySection';
 import RecentProjectsSection from './RecentProjectsSection';
@@ -13,7 +13,7 @@ import WorkbenchHeader from './WorkbenchHeader';
 const renderCards = workbench => (
   <>
     {workbench.setup && <SetupGuide setup={workbench.setup} />}
-    <AttendanceCard attendance={workbench.attendance} />
+    <CheckInCard attendance={workbench.attendance} />
     <CountTiles workbench={workbench} />
     <DueTodaySection workbench={workbench} />
     <RecentProjectsSection projects={workbench.recentProjects} />

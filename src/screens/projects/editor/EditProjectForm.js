@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {projectsApi} from '@api/projectsApi';
-import EditConflictCard from '@components/feedback/EditConflictCard';
+import EditConflictList from '@components/feedback/EditConflictList';
 import FormScreen from '@components/layout/FormScreen';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 import {useEditConflicts} from '@hooks/useEditConflicts';
@@ -41,27 +41,19 @@ const EditProjectForm = ({project, fetchProject}) => {
     },
   });
 
-  const formatValue = (values, name) =>
-    name === 'dueDate' && values.dueDate
-      ? formatDate(values.dueDate)
-      : values[name];
-  const acceptLatestValue = name => {
-    form.setValue(name, edit.latestRecord[name]);
-    edit.resolveConflict(name);
-  };
+  const describeValues = values => ({
+    ...values,
+    dueDate: values.dueDate && formatDate(values.dueDate),
+  });
 
   return (
     <FormScreen title={t('projects.editor.editTitle')} form={form}>
-      {edit.conflicts.map(name => (
-        <EditConflictCard
-          key={name}
-          label={t(`projects.fields.${name}`)}
-          myText={formatValue(form.values, name)}
-          theirText={formatValue(edit.latestRecord, name)}
-          onKeepMine={() => edit.resolveConflict(name)}
-          onUseTheirs={() => acceptLatestValue(name)}
-        />
-      ))}
+      <EditConflictList
+        form={form}
+        edit={edit}
+        getLabel={field => t(`projects.fields.${field}`)}
+        describeValues={describeValues}
+      />
       <ProjectFields form={form} />
     </FormScreen>
   );

@@ -55,7 +55,6 @@ const RemoveMemberSheet = ({project, member, onClose}) => {
           people={candidates}
           value={recipient}
           placeholder={t('projects.removeMember.noRecipient')}
-
           isDisabled={!recipient}
           onChange={setRecipient}
         />

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import EditConflictCard from '@components/feedback/EditConflictCard';
+import EditConflictList from '@components/feedback/EditConflictList';
 import {useDateFormatter} from '@hooks/useDateFormatter';
 
 /** For API fields whose label or form values have other names. */
@@ -29,26 +29,16 @@ const TaskConflicts = ({form, edit}) => {
       .join(t('common.listSeparator')),
   });
 
-  return edit.conflicts.map(field => {
-    const {labelName = field, valueNames = [field]} = FORM_FIELDS[field] ?? {};
-    const resolveConflict = () => {
-      edit.resolveConflict(field);
-      form.setStatus(undefined);
-    };
-    const acceptLatestValue = () => {
-      valueNames.forEach(name => form.setValue(name, edit.latestRecord[name]));
-      resolveConflict();
-    };
-    return (
-      <EditConflictCard
-        key={field}
-        label={t(`tasks.fields.${labelName}`)}
-        myText={describeValues(form.values)[field]}
-        theirText={describeValues(edit.latestRecord)[field]}
-        onKeepMine={resolveConflict}
-        onUseTheirs={acceptLatestValue}
-      />
-    );
-  });
+  return (
+    <EditConflictList
+      form={form}
+      edit={edit}
+      getLabel={field =>
+        t(`tasks.fields.${FORM_FIELDS[field]?.labelName ?? field}`)
+      }
+      describeValues={describeValues}
+      getValueNames={field => FORM_FIELDS[field]?.valueNames ?? [field]}
+    />
+  );
 };
 export default TaskConflicts;

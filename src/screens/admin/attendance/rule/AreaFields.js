@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
+import FieldRow from '@components/inputs/FieldRow';
 import SegmentedField from '@components/inputs/SegmentedField';
 import TextField from '@components/inputs/TextField';
 import {buildOptions} from '@utils/options';
 import CurrentLocationButton from './CurrentLocationButton';
-import FieldRow from './FieldRow';
 import {buildCoordinateValues} from './ruleFormValues';
 
 // The numeric keypad of iOS has no minus sign.
@@ -30,17 +30,17 @@ const AreaFields = ({form}) => {
   return (
     <>
       <CurrentLocationButton onLocate={applyPosition} />
-      <FieldRow
-        names={['lat', 'lng']}
-        renderField={axis => (
+      <FieldRow>
+        {['lat', 'lng'].map(axis => (
           <TextField
+            key={axis}
             label={t(`attendance.rule.${axis}`)}
             keyboardType={SIGNED_DECIMAL_KEYBOARD}
             autoCorrect={false}
             {...form.bindField(axis)}
           />
-        )}
-      />
+        ))}
+      </FieldRow>
       <SegmentedField
         label={t('attendance.rule.source')}
         hint={t('attendance.rule.sourceHint')}

@@ -1,11 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
+import FieldRow from '@components/inputs/FieldRow';
 import SelectField from '@components/inputs/SelectField';
 import TimezoneField from '@components/inputs/TimezoneField';
 import TimeSheet from '@components/sheets/TimeSheet';
 import {useSheet} from '@hooks/useSheet';
 import {isOvernight} from '@screens/attendance/rules/shifts';
-import FieldRow from './FieldRow';
 import WorkdaysField from './WorkdaysField';
 
 const TIME_FIELD_NAMES = ['workStart', 'workEnd'];
@@ -17,6 +17,7 @@ const WorkHoursFields = ({form}) => {
 
   const renderTimeField = name => (
     <SelectField
+      key={name}
       label={t(`attendance.rule.${name}`)}
       text={
         name === 'workEnd' && isOvernight(values)
@@ -31,7 +32,7 @@ const WorkHoursFields = ({form}) => {
 
   return (
     <>
-      <FieldRow names={TIME_FIELD_NAMES} renderField={renderTimeField} />
+      <FieldRow>{TIME_FIELD_NAMES.map(renderTimeField)}</FieldRow>
       <TimezoneField {...form.bindField('timezone')} />
       <WorkdaysField {...form.bindField('workdays')} />
       {sheetName && (

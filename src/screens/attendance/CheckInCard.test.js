@@ -8,14 +8,14 @@ import {
 import {buildUser} from '@testing/builders/users';
 import {MONDAY, setLocalTime, TUESDAY} from '@testing/clock';
 import {renderWithProviders} from '@testing/renderWithProviders';
-import AttendanceCard from './AttendanceCard';
+import CheckInCard from './CheckInCard';
 
 const MONDAY_CHECK_IN = buildAttendanceRecord('in', `${MONDAY} 08:55`);
 
 const renderCard = (localTime, cardOverrides, options) => {
   setLocalTime(localTime);
   return renderWithProviders(
-    <AttendanceCard attendance={buildAttendanceCard(cardOverrides)} />,
+    <CheckInCard attendance={buildAttendanceCard(cardOverrides)} />,
     options,
   );
 };
