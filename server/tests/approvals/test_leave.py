@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from tests.approvals.helpers import REQUIRED_DATES_FIELD
-from tongban.approvals.leave import build_approved_leave_statement
+from tongban.approvals.leave import select_approved_leave
 
 LEAVE_START = date(2027, 3, 30)
 LEAVE_END = date(2027, 4, 2)
@@ -23,7 +23,7 @@ def create_leave_request(team, create_approval_request):
 @pytest.fixture
 def list_leave(db_session, company):
     async def list_leave(day=LEAVE_START):
-        result = await db_session.execute(build_approved_leave_statement(company.id, day, day))
+        result = await db_session.execute(select_approved_leave(company.id, day, day))
         return result.all()
 
     return list_leave

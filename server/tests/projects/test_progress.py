@@ -2,7 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
-from tongban.projects.progress import build_burn_up, calculate_forecast, calculate_progress_percent
+from tongban.projects.progress import build_burn_up, compute_forecast, compute_progress_percent
 
 TODAY = date(2027, 3, 10)
 
@@ -16,7 +16,7 @@ def get_date(day_offset):
     [(0, 0, 0), (1, 4, 25), (58, 200, 29), (199, 200, 99), (200, 200, 100)],
 )
 def test_progress_rounds_down(done_count, task_count, expected_percent):
-    assert calculate_progress_percent(done_count, task_count) == expected_percent
+    assert compute_progress_percent(done_count, task_count) == expected_percent
 
 
 def test_burn_up_accumulates_counts():
@@ -42,7 +42,7 @@ def test_burn_up_spans_long_history_in_at_most_31_points(age_days):
 def test_forecast_compares_completion_date_with_due_date(
     due_date, expected_status, expected_delay_days
 ):
-    forecast = calculate_forecast({get_date(-60): 24}, {get_date(-5): 14}, TODAY, due_date)
+    forecast = compute_forecast({get_date(-60): 24}, {get_date(-5): 14}, TODAY, due_date)
 
     assert forecast.completion_date == get_date(20)
     assert (forecast.status, forecast.delay_days) == (expected_status, expected_delay_days)
@@ -51,13 +51,13 @@ def test_forecast_compares_completion_date_with_due_date(
 def test_forecast_ignores_completions_before_last_28_days():
     completed_counts = {get_date(-28): 50, get_date(-27): 4}
 
-    forecast = calculate_forecast({get_date(-60): 55}, completed_counts, TODAY, None)
+    forecast = compute_forecast({get_date(-60): 55}, completed_counts, TODAY, None)
 
     assert forecast.completion_date == get_date(7)
 
 
 def test_forecast_of_recent_project_divides_by_its_age():
-    forecast = calculate_forecast({get_date(-9): 15}, {get_date(-1): 10}, TODAY, None)
+    forecast = compute_forecast({get_date(-9): 15}, {get_date(-1): 10}, TODAY, None)
 
     assert forecast.completion_date == get_date(5)
 
@@ -68,10 +68,10 @@ def test_forecast_of_recent_project_divides_by_its_age():
     ids=["no tasks", "under 7 days", "under 3 completions"],
 )
 def test_insufficient_history_gives_no_date(created_counts, completed_counts):
-    forecast = calculate_forecast(created_counts, completed_counts, TODAY, get_date(30))
+    forecast = compute_forecast(created_counts, completed_counts, TODAY, get_date(30))
 
     assert (forecast.status, forecast.completion_date) == ("insufficientHistory", None)
 
 
 def test_forecast_is_complete_when_every_task_is_done():
-    assert calculate_forecast({TODAY: 1}, {TODAY: 1}, TODAY, None).status == "complete"
+    assert compute_forecast({TODAY: 1}, {TODAY: 1}, TODAY, None).status == "complete"

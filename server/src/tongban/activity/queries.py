@@ -3,23 +3,25 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tongban.accounts.actor import Actor
 from tongban.accounts.models import User
 from tongban.activity.models import Activity
 from tongban.activity.schemas import ActivityResponse
 from tongban.pagination import Page, PageRequest, fetch_page
 from tongban.projects.models import Project
+from tongban.projects.visibility import build_project_visibility
 from tongban.tasks.models import Task
 
 
 async def list_activities(
     db_session: AsyncSession,
+    user: Actor,
     parent_condition: ColumnElement[bool],
-    project_visibility: ColumnElement[bool],
     page_request: PageRequest,
 ) -> Page[ActivityResponse]:
     """Return the entries that match `parent_condition`, newest first.
 
-    `project_visibility` is the condition on `Project` under which a value may show its name.
+    A value that refers to a project has its name only if `user` can see that project.
     """
 
     def select_value(
@@ -29,7 +31,7 @@ async def list_activities(
             text_column,
             select(User.name).where(User.id == id_column).scalar_subquery(),
             select(Project.name)
-            .where(Project.id == id_column, project_visibility)
+            .where(Project.id == id_column, build_project_visibility(user))
             .scalar_subquery(),
         )
 

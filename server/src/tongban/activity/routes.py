@@ -7,8 +7,7 @@ from tongban.activity.queries import list_activities
 from tongban.activity.schemas import ActivityResponse
 from tongban.dependencies import CompanyUser, DatabaseSession
 from tongban.pagination import Page, Pagination
-from tongban.projects.access import build_project_visibility, get_visible_project
-from tongban.projects.models import Project
+from tongban.projects.access import get_visible_project
 from tongban.tasks.access import get_visible_task
 
 router = APIRouter(tags=["activity"])
@@ -20,10 +19,7 @@ async def list_project_activity(
 ) -> Page[ActivityResponse]:
     """List the changes to a project and to its tasks, newest first."""
     project = await get_visible_project(db_session, user, project_id)
-    visibility = build_project_visibility(user, Project.id)
-    return await list_activities(
-        db_session, Activity.project_id == project.id, visibility, page_request
-    )
+    return await list_activities(db_session, user, Activity.project_id == project.id, page_request)
 
 
 @router.get("/tasks/{task_id}/activity")
@@ -31,5 +27,4 @@ async def list_task_activity(
     task_id: UUID, page_request: Pagination, db_session: DatabaseSession, user: CompanyUser
 ) -> Page[ActivityResponse]:
     task = await get_visible_task(db_session, user, task_id)
-    visibility = build_project_visibility(user, Project.id)
-    return await list_activities(db_session, Activity.task_id == task.id, visibility, page_request)
+    return await list_activities(db_session, user, Activity.task_id == task.id, page_request)

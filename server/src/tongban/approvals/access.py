@@ -1,15 +1,16 @@
-"""Who can see a request: its participants and the company's admins."""
+"""Loading and locking a request for a user."""
 
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, exists, select, union
+from sqlalchemy import Select, Uuid, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
+from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.accounts.models import IS_ADMIN, User
 from tongban.approvals.models import ApprovalRequest, RequestParticipant
+from tongban.approvals.visibility import build_request_visibility
 from tongban.errors import ConflictError, NotFoundError
 
 CHAIN_LOAD_OPTIONS = (
@@ -25,16 +26,6 @@ VIEWER_IDS_STATEMENT = union(
     .where(RequestParticipant.request_id == REQUEST_ID, User.active),
     select(User.id).where(User.company_id == bindparam("company_id"), IS_ADMIN, User.active),
 )
-
-
-def build_request_visibility_filter(user: AnyActor) -> ColumnElement[bool]:
-    is_in_company = ApprovalRequest.company_id == user.company_id
-    if user.is_admin:
-        return is_in_company
-    is_participant = exists().where(
-        RequestParticipant.request_id == ApprovalRequest.id, RequestParticipant.user_id == user.id
-    )
-    return and_(is_in_company, is_participant)
 
 
 async def get_visible_request(
@@ -53,7 +44,7 @@ async def get_visible_request(
         statement = _select_visible_request(user.placeholder, with_chain=with_chain)
         request = (await db_session.scalars(statement, parameters)).unique().one_or_none()
     if request is None:
-        raise NotFoundError(f"request_id={request_id} does not exist or is not visible")
+        raise NotFoundError(f"request_id={request_id} was not found")
     return request
 
 
@@ -74,7 +65,7 @@ async def get_request_viewer_ids(db_session: AsyncSession, request: ApprovalRequ
 @cache
 def _select_visible_request(user: ActorPlaceholder, *, with_chain: bool) -> Select[ApprovalRequest]:
     statement = select(ApprovalRequest).where(
-        ApprovalRequest.id == REQUEST_ID, build_request_visibility_filter(user)
+        ApprovalRequest.id == REQUEST_ID, build_request_visibility(user)
     )
     if not with_chain:
         return statement

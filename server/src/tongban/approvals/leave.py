@@ -7,7 +7,7 @@ from tongban.approvals.models import ApprovalRequest, RequestState
 from tongban.pagination import AnySelect
 
 
-def build_approved_leave_statement(
+def select_approved_leave(
     company_id: UUID | BindParameter[UUID],
     start_date: date | BindParameter[date],
     end_date: date | BindParameter[date],

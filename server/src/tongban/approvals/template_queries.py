@@ -37,7 +37,7 @@ async def get_template_response(
         db_session, user, PageRequest(), ApprovalTemplate.id == template_id
     )
     if not page.items:
-        raise NotFoundError(f"template_id={template_id} does not exist")
+        raise NotFoundError(f"template_id={template_id} was not found")
     return page.items[0]
 
 

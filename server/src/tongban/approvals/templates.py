@@ -30,7 +30,7 @@ async def lock_template(
     parameters = user.build_parameters(template_id=template_id)
     # The lock is a statement of its own, so that the steps are read after any wait for it.
     if await db_session.scalar(LOCK_STATEMENTS[shared], parameters) is None:
-        raise NotFoundError(f"template_id={template_id} does not exist")
+        raise NotFoundError(f"template_id={template_id} was not found")
     return (await db_session.scalars(TEMPLATE_STATEMENT, parameters)).unique().one()
 
 

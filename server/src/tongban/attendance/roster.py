@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
 from tongban.accounts.actor import ActorPlaceholder
 from tongban.accounts.models import User
-from tongban.approvals.leave import build_approved_leave_statement
+from tongban.approvals.leave import select_approved_leave
 from tongban.attendance.date_ranges import ONE_DAY, RANGE_END, RANGE_START, DateRange
 from tongban.attendance.models import InactivePeriod
 from tongban.companies.models import Department
@@ -21,7 +21,7 @@ EMPLOYED_SINCE = case(
 
 # The actor's company's approved leave and ended deactivations that overlap a `DateRange`. Both have
 # the columns `user_id`, `start_date` and `end_date`.
-LEAVE_PERIODS = build_approved_leave_statement(
+LEAVE_PERIODS = select_approved_leave(
     ActorPlaceholder.company_id, RANGE_START, RANGE_END
 ).subquery()
 INACTIVE_PERIODS = (

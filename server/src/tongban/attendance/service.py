@@ -146,11 +146,11 @@ async def _store_record(
         await db_session.delete(stored_record)
         await db_session.flush()
     await insert_record(db_session, user, record)
-    await _publish_record_event(db_session, user)
+    await _publish_attendance_change(db_session, user)
     return record
 
 
-async def _publish_record_event(db_session: AsyncSession, user: Actor) -> None:
+async def _publish_attendance_change(db_session: AsyncSession, user: Actor) -> None:
     admin_ids = await db_session.scalars(ADMIN_IDS_STATEMENT, user.build_parameters())
     await publish_event(db_session, tags=["Attendance"], user_ids=[user.id, *admin_ids])
 

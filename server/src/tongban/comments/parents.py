@@ -16,8 +16,8 @@ from tongban.approvals.access import (
 from tongban.approvals.models import ApprovalRequest
 from tongban.comments.models import Comment, ParentType
 from tongban.projects.models import Project, ProjectStatus
-from tongban.tasks.access import get_task_viewer_ids, get_visible_task, lock_commentable_task
-from tongban.tasks.models import Task
+from tongban.tasks.access import get_task_viewer_ids, get_visible_task, lock_task
+from tongban.tasks.models import Task, TaskAction
 
 
 @dataclass(frozen=True)
@@ -46,7 +46,7 @@ class CommentParent:
     def get_comment_column(self) -> InstrumentedAttribute[UUID | None]:
         return Comment.task_id if isinstance(self.record, Task) else Comment.request_id
 
-    def build_comment_filter(self) -> ColumnElement[bool]:
+    def build_comment_condition(self) -> ColumnElement[bool]:
         return self.get_comment_column() == self.id
 
     async def get_viewer_ids(self, db_session: AsyncSession) -> set[UUID]:
@@ -74,7 +74,7 @@ async def lock_writable_parent(
 ) -> CommentParent:
     """Raise 409 for a task in an archived project, and for a finished request."""
     if parent_type == ParentType.TASK:
-        return CommentParent(await lock_commentable_task(db_session, user, parent_id))
+        return CommentParent(await lock_task(db_session, user, parent_id, TaskAction.COMMENT))
     request = await get_visible_request(db_session, user, parent_id, for_update=True)
     check_request_is_pending(request)
     return CommentParent(request)

@@ -13,7 +13,7 @@ from tongban.comments.schemas import CommentOrder, CommentResponse
 from tongban.pagination import Page, PageRequest, RowValues, fetch_page, fetch_rows
 from tongban.text_search import match_substring
 
-COMMENT_ROWS = select(
+COMMENTS_STATEMENT = select(
     Comment.id,
     Comment.author_id,
     Comment.text,
@@ -35,7 +35,7 @@ async def list_comments(
     is_read_only = await parent.is_read_only(db_session)
     return await fetch_page(
         db_session,
-        COMMENT_ROWS.where(parent.build_comment_filter()).order_by(sort_key),
+        COMMENTS_STATEMENT.where(parent.build_comment_condition()).order_by(sort_key),
         page_request,
         id_column=Comment.id,
         build_item=partial(_build_response, user=user, parent=parent, is_read_only=is_read_only),
@@ -45,7 +45,7 @@ async def list_comments(
 async def find_comment(
     db_session: AsyncSession, user: Actor, parent: CommentParent, comment_id: UUID
 ) -> CommentResponse | None:
-    statement = COMMENT_ROWS.where(Comment.id == comment_id, parent.build_comment_filter())
+    statement = COMMENTS_STATEMENT.where(Comment.id == comment_id, parent.build_comment_condition())
     rows = await fetch_rows(db_session, statement)
     if not rows:
         return None

@@ -50,7 +50,7 @@ async def delete_comment(
 ) -> None:
     parent = await lock_writable_parent(db_session, user, parent_type, parent_id)
     comment = await db_session.scalar(
-        select(Comment).where(Comment.id == comment_id, parent.build_comment_filter())
+        select(Comment).where(Comment.id == comment_id, parent.build_comment_condition())
     )
     if comment is None:
         raise NotFoundError(f"comment_id={comment_id} was not found")
@@ -61,7 +61,7 @@ async def delete_comment(
     viewer_ids = await parent.get_viewer_ids(db_session)
     await db_session.delete(comment)
     await _delete_notifications(db_session, parent, comment, viewer_ids)
-    await _publish_change(db_session, parent, viewer_ids)
+    await _publish_comment_change(db_session, parent, viewer_ids)
 
 
 async def _delete_notifications(
@@ -124,7 +124,7 @@ async def _insert_comment(
             now=now,
             excerpt=body.text,
         )
-    await _publish_change(db_session, parent, viewer_ids)
+    await _publish_comment_change(db_session, parent, viewer_ids)
 
 
 async def _build_mentions(db_session: AsyncSession, user_ids: set[UUID]) -> list[StoredMention]:
@@ -138,12 +138,12 @@ async def _build_mentions(db_session: AsyncSession, user_ids: set[UUID]) -> list
 async def _get_subscriber_ids(db_session: AsyncSession, parent: CommentParent) -> set[UUID]:
     """Return the users responsible for `parent`, and everyone who has commented on it."""
     author_ids = await db_session.scalars(
-        select(Comment.author_id).where(parent.build_comment_filter()).distinct()
+        select(Comment.author_id).where(parent.build_comment_condition()).distinct()
     )
     return {*parent.responsible_user_ids, *author_ids}
 
 
-async def _publish_change(
+async def _publish_comment_change(
     db_session: AsyncSession, parent: CommentParent, viewer_ids: set[UUID]
 ) -> None:
     await publish_event(db_session, tags=[f"Comment:{parent.id}"], user_ids=viewer_ids)

@@ -82,7 +82,7 @@ async def list_attachments(
     return [Attachment.model_validate(media) for media in files]
 
 
-def build_attachment_count(
+def select_attachment_count(
     record_column: RecordColumn, id_column: SQLColumnExpression[UUID]
 ) -> ScalarSelect[int]:
     """Return a subquery that counts the attachments of the outer query's `id_column`."""

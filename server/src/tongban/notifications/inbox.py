@@ -7,29 +7,27 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
 from tongban.accounts.models import User
-from tongban.approvals.access import build_request_visibility_filter
 from tongban.approvals.models import ApprovalRequest
+from tongban.approvals.visibility import build_request_visibility
 from tongban.errors import NotFoundError
 from tongban.live_events import publish_event
 from tongban.notifications.kinds import TargetType
 from tongban.notifications.models import Notification
 from tongban.notifications.schemas import MAX_UNREAD_COUNT, NotificationResponse, UnreadCount
 from tongban.pagination import AnySelect, Page, PageRequest, fetch_page
-from tongban.projects.access import build_project_visibility
 from tongban.projects.models import Project
-from tongban.tasks.access import build_visibility_condition
+from tongban.projects.visibility import build_project_visibility
 from tongban.tasks.models import Task
+from tongban.tasks.visibility import build_task_visibility
 
 IS_UNREAD = Notification.read_at.is_(None)
 
 
 def build_target_visibility(user: AnyActor) -> ColumnElement[bool]:
     """Return whether `user` can see a notification's target now; NULL if it is deleted."""
-    task = select(build_visibility_condition(user)).where(Task.id == Notification.target_id)
-    project = select(build_project_visibility(user, Project.id)).where(
-        Project.id == Notification.target_id
-    )
-    request = select(build_request_visibility_filter(user)).where(
+    task = select(build_task_visibility(user)).where(Task.id == Notification.target_id)
+    project = select(build_project_visibility(user)).where(Project.id == Notification.target_id)
+    request = select(build_request_visibility(user)).where(
         ApprovalRequest.id == Notification.target_id
     )
     return case(
@@ -103,7 +101,7 @@ async def mark_notification_read(
         .returning(Notification.id)
     )
     if updated_id is None:
-        raise NotFoundError(f"notification_id={notification_id} does not exist")
+        raise NotFoundError(f"notification_id={notification_id} was not found")
     await publish_event(db_session, tags=["Notification"], user_ids=[user.id])
 
 

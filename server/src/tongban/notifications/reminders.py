@@ -13,7 +13,7 @@ from tongban.jobs import JobContext
 from tongban.notifications.kinds import NotificationKind
 from tongban.notifications.models import DailyReminderRun
 from tongban.notifications.service import NotificationDraft, insert_notifications
-from tongban.projects.models import Project, ProjectStatus
+from tongban.projects.models import IS_NOT_ARCHIVED, Project
 from tongban.tasks.models import IS_TASK_OPEN, Task, build_overdue_condition
 
 REMINDER_LOCAL_TIME = time(8, 0)
@@ -49,7 +49,7 @@ async def _remind_company(
             Task.company_id == company_id,
             IS_TASK_OPEN,
             Task.due_date <= today,
-            Project.status.is_distinct_from(ProjectStatus.ARCHIVED),
+            IS_NOT_ARCHIVED,
         )
         .group_by(Task.assignee_id)
     )

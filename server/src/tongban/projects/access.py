@@ -1,30 +1,21 @@
-"""Who can see and change a project.
+"""Loading and locking a project for a user, and the user's rights on it.
 
 Lock order: a project before its tasks. A change of the project takes FOR UPDATE and a write
 inside it takes FOR KEY SHARE, so task writes wait for the former but not for each other.
 """
 
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    SQLColumnExpression,
-    bindparam,
-    select,
-    true,
-    union,
-)
+from sqlalchemy import Select, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
+from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.accounts.models import IS_ADMIN, Role, User
-from tongban.conditions import match_any_row
 from tongban.errors import ConflictError, ForbiddenError, NotFoundError
-from tongban.live_events import publish_event
 from tongban.projects.models import Project, ProjectMember, ProjectStatus
+from tongban.projects.visibility import build_project_visibility
 
 UNLOCKED_PROJECTS = select(Project)
 SHARE_LOCKED_PROJECTS = select(Project).with_for_update(read=True, key_share=True)
@@ -34,20 +25,6 @@ VIEWER_IDS_STATEMENT = union(
     select(ProjectMember.user_id).where(ProjectMember.project_id.in_(bindparam("project_ids"))),
     select(User.id).where(User.company_id == bindparam("company_id"), IS_ADMIN),
 )
-
-
-def build_project_membership(
-    user: AnyActor, project_id_column: SQLColumnExpression[UUID | None]
-) -> ColumnElement[bool]:
-    project_ids = select(ProjectMember.project_id).where(ProjectMember.user_id == user.id)
-    return match_any_row(project_id_column, project_ids)
-
-
-def build_project_visibility(
-    user: AnyActor, project_id_column: SQLColumnExpression[UUID | None]
-) -> ColumnElement[bool]:
-    """Return the condition that `user` sees a project. The caller filters by company."""
-    return true() if user.is_admin else build_project_membership(user, project_id_column)
 
 
 def can_create_project(user: Actor) -> bool:
@@ -69,14 +46,14 @@ async def get_visible_project(db_session: AsyncSession, user: Actor, project_id:
     return await _load_project(db_session, user, project_id, UNLOCKED_PROJECTS)
 
 
-async def get_writable_project(db_session: AsyncSession, user: Actor, project_id: UUID) -> Project:
+async def lock_writable_project(db_session: AsyncSession, user: Actor, project_id: UUID) -> Project:
     """Return an active project whose status and members are fixed until the transaction ends."""
     project = await _load_project(db_session, user, project_id, SHARE_LOCKED_PROJECTS)
     check_project_is_active(project.id, project.status)
     return project
 
 
-async def get_managed_project(
+async def lock_managed_project(
     db_session: AsyncSession, user: Actor, project_id: UUID, *, allow_archived: bool = False
 ) -> Project:
     """Return an exclusively locked project that `user` can manage."""
@@ -107,18 +84,6 @@ async def get_project_viewer_ids(
     return (await db_session.scalars(VIEWER_IDS_STATEMENT, parameters)).all()
 
 
-async def publish_project_event(
-    db_session: AsyncSession,
-    company_id: UUID,
-    project_ids: Collection[UUID],
-    tags: Iterable[str] = (),
-) -> None:
-    """Tell the viewers of `project_ids` that those projects, their history and `tags` are stale."""
-    viewer_ids = await get_project_viewer_ids(db_session, company_id, project_ids)
-    project_tags = [f"Project:{project_id}" for project_id in project_ids]
-    await publish_event(db_session, tags=[*project_tags, "Activity", *tags], user_ids=viewer_ids)
-
-
 async def _load_project(
     db_session: AsyncSession, user: Actor, project_id: UUID, statement: Select[Project]
 ) -> Project:
@@ -133,8 +98,4 @@ async def _load_project(
 
 @cache
 def _select_visible_project(statement: Select[Project], user: ActorPlaceholder) -> Select[Project]:
-    return statement.where(
-        Project.id == bindparam("project_id"),
-        Project.company_id == user.company_id,
-        build_project_visibility(user, Project.id),
-    )
+    return statement.where(Project.id == bindparam("project_id"), build_project_visibility(user))

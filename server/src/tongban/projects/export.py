@@ -81,11 +81,11 @@ async def build_task_sheet(
         .order_by(Task.sequence_number)
     )
     columns = [Column(label.get_text(user.locale), width) for label, width in COLUMN_WIDTHS.items()]
-    rows = _generate_rows(await fetch_rows(db_session, statement), user)
+    rows = _iterate_rows(await fetch_rows(db_session, statement), user)
     return Sheet(SHEET_LABEL.get_text(user.locale), columns, rows)
 
 
-def _generate_rows(tasks: Iterable[RowValues], user: Actor) -> Iterator[list[CellValue]]:
+def _iterate_rows(tasks: Iterable[RowValues], user: Actor) -> Iterator[list[CellValue]]:
     timezone = ZoneInfo(user.timezone)
     for task in tasks:
         yield [

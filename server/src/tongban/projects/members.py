@@ -12,12 +12,13 @@ from tongban.accounts.actor import Actor
 from tongban.activity.models import ActivityKind
 from tongban.activity.service import ActivityEntry, build_change_entries, record_activities
 from tongban.errors import ConflictError, InvalidInputError, NotFoundError
-from tongban.notifications.kinds import NotificationKind, NotificationTarget, TargetType
-from tongban.notifications.service import notify_users, notify_users_in_bulk
-from tongban.projects.access import (
-    get_active_member_ids,
-    get_managed_project,
-    publish_project_event,
+from tongban.notifications.kinds import NotificationKind
+from tongban.notifications.service import notify_users_in_bulk
+from tongban.projects.access import get_active_member_ids, lock_managed_project
+from tongban.projects.events import (
+    build_notification_target,
+    notify_project_users,
+    publish_project_change,
 )
 from tongban.projects.models import MAX_MEMBER_COUNT, Project, ProjectMember, ProjectStatus
 from tongban.tasks.models import IS_TASK_OPEN, Task
@@ -42,10 +43,10 @@ OVERSIZED_PROJECT_STATEMENT = (
 async def add_members(
     db_session: AsyncSession, user: Actor, project_id: UUID, user_ids: list[UUID], now: datetime
 ) -> None:
-    project = await get_managed_project(db_session, user, project_id)
+    project = await lock_managed_project(db_session, user, project_id)
     await check_users_are_active(db_session, user.company_id, user_ids, field="userIds")
     added_ids = await _add_memberships(db_session, user, [project.id], user_ids, now)
-    await notify_about_project(
+    await notify_project_users(
         db_session, user, project, NotificationKind.PROJECT_MEMBER_ADDED, added_ids, now
     )
 
@@ -72,13 +73,15 @@ async def remove_member(
     now: datetime,
 ) -> None:
     """Remove `member_id` and validate `reassign_to_id`. The caller reassigns the open tasks."""
-    project = await get_managed_project(db_session, user, project_id)
+    project = await lock_managed_project(db_session, user, project_id)
     if member_id == project.manager_id:
         raise ConflictError(
             "manager_not_removable", f"user_id={member_id} manages project_id={project_id}"
         )
     # Precedes the delete, so that the removed member is among the recipients.
-    await publish_project_event(db_session, user.company_id, [project_id], ["Task", "Notification"])
+    await publish_project_change(
+        db_session, user.company_id, [project_id], ["Task", "Notification"]
+    )
     removed_id = await db_session.scalar(
         delete(ProjectMember)
         .where(ProjectMember.project_id == project_id, ProjectMember.user_id == member_id)
@@ -121,7 +124,9 @@ async def transfer_managed_projects(
         db_session,
         user,
         kind=NotificationKind.PROJECT_MANAGER_ASSIGNED,
-        targets_by_user_id={to_user_id: [_build_target(project) for project in projects]},
+        targets_by_user_id={
+            to_user_id: [build_notification_target(project) for project in projects]
+        },
         now=now,
     )
 
@@ -173,22 +178,6 @@ async def check_is_active_member(
         )
 
 
-async def notify_about_project(
-    db_session: AsyncSession,
-    user: Actor,
-    project: Project,
-    kind: NotificationKind,
-    user_ids: list[UUID],
-    now: datetime,
-) -> None:
-    target = _build_target(project)
-    await notify_users(db_session, user, kind=kind, user_ids=user_ids, target=target, now=now)
-
-
-def _build_target(project: Project) -> NotificationTarget:
-    return NotificationTarget(TargetType.PROJECT, project.id, project.name)
-
-
 async def _add_memberships(
     db_session: AsyncSession,
     user: Actor,
@@ -203,7 +192,7 @@ async def _add_memberships(
         for row in memberships
     ]
     await record_activities(db_session, user, entries, now)
-    await publish_project_event(db_session, user.company_id, project_ids, ["Task"])
+    await publish_project_change(db_session, user.company_id, project_ids, ["Task"])
     return [row.user_id for row in memberships]
 
 

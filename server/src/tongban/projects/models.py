@@ -65,3 +65,7 @@ class ProjectMember(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     company_id: Mapped[CompanyId]
+
+
+# Also true for a task without a project, in an outer join.
+IS_NOT_ARCHIVED = Project.status.is_distinct_from(ProjectStatus.ARCHIVED)

@@ -12,7 +12,7 @@ from tongban.accounts.models import User
 from tongban.accounts.schemas import UserSummary
 from tongban.pagination import AnySelect, fetch_rows
 from tongban.projects.access import get_visible_project
-from tongban.projects.progress import build_burn_up, calculate_forecast
+from tongban.projects.progress import build_burn_up, compute_forecast
 from tongban.projects.schemas import MemberWorkload, ProjectOverview
 from tongban.tasks.models import IS_TASK_OPEN, TODAY, Task, TaskStatus, build_overdue_condition
 
@@ -33,7 +33,7 @@ async def get_project_overview(
         done_count=sum(row["done_count"] for row in assignee_rows),
         overdue_count=sum(row["overdue_count"] for row in assignee_rows),
         burn_up=build_burn_up(created_counts, completed_counts, today),
-        forecast=calculate_forecast(created_counts, completed_counts, today, project.due_date),
+        forecast=compute_forecast(created_counts, completed_counts, today, project.due_date),
         workload=[
             MemberWorkload(
                 user=UserSummary.model_validate(row),

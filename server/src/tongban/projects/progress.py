@@ -16,7 +16,7 @@ MIN_FORECAST_COMPLETIONS = 3
 CountsByDate = Mapping[date, int]
 
 
-def calculate_progress_percent(done_count: int, task_count: int) -> int:
+def compute_progress_percent(done_count: int, task_count: int) -> int:
     """Round down, so that 100 means that every task is done."""
     return done_count * 100 // task_count if task_count else 0
 
@@ -43,7 +43,7 @@ def build_burn_up(
     ]
 
 
-def calculate_forecast(
+def compute_forecast(
     created_counts: CountsByDate,
     completed_counts: CountsByDate,
     today: date,

@@ -25,14 +25,9 @@ from tongban.pagination import (
     fetch_rows,
     paginate_statement,
 )
-from tongban.projects.access import (
-    build_project_visibility,
-    can_create_project,
-    can_manage_project,
-    get_visible_project,
-)
+from tongban.projects.access import can_create_project, can_manage_project, get_visible_project
 from tongban.projects.models import Project, ProjectMember, ProjectStatus
-from tongban.projects.progress import calculate_progress_percent
+from tongban.projects.progress import compute_progress_percent
 from tongban.projects.schemas import (
     ProjectAction,
     ProjectFilters,
@@ -40,6 +35,7 @@ from tongban.projects.schemas import (
     ProjectSort,
     ProjectSummary,
 )
+from tongban.projects.visibility import build_project_visibility
 from tongban.tasks.models import IS_TASK_OPEN, TODAY, Task, TaskStatus, build_overdue_condition
 from tongban.text_search import (
     SEARCH_PATTERN,
@@ -142,7 +138,7 @@ async def get_project_response(
 def _select_page(
     user: ActorPlaceholder, status: ProjectStatus | None, sort: ProjectSort, *, has_query: bool
 ) -> AnySelect:
-    conditions = [Project.company_id == user.company_id, build_project_visibility(user, Project.id)]
+    conditions = [build_project_visibility(user)]
     if status:
         conditions.append(Project.status == status)
     if has_query and user.is_admin:
@@ -161,7 +157,7 @@ def _build_summary(row: RowValues, today: date) -> ProjectSummary:
         | {
             "days_until_due": (row["due_date"] - today).days if row["due_date"] else None,
             "member_preview": [row["manager"], *row["other_members"]],
-            "progress_percent": calculate_progress_percent(row["done_count"], row["task_count"]),
+            "progress_percent": compute_progress_percent(row["done_count"], row["task_count"]),
         }
     )
 

@@ -96,7 +96,7 @@ async def _lock_department(
         .with_for_update(key_share=True)
     )
     if department is None:
-        raise NotFoundError(f"department_id={department_id} does not exist")
+        raise NotFoundError(f"department_id={department_id} was not found")
     return department
 
 

@@ -32,26 +32,26 @@ ADMIN_ACTIONS_BY_STATUS = {
 }
 
 
-def build_staff_condition(user: Actor) -> ColumnElement[bool]:
+def build_staff_visibility(user: Actor) -> ColumnElement[bool]:
     return and_(User.company_id == user.company_id, User.invitation_revoked_at.is_(None))
 
 
-async def get_staff_user(
+async def get_visible_user(
     db_session: AsyncSession, user: Actor, user_id: UUID, *, for_update: bool = False
 ) -> User:
-    statement = select(User).where(User.id == user_id, build_staff_condition(user))
+    statement = select(User).where(User.id == user_id, build_staff_visibility(user))
     if for_update:
         statement = statement.with_for_update(key_share=True)
     staff_user = await db_session.scalar(statement)
     if staff_user is None:
-        raise NotFoundError(f"user_id={user_id} does not exist")
+        raise NotFoundError(f"user_id={user_id} was not found")
     return staff_user
 
 
 async def get_staff_member(db_session: AsyncSession, user: Actor, user_id: UUID) -> StaffMember:
     members = await get_staff_members(db_session, user, [user_id])
     if not members:
-        raise NotFoundError(f"user_id={user_id} does not exist")
+        raise NotFoundError(f"user_id={user_id} was not found")
     return members[0]
 
 
@@ -83,7 +83,7 @@ async def list_staff(
 
 async def count_staff(db_session: AsyncSession, user: Actor) -> StaffCounts:
     rows = await db_session.execute(
-        select(STAFF_STATUS, func.count()).where(build_staff_condition(user)).group_by("status")
+        select(STAFF_STATUS, func.count()).where(build_staff_visibility(user)).group_by("status")
     )
     return StaffCounts.model_validate(dict(rows.all()))
 
@@ -106,7 +106,7 @@ def _select_staff(user: Actor) -> AnySelect:
             STAFF_STATUS,
         )
         .outerjoin_from(User, Department)
-        .where(build_staff_condition(user))
+        .where(build_staff_visibility(user))
     )
 
 

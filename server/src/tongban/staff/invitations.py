@@ -15,7 +15,7 @@ from tongban.errors import ConflictError, InvalidInputError
 from tongban.mail.service import queue_email
 from tongban.staff.address_list import parse_address_entry, parse_address_list
 from tongban.staff.departments import check_department_reference
-from tongban.staff.directory import get_staff_members, get_staff_user
+from tongban.staff.directory import get_staff_members, get_visible_user
 from tongban.staff.events import publish_staff_change
 from tongban.staff.schemas import (
     MAX_INVITATION_COUNT,
@@ -89,7 +89,7 @@ async def resend_invitation(
 
 
 async def lock_invitee(db_session: AsyncSession, admin: Actor, user_id: UUID) -> User:
-    invitee = await get_staff_user(db_session, admin, user_id, for_update=True)
+    invitee = await get_visible_user(db_session, admin, user_id, for_update=True)
     if invitee.first_signed_in_at is not None:
         raise ConflictError("invitation_accepted", f"user_id={user_id} has already signed in")
     return invitee

@@ -14,8 +14,8 @@ from tongban.approvals.reassignment import transfer_approver_steps
 from tongban.errors import InvalidInputError
 from tongban.pagination import AnySelect
 from tongban.projects.members import join_projects, transfer_managed_projects
-from tongban.projects.models import Project, ProjectStatus
-from tongban.staff.directory import build_staff_condition, get_staff_user
+from tongban.projects.models import IS_NOT_ARCHIVED, Project, ProjectStatus
+from tongban.staff.directory import build_staff_visibility, get_visible_user
 from tongban.staff.schemas import OpenWork, OpenWorkGroup
 from tongban.tasks.models import IS_TASK_OPEN, Task
 from tongban.tasks.service import reassign_open_tasks
@@ -29,7 +29,7 @@ OPEN_TASK_TITLES = (
     .where(
         Task.assignee_id == OWNER_ID,
         IS_TASK_OPEN,
-        Project.status.is_distinct_from(ProjectStatus.ARCHIVED),
+        IS_NOT_ARCHIVED,
     )
     .order_by(Task.due_date)
 )
@@ -53,7 +53,7 @@ TEMPLATE_NAMES = (
 
 
 async def get_open_work(db_session: AsyncSession, admin: Actor, user_id: UUID) -> OpenWork:
-    await get_staff_user(db_session, admin, user_id)
+    await get_visible_user(db_session, admin, user_id)
     return OpenWork(
         tasks=await _fetch_group(db_session, OPEN_TASK_TITLES, user_id),
         projects=await _fetch_group(db_session, PROJECT_NAMES, user_id),
@@ -66,7 +66,7 @@ async def transfer_open_work(
     db_session: AsyncSession, admin: Actor, *, from_user_id: UUID, to_user_id: UUID, now: datetime
 ) -> None:
     recipient_id = await db_session.scalar(
-        select(User.id).where(User.id == to_user_id, build_staff_condition(admin), User.active)
+        select(User.id).where(User.id == to_user_id, build_staff_visibility(admin), User.active)
     )
     if recipient_id in (None, from_user_id):
         raise InvalidInputError(

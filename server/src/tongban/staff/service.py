@@ -15,7 +15,7 @@ from tongban.idempotency import acquire_advisory_lock
 from tongban.live_events import publish_event
 from tongban.projects.models import Project, ProjectMember
 from tongban.staff.departments import check_department_reference
-from tongban.staff.directory import get_staff_user
+from tongban.staff.directory import get_visible_user
 from tongban.staff.events import publish_staff_change
 from tongban.staff.invitations import lock_invitee
 from tongban.staff.open_work import get_open_work, transfer_open_work
@@ -30,7 +30,7 @@ async def update_staff_member(
 ) -> None:
     await _lock_company_staff(db_session, admin)
     await check_department_reference(db_session, admin, body.department_id)
-    user = await get_staff_user(db_session, admin, user_id, for_update=True)
+    user = await get_visible_user(db_session, admin, user_id, for_update=True)
     changes = body.get_changes()
 
     user.department_id = changes.get("department_id", user.department_id)

@@ -1,31 +1,24 @@
-"""Who can see and change a task."""
+"""Loading and locking tasks for a user, and the user's rights on them."""
 
 from collections.abc import Collection
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    and_,
-    bindparam,
-    or_,
-    select,
-)
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.active_users import get_active_user_ids
-from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
+from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.errors import ForbiddenError, NotFoundError
 from tongban.projects.access import (
-    build_project_membership,
     can_manage_project,
     check_project_is_active,
     get_project_viewer_ids,
-    get_writable_project,
+    lock_writable_project,
 )
 from tongban.projects.models import Project
 from tongban.tasks.models import Task, TaskAction
+from tongban.tasks.visibility import build_task_visibility
 
 OWNER_ACTIONS = [TaskAction.EDIT, TaskAction.DELETE, TaskAction.COMMENT]
 ASSIGNEE_ACTIONS = [TaskAction.EDIT, TaskAction.COMMENT]
@@ -40,20 +33,6 @@ PROJECT_LOCK_STATEMENT = (
     .order_by(Project.id)
     .with_for_update(read=True, key_share=True)
 )
-
-
-def build_visibility_condition(user: AnyActor) -> ColumnElement[bool]:
-    is_in_company = Task.company_id == user.company_id
-    return is_in_company if user.is_admin else and_(is_in_company, or_(*build_member_scopes(user)))
-
-
-def build_member_scopes(user: AnyActor) -> list[ColumnElement[bool]]:
-    """Return the two disjoint sets of tasks that a user other than an admin can see."""
-    is_own_task = or_(Task.assignee_id == user.id, Task.creator_id == user.id)
-    return [
-        build_project_membership(user, Task.project_id),
-        and_(Task.project_id.is_(None), is_own_task),
-    ]
 
 
 def get_allowed_actions(
@@ -93,7 +72,7 @@ async def lock_tasks(
             raise NotFoundError(f"task_id={task_id} was not found")
         if task.project_id is not None and task.project_id not in projects:
             # A concurrent transaction moved the task between the two statements.
-            projects[task.project_id] = await get_writable_project(
+            projects[task.project_id] = await lock_writable_project(
                 db_session, user, task.project_id
             )
         _check_action_is_allowed(user, task, projects.get(task.project_id), action)
@@ -107,10 +86,6 @@ async def lock_task(
     return task
 
 
-async def lock_commentable_task(db_session: AsyncSession, user: Actor, task_id: UUID) -> Task:
-    return await lock_task(db_session, user, task_id, TaskAction.COMMENT)
-
-
 async def get_task_viewer_ids(db_session: AsyncSession, task: Task) -> set[UUID]:
     """Return the active users who can see `task`."""
     project_ids = [task.project_id] if task.project_id else []
@@ -121,7 +96,7 @@ async def get_task_viewer_ids(db_session: AsyncSession, task: Task) -> set[UUID]
 
 @cache
 def _select_visible_tasks(user: ActorPlaceholder) -> Select[Task]:
-    return select(Task).where(IS_REQUESTED_TASK, build_visibility_condition(user))
+    return select(Task).where(IS_REQUESTED_TASK, build_task_visibility(user))
 
 
 @cache

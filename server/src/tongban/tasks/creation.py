@@ -11,13 +11,14 @@ from tongban.activity.models import ActivityKind
 from tongban.activity.service import ActivityEntry, record_activities
 from tongban.errors import ConflictError
 from tongban.idempotency import acquire_advisory_lock
-from tongban.projects.access import get_writable_project
-from tongban.tasks.access import IS_REQUESTED_TASK, build_visibility_condition
+from tongban.projects.access import lock_writable_project
+from tongban.tasks.access import IS_REQUESTED_TASK
 from tongban.tasks.assignees import get_eligible_assignees
 from tongban.tasks.attachments import set_task_attachments
 from tongban.tasks.events import TaskEvent, notify_assignees
 from tongban.tasks.models import Task, TaskStatus
 from tongban.tasks.schemas import NewTask, SharedTaskValues, TaskCreate
+from tongban.tasks.visibility import build_task_visibility
 
 
 async def create_task(
@@ -47,7 +48,7 @@ async def create_tasks(
 
     project = None
     if values.project_id is not None:
-        project = await get_writable_project(db_session, user, values.project_id)
+        project = await lock_writable_project(db_session, user, values.project_id)
     assignees = await get_eligible_assignees(db_session, user, project, [values.assignee_id])
     assignees.check_assignee(values.assignee_id)
 
@@ -78,7 +79,7 @@ async def _get_existing_task_ids(
 
 @cache
 def _select_existing_tasks(user: ActorPlaceholder) -> Select[UUID, bool]:
-    is_own_task = and_(Task.creator_id == user.id, build_visibility_condition(user))
+    is_own_task = and_(Task.creator_id == user.id, build_task_visibility(user))
     return select(Task.id, is_own_task).where(IS_REQUESTED_TASK)
 
 

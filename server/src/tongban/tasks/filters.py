@@ -21,10 +21,10 @@ from sqlalchemy.dialects.postgresql import array
 
 from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.conditions import build_literal, match_any_row
-from tongban.projects.models import Project, ProjectStatus
+from tongban.projects.models import IS_NOT_ARCHIVED
 from tongban.schemas import RequestModel, SearchText
-from tongban.tasks.access import build_member_scopes, build_visibility_condition
 from tongban.tasks.models import TODAY, Task, TaskPriority, TaskStatus, build_overdue_condition
+from tongban.tasks.visibility import build_member_scopes, build_task_visibility
 from tongban.text_search import SEARCH_PATTERN, SEARCH_TEXT, build_search_parameters
 
 TRIGRAM_LENGTH = 3
@@ -134,10 +134,10 @@ def build_sort_keys(shape: FilterShape) -> list[SQLColumnExpression[Any]]:
 
 def build_conditions(shape: FilterShape) -> list[ColumnElement[bool]]:
     """Return the conditions on `Task`, outer-joined to `Project`, including visibility."""
-    conditions = [build_visibility_condition(shape.user)]
+    conditions = [build_task_visibility(shape.user)]
     if shape.segment:
         conditions.append(_build_segment_condition(shape.user, shape.segment))
-        conditions.append(Project.status.is_distinct_from(ProjectStatus.ARCHIVED))
+        conditions.append(IS_NOT_ARCHIVED)
     if shape.has_project:
         conditions.append(Task.project_id == bindparam("project_id"))
     if shape.statuses:

@@ -22,7 +22,7 @@ from tongban.accounts.models import User
 from tongban.comments.models import Comment
 from tongban.conditions import match_any_row
 from tongban.errors import NotFoundError
-from tongban.media.attachments import build_attachment_count, list_attachments
+from tongban.media.attachments import list_attachments, select_attachment_count
 from tongban.media.models import Media
 from tongban.pagination import (
     AnySelect,
@@ -33,7 +33,7 @@ from tongban.pagination import (
     paginate_statement,
 )
 from tongban.projects.models import Project, ProjectStatus
-from tongban.tasks.access import IS_REQUESTED_TASK, build_visibility_condition, get_allowed_actions
+from tongban.tasks.access import IS_REQUESTED_TASK, get_allowed_actions
 from tongban.tasks.assignees import build_eligibility_condition
 from tongban.tasks.filters import (
     FilterShape,
@@ -46,6 +46,7 @@ from tongban.tasks.filters import (
 )
 from tongban.tasks.models import IS_TASK_OPEN, TODAY, Task, TaskStatus, build_overdue_condition
 from tongban.tasks.schemas import TaskCounts, TaskResponse, TaskSummary
+from tongban.tasks.visibility import build_task_visibility
 from tongban.text_search import disable_plan_cache
 
 
@@ -82,7 +83,7 @@ SUMMARY_STATEMENT = select(
     and_(Task.status == TaskStatus.DONE, ~IS_ASSIGNEE_ELIGIBLE).label("reassigns_on_reopen"),
     _select_user_name(Task.assignee_id).label("assignee_name"),
     select(func.count()).where(Comment.task_id == Task.id).label("comment_count"),
-    build_attachment_count(Media.task_id, Task.id).label("attachment_count"),
+    select_attachment_count(Media.task_id, Task.id).label("attachment_count"),
 ).select_from(TASKS_WITH_PROJECTS)
 
 DETAIL_STATEMENT = SUMMARY_STATEMENT.add_columns(
@@ -177,7 +178,7 @@ def _select_counts(shape: FilterShape) -> AnySelect:
 
 @cache
 def _select_visible_detail(user: ActorPlaceholder) -> AnySelect:
-    return DETAIL_STATEMENT.where(build_visibility_condition(user))
+    return DETAIL_STATEMENT.where(build_task_visibility(user))
 
 
 def _add_allowed_actions(user: Actor, row: RowValues) -> RowValues:

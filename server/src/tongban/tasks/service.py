@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tongban.accounts.actor import Actor
 from tongban.activity.models import ActivityKind
 from tongban.activity.service import ActivityEntry, record_activities
-from tongban.projects.access import get_writable_project
+from tongban.projects.access import lock_writable_project
 from tongban.projects.models import Project, ProjectStatus
 from tongban.tasks.access import get_visible_task, lock_tasks
 from tongban.tasks.assignees import get_eligible_assignees
@@ -93,7 +93,7 @@ async def copy_project_tasks(
 
     Returns the number of copies whose original assignee was not eligible.
     """
-    project = await get_writable_project(db_session, user, target_project_id)
+    project = await lock_writable_project(db_session, user, target_project_id)
     statement = select(Task).where(Task.project_id == source_project_id)
     originals = (await db_session.scalars(statement.order_by(Task.sequence_number))).all()
     assignees = await get_eligible_assignees(

@@ -18,7 +18,7 @@ from tongban.activity.service import (
     move_task_activities,
     record_activities,
 )
-from tongban.projects.access import get_writable_project
+from tongban.projects.access import lock_writable_project
 from tongban.stale_edits import check_expected_values
 from tongban.tasks.access import lock_task, lock_tasks
 from tongban.tasks.assignees import get_eligible_assignees
@@ -120,7 +120,7 @@ async def _resolve_assignees(
             changes_by_project_id[change.get_new_value("project_id")].append(change)
 
     for project_id, project_changes in changes_by_project_id.items():
-        project = await get_writable_project(db_session, user, project_id) if project_id else None
+        project = await lock_writable_project(db_session, user, project_id) if project_id else None
         candidate_ids = [change.get_new_value("assignee_id") for change in project_changes]
         assignees = await get_eligible_assignees(db_session, user, project, candidate_ids)
         for change in project_changes:
