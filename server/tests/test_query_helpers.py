@@ -55,11 +55,7 @@ async def test_concurrent_creates_with_one_id_insert_one_record(create_user, ses
     async def create_record():
         async with session_factory.begin() as db_session:
             is_repeated = await is_repeated_create(
-                db_session,
-                record_id,
-                id_column=UserSession.id,
-                creator_column=UserSession.user_id,
-                user_id=user.id,
+                db_session, record_id, UserSession.user_id, user.id
             )
             if not is_repeated:
                 db_session.add(

@@ -4,8 +4,9 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tongban.accounts.events import publish_account_change
 from tongban.accounts.models import Role, User
-from tongban.accounts.service import get_or_create_user, publish_account_change
+from tongban.accounts.service import get_or_create_user
 from tongban.attendance.inactive_periods import add_inactive_period
 from tongban.companies.models import Company
 
@@ -19,5 +20,5 @@ async def create_or_promote_admin(db_session: AsyncSession, email: str, now: dat
     user.role = Role.ADMIN
     user.active = True
     user.deactivated_at = None
-    await publish_account_change(db_session, user.id)
+    await publish_account_change(db_session, [user.id])
     return user

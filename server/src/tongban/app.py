@@ -18,6 +18,7 @@ from tongban.dependencies import reject_nul_in_parameters
 from tongban.error_handlers import EXCEPTION_HANDLERS, OPENAPI_ERROR_RESPONSES
 from tongban.health import router as health_router
 from tongban.media.routes import router as media_router
+from tongban.media.uploads import MAX_FILE_SIZE
 from tongban.notifications.lifespan import run_live_updates
 from tongban.notifications.routes import router as notifications_router
 from tongban.projects.routes import router as projects_router
@@ -28,8 +29,8 @@ from tongban.staff.routes import router as staff_router
 from tongban.tasks.routes import router as tasks_router
 from tongban.workbench.routes import router as workbench_router
 
-# A 20 MiB file plus its multipart framing.
-MAX_REQUEST_BODY_BYTES = 20 * 2**20 + 2**16
+# The largest file plus its multipart framing.
+MAX_REQUEST_BODY_BYTES = MAX_FILE_SIZE + 2**16
 
 ROUTERS = (
     health_router,

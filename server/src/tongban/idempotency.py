@@ -3,8 +3,9 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, bindparam, select, text
+from sqlalchemy import Select, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from tongban.errors import ConflictError
 
@@ -19,12 +20,10 @@ async def acquire_advisory_lock(db_session: AsyncSession, record_id: UUID) -> No
 async def is_repeated_create(
     db_session: AsyncSession,
     record_id: UUID | None,
-    *,
-    id_column: SQLColumnExpression[UUID],
-    creator_column: SQLColumnExpression[UUID],
-    user_id: UUID,
+    creator_column: InstrumentedAttribute[UUID],
+    creator_id: UUID,
 ) -> bool:
-    """Return whether `user_id` has already created the record `record_id`.
+    """Return whether `record_id` exists with `creator_id` in `creator_column`.
 
     Concurrent requests with one `record_id` are serialized. Raises `ConflictError` when the
     record belongs to another creator.
@@ -32,18 +31,16 @@ async def is_repeated_create(
     if record_id is None:
         return False
     await acquire_advisory_lock(db_session, record_id)
-    creator_id = await db_session.scalar(
-        _select_creator(id_column, creator_column), {"record_id": record_id}
+    stored_creator_id = await db_session.scalar(
+        _select_creator(creator_column), {"record_id": record_id}
     )
-    if creator_id is None:
+    if stored_creator_id is None:
         return False
-    if creator_id != user_id:
+    if stored_creator_id != creator_id:
         raise ConflictError("id_conflict", f"id={record_id} is already in use")
     return True
 
 
 @cache
-def _select_creator(
-    id_column: SQLColumnExpression[UUID], creator_column: SQLColumnExpression[UUID]
-) -> Select[UUID]:
-    return select(creator_column).where(id_column == bindparam("record_id"))
+def _select_creator(creator_column: InstrumentedAttribute[UUID]) -> Select[UUID]:
+    return select(creator_column).filter_by(id=bindparam("record_id"))

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from enum import StrEnum
 
 
@@ -7,3 +8,14 @@ class Locale(StrEnum):
 
 
 DEFAULT_LOCALE = Locale.ZH
+
+
+@dataclass(frozen=True)
+class Label:
+    """A text in each language."""
+
+    en: str
+    zh: str
+
+    def get_text(self, locale: Locale) -> str:
+        return self.zh if locale == Locale.ZH else self.en

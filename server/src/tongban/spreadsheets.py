@@ -6,11 +6,12 @@ from datetime import date, datetime, time
 from http import HTTPStatus
 from io import BytesIO
 from typing import Any
-from urllib.parse import quote
 
 from fastapi import Response
 from xlsxwriter import Workbook
 from xlsxwriter.worksheet import Worksheet
+
+from tongban.content_disposition import build_content_disposition
 
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 OPENAPI_SPREADSHEET_RESPONSES: dict[int | str, dict[str, Any]] = {
@@ -45,7 +46,7 @@ class SpreadsheetResponse(Response):
     # FastAPI reads the default of `status_code` for the OpenAPI document.
     def __init__(self, content: bytes, file_name: str, status_code: int = HTTPStatus.OK) -> None:
         headers = {
-            "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file_name, safe='')}",
+            "Content-Disposition": build_content_disposition(file_name),
             "X-Content-Type-Options": "nosniff",
         }
         super().__init__(content, status_code, headers, XLSX_MEDIA_TYPE)

@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tongban.accounts.events import publish_account_change
 from tongban.accounts.models import User, UserSession
 from tongban.accounts.passwords import hash_password, verify_password
 from tongban.accounts.rate_limits import AttemptKind, RateLimiter
@@ -43,11 +44,6 @@ async def get_or_create_user(db_session: AsyncSession, email: str) -> User:
         .on_conflict_do_nothing(index_elements=[User.email])
     )
     return (await db_session.scalars(USER_LOCK_STATEMENT, {"email": email})).one()
-
-
-async def publish_account_change(db_session: AsyncSession, user_id: UUID) -> None:
-    """Make the devices of `user_id` reload the profile and their WebSockets re-authenticate."""
-    await publish_event(db_session, tags=["Me"], user_ids=[user_id])
 
 
 async def get_profile(db_session: AsyncSession, user_id: UUID) -> ProfileResponse:
@@ -90,12 +86,12 @@ async def update_profile(
     if "name" in changes:
         user.set_name(profile_update.name)
         await publish_event(db_session, tags=["User"], company_id=user.company_id)
-    await publish_account_change(db_session, user.id)
+    await publish_account_change(db_session, [user.id])
 
 
 async def revoke_session(db_session: AsyncSession, session_user: SessionUser) -> None:
     await db_session.execute(delete(UserSession).where(UserSession.id == session_user.session_id))
-    await publish_account_change(db_session, session_user.id)
+    await publish_account_change(db_session, [session_user.id])
 
 
 def _is_current_password_required(user: User, user_session: UserSession, now: datetime) -> bool:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
 from tongban.approvals.access import get_request_viewer_ids
+from tongban.approvals.flow import FIRST_STEP
 from tongban.approvals.models import ApprovalRequest, RequestState
 from tongban.live_events import publish_event
 from tongban.notifications.kinds import NotificationKind, NotificationTarget, TargetType
@@ -49,7 +50,7 @@ def _get_transition_recipients(request: ApprovalRequest) -> RecipientsByKind:
     approver_ids = {request.get_current_step().approver_id}
     outcome_recipient_ids = {request.submitter_id, *request.cc_ids}
     match request.state:
-        case RequestState.PENDING if request.current_step == 1:
+        case RequestState.PENDING if request.current_step == FIRST_STEP:
             return {
                 NotificationKind.APPROVAL_REQUIRED: approver_ids,
                 NotificationKind.REQUEST_COPIED: set(request.cc_ids) - approver_ids,

@@ -32,13 +32,7 @@ async def submit_request(
     db_session: AsyncSession, user: Actor, body: RequestCreate, now: datetime
 ) -> UUID:
     request_id = body.id or uuid4()
-    if await is_repeated_create(
-        db_session,
-        body.id,
-        id_column=ApprovalRequest.id,
-        creator_column=ApprovalRequest.submitter_id,
-        user_id=user.id,
-    ):
+    if await is_repeated_create(db_session, body.id, ApprovalRequest.submitter_id, user.id):
         return request_id
     template = await lock_template(db_session, user, body.template_id, shared=True)
     active_user_ids = await lock_active_user_ids(

@@ -38,13 +38,7 @@ async def create_template(
     db_session: AsyncSession, user: Actor, body: TemplateCreate, now: datetime
 ) -> UUID:
     template_id = body.id or uuid4()
-    if await is_repeated_create(
-        db_session,
-        body.id,
-        id_column=ApprovalTemplate.id,
-        creator_column=ApprovalTemplate.creator_id,
-        user_id=user.id,
-    ):
+    if await is_repeated_create(db_session, body.id, ApprovalTemplate.creator_id, user.id):
         return template_id
     template = ApprovalTemplate(
         **body.model_dump(include={"name", "icon", "fields", "is_leave"}),

@@ -38,13 +38,7 @@ async def create_record(
 ) -> AttendanceRecordResponse:
     """Store a record and return the one that its day keeps, whatever the order of arrival."""
     record_id = body.id or uuid4()
-    if await is_repeated_create(
-        db_session,
-        body.id,
-        id_column=AttendanceRecord.id,
-        creator_column=AttendanceRecord.user_id,
-        user_id=user.id,
-    ):
+    if await is_repeated_create(db_session, body.id, AttendanceRecord.user_id, user.id):
         stored_record = await db_session.get_one(AttendanceRecord, record_id)
         return await _get_record_response(db_session, stored_record)
 

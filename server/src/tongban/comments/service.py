@@ -28,9 +28,7 @@ async def create_comment(
 ) -> CommentResponse:
     """Create the comment. A repeated `body.id` gets the existing one, even if it is read-only."""
     comment_id = body.id or uuid4()
-    if await is_repeated_create(
-        db_session, body.id, id_column=Comment.id, creator_column=Comment.author_id, user_id=user.id
-    ):
+    if await is_repeated_create(db_session, body.id, Comment.author_id, user.id):
         parent = await get_visible_parent(db_session, user, parent_type, parent_id)
     else:
         parent = await lock_writable_parent(db_session, user, parent_type, parent_id)

@@ -4,8 +4,8 @@ from uuid import UUID, uuid4
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tongban.accounts.events import publish_account_change
 from tongban.accounts.models import Role, User
-from tongban.accounts.service import publish_account_change
 from tongban.companies.models import Company
 from tongban.companies.schemas import CompanyCreate
 from tongban.errors import ConflictError, ForbiddenError
@@ -42,5 +42,5 @@ async def create_company(
     admin.company_id = company_id
     admin.joined_at = now
     admin.set_name(company_create.admin_name)
-    await publish_account_change(db_session, user_id)
+    await publish_account_change(db_session, [user_id])
     return company

@@ -3,11 +3,11 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from http import HTTPStatus
 from typing import Any
-from urllib.parse import quote
 
 from fastapi import APIRouter, Request
 from fastapi.responses import StreamingResponse
 
+from tongban.content_disposition import build_content_disposition
 from tongban.dependencies import AppAdapters, CompanyUser, CurrentTime, DatabaseSession
 from tongban.errors import NotFoundError, ServiceUnavailableError
 from tongban.media import service
@@ -63,10 +63,9 @@ async def download_media(
     now: CurrentTime,
 ) -> StreamingResponse:
     media = await service.get_visible_media(db_session, user, key, now)
-    disposition = "inline" if media.is_image else "attachment"
     headers = {
         "Content-Type": media.content_type,
-        "Content-Disposition": f"{disposition}; filename*=UTF-8''{quote(media.name, safe='')}",
+        "Content-Disposition": build_content_disposition(media.name, inline=media.is_image),
     }
     return await _stream_file(adapters.media_storage, media.key, headers)
 

@@ -3,7 +3,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
-from tongban.live_events import publish_event
+from tongban.accounts.events import publish_account_change
 from tongban.notifications.kinds import DEFAULT_EMAIL_CATEGORIES, NotificationCategory
 from tongban.notifications.models import NotificationSetting
 from tongban.notifications.schemas import (
@@ -36,7 +36,7 @@ async def update_setting(
         .values(user_id=user.id, company_id=user.company_id, **initial_values)
         .on_conflict_do_update(index_elements=["user_id", "category"], set_=changes)
     )
-    await publish_event(db_session, tags=["Me"], user_ids=[user.id])
+    await publish_account_change(db_session, [user.id])
 
 
 def _build_default_setting(category: NotificationCategory) -> CategorySetting:

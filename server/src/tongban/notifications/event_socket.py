@@ -11,6 +11,7 @@ from enum import IntEnum
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import BaseModel, ValidationError
 
+from tongban.accounts.events import ACCOUNT_TAG
 from tongban.accounts.sessions import SessionUser, authenticate_token
 from tongban.app_context import AppContext, get_app_context
 from tongban.errors import ForbiddenError, UnauthorizedError
@@ -94,8 +95,8 @@ async def _send_events(websocket: WebSocket, subscription: Subscription, token: 
     await websocket.send_json({"type": "ready"})
     while True:
         tags = await subscription.wait_for_tags(HEARTBEAT_INTERVAL_SECONDS)
-        # Sign-out, deactivation and joining a company all publish "Me".
-        if "Me" in tags:
+        # Sign-out, deactivation and joining a company all publish this tag.
+        if ACCOUNT_TAG in tags:
             await revalidate_session()
         message = {"type": "stale", "tags": sorted(tags)} if tags else {"type": "heartbeat"}
         await websocket.send_json(message)

@@ -1,7 +1,6 @@
 """A project's tasks as a spreadsheet, in the user's language."""
 
 from collections.abc import Iterable, Iterator
-from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -12,20 +11,10 @@ from sqlalchemy.orm import aliased
 
 from tongban.accounts.actor import Actor
 from tongban.accounts.models import User
-from tongban.locales import Locale
+from tongban.locales import Label
 from tongban.pagination import RowValues, fetch_rows
 from tongban.spreadsheets import CellValue, Column, Sheet
 from tongban.tasks.models import Task, build_overdue_condition
-
-
-@dataclass(frozen=True)
-class Label:
-    en: str
-    zh: str
-
-    def get_text(self, locale: Locale) -> str:
-        return self.zh if locale == Locale.ZH else self.en
-
 
 SHEET_LABEL = Label("Tasks", "任务")
 OVERDUE_LABELS = {True: Label("Yes", "是"), False: Label("No", "否")}

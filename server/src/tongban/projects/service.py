@@ -58,13 +58,7 @@ async def duplicate_project(
 
 
 async def is_repeated_project(db_session: AsyncSession, user: Actor, project_id: UUID) -> bool:
-    return await is_repeated_create(
-        db_session,
-        project_id,
-        id_column=Project.id,
-        creator_column=Project.creator_id,
-        user_id=user.id,
-    )
+    return await is_repeated_create(db_session, project_id, Project.creator_id, user.id)
 
 
 async def update_project(

@@ -9,8 +9,8 @@ from tongban.accounts.models import User
 from tongban.companies.models import Department
 from tongban.errors import ConflictError, InvalidInputError, NotFoundError
 from tongban.idempotency import is_repeated_create
-from tongban.live_events import publish_event
 from tongban.pagination import AnySelect, Page, PageRequest, fetch_page
+from tongban.staff.events import publish_staff_change
 from tongban.staff.schemas import DepartmentCreate, DepartmentResponse
 from tongban.text_search import match_substring
 
@@ -52,13 +52,7 @@ async def check_department_reference(
 async def create_department(db_session: AsyncSession, user: Actor, body: DepartmentCreate) -> UUID:
     department = Department(id=body.id or uuid4(), company_id=user.company_id, name=body.name)
     # A department records no creator, so its company identifies a repeated request.
-    if not await is_repeated_create(
-        db_session,
-        body.id,
-        id_column=Department.id,
-        creator_column=Department.company_id,
-        user_id=user.company_id,
-    ):
+    if not await is_repeated_create(db_session, body.id, Department.company_id, user.company_id):
         db_session.add(department)
         await _flush_department(db_session)
         await _publish_department_change(db_session, department)
@@ -113,5 +107,4 @@ async def _publish_department_change(db_session: AsyncSession, department: Depar
     member_ids = await db_session.scalars(
         select(User.id).where(User.department_id == department.id)
     )
-    await publish_event(db_session, tags=["Me"], user_ids=member_ids)
-    await publish_event(db_session, tags=["Department", "User"], company_id=department.company_id)
+    await publish_staff_change(db_session, department.company_id, member_ids)
