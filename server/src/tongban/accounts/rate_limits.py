@@ -36,6 +36,14 @@ DECREMENT_STATEMENT = (
 )
 
 
+async def enforce_rate_limit(db_session: AsyncSession, key: str, limit: int, now: datetime) -> None:
+    """Count an attempt of `key`, and raise `RateLimitError` if its window has more than `limit`."""
+    parameters = {"counter_key": key, "now": now, "window_end": now + RATE_LIMIT_WINDOW}
+    connection = await db_session.connection()
+    if (await connection.scalars(INCREMENT_STATEMENT, parameters)).one() > limit:
+        raise RateLimitError("rate_limited", f"Attempts exceed limit={limit} per hour")
+
+
 class AttemptKind(StrEnum):
     """Each kind has its own counters, so wrong passwords do not block a code sign-in."""
 
@@ -59,8 +67,7 @@ class RateLimiter:
         Committing first makes the count survive a failed request and bound concurrent ones.
         """
         for key, limit in self._get_limits_by_key(kind, email).items():
-            if await self._increment_counter(key) > limit:
-                raise RateLimitError("rate_limited", f"Too many attempts of kind={kind}")
+            await enforce_rate_limit(self.db_session, key, limit, self.now)
         await self.db_session.commit()
 
     async def refund_attempt(self, kind: AttemptKind, email: str) -> None:
@@ -80,9 +87,3 @@ class RateLimiter:
             f"{kind}:client:{self.client_address}": client_limit,
             f"{kind}:email:{email}": email_limit,
         }
-
-    async def _increment_counter(self, key: str) -> int:
-        window_end = self.now + RATE_LIMIT_WINDOW
-        parameters = {"counter_key": key, "now": self.now, "window_end": window_end}
-        connection = await self.db_session.connection()
-        return (await connection.scalars(INCREMENT_STATEMENT, parameters)).one()

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
 from tongban.accounts.models import User
+from tongban.accounts.rate_limits import enforce_rate_limit
 from tongban.accounts.service import get_default_name
 from tongban.companies.models import Company
 from tongban.errors import ConflictError, InvalidInputError
@@ -25,6 +26,8 @@ from tongban.staff.schemas import (
     InvitationPreviewEntry,
     InvitationResult,
 )
+
+HOURLY_RESEND_LIMIT = 3
 
 
 async def preview_invitations(
@@ -80,11 +83,14 @@ async def invite_users(
 
 
 async def resend_invitation(
-    db_session: AsyncSession, admin: Actor, user_id: UUID, *, server_address: str
+    db_session: AsyncSession, admin: Actor, user_id: UUID, *, server_address: str, now: datetime
 ) -> None:
     invitee = await lock_invitee(db_session, admin, user_id)
     if not invitee.active:
         raise ConflictError("invitee_deactivated", f"user_id={user_id} is deactivated")
+    await enforce_rate_limit(
+        db_session, f"invitation_resend:user:{user_id}", HOURLY_RESEND_LIMIT, now
+    )
     await _queue_invitation_emails(db_session, admin, [invitee], server_address)
 
 
