@@ -1,6 +1,6 @@
 from datetime import date
 
-from tests.support.responses import get_error
+from tests.support.responses import get_error, get_field_errors
 
 
 async def test_changes_only_given_fields(create_project, manager, manager_client):
@@ -89,3 +89,35 @@ async def test_change_is_published_to_viewers_only(
     assert f"Project:{project.id}" in await get_published_tags(member)
     assert f"Project:{project.id}" in await get_published_tags(admin)
     assert await get_published_tags(non_member) == set()
+
+
+async def test_member_ids_replace_all_members_except_the_manager(
+    create_user, manager, project, manager_client
+):
+    colleague = await create_user()
+
+    response = await manager_client.patch(
+        f"/projects/{project.id}", json={"memberIds": [str(colleague.id)]}
+    )
+
+    assert response.json()["memberIds"] == [str(manager.id), str(colleague.id)]
+
+
+async def test_member_ids_cannot_omit_a_member_with_open_tasks(
+    create_task, member, project, manager_client
+):
+    await create_task(assignee=member, project=project)
+
+    response = await manager_client.patch(f"/projects/{project.id}", json={"memberIds": []})
+
+    assert get_error(response) == (409, "member_has_open_tasks")
+
+
+async def test_member_ids_reject_a_user_of_another_company(
+    other_company_admin, project, manager_client
+):
+    response = await manager_client.patch(
+        f"/projects/{project.id}", json={"memberIds": [str(other_company_admin.id)]}
+    )
+
+    assert get_field_errors(response) == {"memberIds": "invalid_member"}

@@ -44,11 +44,21 @@ async def add_members(
     db_session: AsyncSession, user: Actor, project_id: UUID, user_ids: list[UUID], now: datetime
 ) -> None:
     project = await lock_managed_project(db_session, user, project_id)
-    await check_users_are_active(db_session, user.company_id, user_ids, field="userIds")
-    added_ids = await _add_memberships(db_session, user, [project.id], user_ids, now)
-    await notify_project_users(
-        db_session, user, project, NotificationKind.PROJECT_MEMBER_ADDED, added_ids, now
-    )
+    await _add_and_notify_members(db_session, user, project, user_ids, now, field="userIds")
+
+
+async def replace_members(
+    db_session: AsyncSession, user: Actor, project: Project, member_ids: list[UUID], now: datetime
+) -> None:
+    """Make `member_ids` and the manager the members of `project`, which the caller has locked."""
+    statement = select(ProjectMember.user_id).where(ProjectMember.project_id == project.id)
+    current_ids = set(await db_session.scalars(statement))
+    new_ids = set(member_ids) - current_ids
+    await _add_and_notify_members(db_session, user, project, new_ids, now, field="memberIds")
+    for member_id in current_ids - {project.manager_id, *member_ids}:
+        await remove_member(
+            db_session, user, project.id, member_id=member_id, reassign_to_id=None, now=now
+        )
 
 
 async def join_projects(
@@ -176,6 +186,22 @@ async def check_is_active_member(
             f"user_id={user_id} is not an active member of project_id={project_id}",
             field=field,
         )
+
+
+async def _add_and_notify_members(
+    db_session: AsyncSession,
+    user: Actor,
+    project: Project,
+    user_ids: Collection[UUID],
+    now: datetime,
+    *,
+    field: str,
+) -> None:
+    await check_users_are_active(db_session, user.company_id, user_ids, field=field)
+    added_ids = await _add_memberships(db_session, user, [project.id], user_ids, now)
+    await notify_project_users(
+        db_session, user, project, NotificationKind.PROJECT_MEMBER_ADDED, added_ids, now
+    )
 
 
 async def _add_memberships(

@@ -60,6 +60,9 @@ class ProjectValues(RequestModel):
 
 
 class ProjectUpdate(ProjectValues):
+    """`memberIds` replaces the members, except that the current manager always remains."""
+
+    member_ids: MemberIds = OMITTED
     expected_values: ProjectValues | None = None
 
 

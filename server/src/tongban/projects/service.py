@@ -67,6 +67,8 @@ async def update_project(
     project = await lock_managed_project(db_session, user, project_id)
     changes = body.get_changes()
     check_expected_values(project, changes, body.expected_values)
+    if changes.pop("member_ids", None) is not None:
+        await members.replace_members(db_session, user, project, body.member_ids, now)
     has_new_manager = changes.get("manager_id", project.manager_id) != project.manager_id
     if has_new_manager:
         await members.check_is_active_member(
