@@ -20,7 +20,7 @@ def upgrade() -> None:
         "projects",
         sa.Column("id", sa.Uuid(), primary_key=True),
         sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(collation="zh-x-icu"), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("manager_id", sa.Uuid(), nullable=False, index=True),
         sa.Column("creator_id", sa.Uuid(), nullable=False),

@@ -40,6 +40,8 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CompanyId = Annotated[UUID, mapped_column(ForeignKey("companies.id", ondelete="CASCADE"))]
+# Sorts Chinese names by pinyin, followed by Latin names without regard to case.
+SortableName = Annotated[str, mapped_column(Text(collation="zh-x-icu"))]
 
 
 class Base(DeclarativeBase):

@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tongban.conditions import build_literal
-from tongban.database import Base, PrimaryKey, build_enum_type
+from tongban.database import Base, PrimaryKey, SortableName, build_enum_type
 from tongban.locales import DEFAULT_LOCALE, Locale
 from tongban.text_search import build_ngram_index
 
@@ -35,7 +35,7 @@ class User(Base):
         ForeignKey("departments.id", ondelete="SET NULL"), index=True
     )
     email: Mapped[str] = mapped_column(unique=True)
-    name: Mapped[str]
+    name: Mapped[SortableName]
     # True until the user has entered a name; `name` is then the local part of `email`.
     needs_profile: Mapped[bool] = mapped_column(default=True)
     role: Mapped[Role] = mapped_column(build_enum_type(Role), default=Role.EMPLOYEE)

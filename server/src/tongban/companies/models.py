@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tongban.database import Base, CompanyId, PrimaryKey
+from tongban.database import Base, CompanyId, PrimaryKey, SortableName
 
 
 class Company(Base):
@@ -23,4 +23,4 @@ class Department(Base):
 
     id: Mapped[PrimaryKey]
     company_id: Mapped[CompanyId]
-    name: Mapped[str]
+    name: Mapped[SortableName]

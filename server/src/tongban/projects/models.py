@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tongban.database import Base, CompanyId, PrimaryKey, build_enum_type
+from tongban.database import Base, CompanyId, PrimaryKey, SortableName, build_enum_type
 from tongban.text_search import build_ngram_index
 
 MAX_MEMBER_COUNT = 500
@@ -42,7 +42,7 @@ class Project(Base):
 
     id: Mapped[PrimaryKey]
     company_id: Mapped[CompanyId]
-    name: Mapped[str]
+    name: Mapped[SortableName]
     description: Mapped[str] = mapped_column(default="")
     manager_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -21,7 +21,7 @@ async def list_departments(
     statement = _select_departments(user).where(match_substring(Department.name, query))
     return await fetch_page(
         db_session,
-        statement.order_by(func.lower(Department.name)),
+        statement.order_by(Department.name),
         page_request,
         id_column=Department.id,
         build_item=DepartmentResponse.model_validate,
