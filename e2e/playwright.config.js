@@ -17,7 +17,7 @@ const serverOptions = {
 };
 
 export default defineConfig({
-  testIgnore: 'screenshots/**',
+  testIgnore: ['benchmarks/**', 'screenshots/**'],
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
