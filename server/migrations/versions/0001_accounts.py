@@ -6,6 +6,8 @@ from alembic import op
 revision = "0001"
 down_revision = None
 
+ENUM_OPTIONS = {"native_enum": False, "create_constraint": True, "length": 32}
+
 # Returns each lower-case substring of one or two characters.
 CREATE_NGRAM_FUNCTION = """
 CREATE FUNCTION extract_short_ngrams(value text) RETURNS text[]
@@ -31,7 +33,7 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
         "outgoing_emails",
@@ -42,20 +44,17 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deferral_count", sa.Integer(), nullable=False),
         sa.Column("deferred_until", sa.DateTime(timezone=True), nullable=True),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
-        op.f("ix_outgoing_emails_expires_at_id"),
-        "outgoing_emails",
-        ["expires_at", "id"],
-        unique=False,
+        op.f("ix_outgoing_emails_expires_at_id"), "outgoing_emails", ["expires_at", "id"]
     )
     op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+        sa.PrimaryKeyConstraint("key"),
     )
     op.create_table(
         "sign_in_codes",
@@ -63,20 +62,15 @@ def upgrade() -> None:
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+        sa.PrimaryKeyConstraint("email"),
     )
     op.create_table(
         "departments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(collation="zh-x-icu"), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_departments_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_departments")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
         "uq_departments_company_id_name",
@@ -94,24 +88,10 @@ def upgrade() -> None:
         sa.Column("needs_profile", sa.Boolean(), nullable=False),
         sa.Column(
             "role",
-            sa.Enum(
-                "employee",
-                "manager",
-                "admin",
-                name="role",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
+            sa.Enum("employee", "manager", "admin", name="role", **ENUM_OPTIONS),
             nullable=False,
         ),
-        sa.Column(
-            "locale",
-            sa.Enum(
-                "zh", "en", name="locale", native_enum=False, create_constraint=True, length=32
-            ),
-            nullable=False,
-        ),
+        sa.Column("locale", sa.Enum("zh", "en", name="locale", **ENUM_OPTIONS), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column(
@@ -128,23 +108,14 @@ def upgrade() -> None:
             "active = (deactivated_at IS NULL)", name=op.f("ck_users_active_matches_deactivated_at")
         ),
         sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_is_lower_case")),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_users_company_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["department_id"],
-            ["departments.id"],
-            name=op.f("fk_users_department_id"),
-            ondelete="SET NULL",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["department_id"], ["departments.id"], ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email"),
     )
-    op.create_index(
-        op.f("ix_users_company_id_name_id"), "users", ["company_id", "name", "id"], unique=False
-    )
-    op.create_index(op.f("ix_users_company_id_role"), "users", ["company_id", "role"], unique=False)
-    op.create_index(op.f("ix_users_department_id"), "users", ["department_id"], unique=False)
+    op.create_index(op.f("ix_users_company_id_name_id"), "users", ["company_id", "name", "id"])
+    op.create_index(op.f("ix_users_company_id_role"), "users", ["company_id", "role"])
+    op.create_index(op.f("ix_users_department_id"), "users", ["department_id"])
     op.create_index(
         "ix_users_deactivated", "users", ["company_id"], postgresql_where=sa.text("NOT active")
     )
@@ -161,12 +132,10 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("password_reset_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"])
 
 
 def downgrade() -> None:

@@ -6,16 +6,11 @@ from alembic import op
 revision = "0002"
 down_revision = "0001"
 
+ENUM_OPTIONS = {"native_enum": False, "create_constraint": True, "length": 32}
+
 
 def upgrade() -> None:
-    status_type = sa.Enum(
-        "active",
-        "archived",
-        name="project_status",
-        native_enum=False,
-        create_constraint=True,
-        length=32,
-    )
+    status_type = sa.Enum("active", "archived", name="project_status", **ENUM_OPTIONS)
     op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), primary_key=True),

@@ -7,6 +7,8 @@ from sqlalchemy.dialects import postgresql
 revision = "0003"
 down_revision = "0002"
 
+ENUM_OPTIONS = {"native_enum": False, "create_constraint": True, "length": 32}
+
 
 def upgrade() -> None:
     op.create_table(
@@ -23,36 +25,15 @@ def upgrade() -> None:
         sa.Column("due_date", sa.Date(), nullable=True),
         sa.Column(
             "priority",
-            sa.Enum(
-                "low",
-                "normal",
-                "high",
-                name="task_priority",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
+            sa.Enum("low", "normal", "high", name="task_priority", **ENUM_OPTIONS),
             nullable=False,
         ),
         sa.Column(
             "status",
-            sa.Enum(
-                "todo",
-                "doing",
-                "done",
-                name="task_status",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
+            sa.Enum("todo", "doing", "done", name="task_status", **ENUM_OPTIONS),
             nullable=False,
         ),
-        sa.Column(
-            "checklist",
-            postgresql.JSONB(astext_type=sa.Text()),
-            server_default="[]",
-            nullable=False,
-        ),
+        sa.Column("checklist", postgresql.JSONB(), server_default="[]", nullable=False),
         sa.Column(
             "checklist_item_count",
             sa.Integer(),
@@ -93,42 +74,28 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "jsonb_array_length(checklist) <= 50", name=op.f("ck_tasks_checklist_length")
         ),
-        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
-        sa.ForeignKeyConstraint(["assigner_id"], ["users.id"], name=op.f("fk_tasks_assigner_id")),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_tasks_company_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_tasks_creator_id")),
-        sa.ForeignKeyConstraint(
-            ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["assigner_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
-        op.f("ix_tasks_assignee_id_status_due_date"),
-        "tasks",
-        ["assignee_id", "status", "due_date"],
-        unique=False,
+        op.f("ix_tasks_assignee_id_status_due_date"), "tasks", ["assignee_id", "status", "due_date"]
     )
-    op.create_index(op.f("ix_tasks_assigner_id"), "tasks", ["assigner_id"], unique=False)
+    op.create_index(op.f("ix_tasks_assigner_id"), "tasks", ["assigner_id"])
     op.create_index(
-        op.f("ix_tasks_company_id_sequence_number"),
-        "tasks",
-        ["company_id", "sequence_number"],
-        unique=False,
+        op.f("ix_tasks_company_id_sequence_number"), "tasks", ["company_id", "sequence_number"]
     )
-    op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"])
     op.create_index(
         "ix_tasks_default_order",
         "tasks",
         ["company_id", sa.literal_column("completed_at DESC"), "due_date"],
-        unique=False,
     )
     op.create_index(
-        op.f("ix_tasks_project_id_status_due_date"),
-        "tasks",
-        ["project_id", "status", "due_date"],
-        unique=False,
+        op.f("ix_tasks_project_id_status_due_date"), "tasks", ["project_id", "status", "due_date"]
     )
     for column_name in ("assignee_id", "creator_id"):
         op.create_index(
@@ -141,7 +108,6 @@ def upgrade() -> None:
         "ix_tasks_project_listing",
         "tasks",
         ["project_id", sa.literal_column("completed_at DESC"), "due_date"],
-        unique=False,
         postgresql_include=[
             *("id", "company_id", "assignee_id", "creator_id", "sequence_number"),
             *("created_at", "status", "priority", "title"),
@@ -151,14 +117,12 @@ def upgrade() -> None:
         "ix_tasks_title_short_ngrams",
         "tasks",
         [sa.literal_column("extract_short_ngrams(title)")],
-        unique=False,
         postgresql_using="gin",
     )
     op.create_index(
         "ix_tasks_title_trigrams",
         "tasks",
         ["title"],
-        unique=False,
         postgresql_using="gin",
         postgresql_ops={"title": "gin_trgm_ops"},
     )

@@ -7,6 +7,8 @@ from sqlalchemy.dialects import postgresql
 revision = "0004"
 down_revision = "0003"
 
+ENUM_OPTIONS = {"native_enum": False, "create_constraint": True, "length": 32}
+
 
 def upgrade() -> None:
     op.create_table(
@@ -27,32 +29,22 @@ def upgrade() -> None:
                 "contract",
                 "equipment",
                 name="template_icon",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
+                **ENUM_OPTIONS,
             ),
             nullable=False,
         ),
-        sa.Column("fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("fields", postgresql.JSONB(), nullable=False),
         sa.Column("is_leave", sa.Boolean(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_approval_templates_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["creator_id"], ["users.id"], name=op.f("fk_approval_templates_creator_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_templates")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"]),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
         op.f("ix_approval_templates_company_id_created_at"),
         "approval_templates",
         ["company_id", "created_at"],
-        unique=False,
     )
     op.create_table(
         "approval_requests",
@@ -73,29 +65,20 @@ def upgrade() -> None:
                 "contract",
                 "equipment",
                 name="template_icon",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
+                **ENUM_OPTIONS,
             ),
             nullable=False,
         ),
-        sa.Column("fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("fields", postgresql.JSONB(), nullable=False),
+        sa.Column("values", postgresql.JSONB(), nullable=False),
+        sa.Column("summary", postgresql.JSONB(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("leave_start", sa.Date(), nullable=True),
         sa.Column("leave_end", sa.Date(), nullable=True),
         sa.Column(
             "state",
             sa.Enum(
-                "pending",
-                "approved",
-                "rejected",
-                "withdrawn",
-                name="request_state",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
+                "pending", "approved", "rejected", "withdrawn", name="request_state", **ENUM_OPTIONS
             ),
             nullable=False,
         ),
@@ -116,62 +99,40 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "leave_start <= leave_end", name=op.f("ck_approval_requests_leave_range_is_ordered")
         ),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_approval_requests_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["current_approver_id"],
-            ["users.id"],
-            name=op.f("fk_approval_requests_current_approver_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["submitter_id"], ["users.id"], name=op.f("fk_approval_requests_submitter_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["template_id"],
-            ["approval_templates.id"],
-            name=op.f("fk_approval_requests_template_id"),
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_requests")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["current_approver_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["submitter_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["template_id"], ["approval_templates.id"]),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
         op.f("ix_approval_requests_company_id_leave_end"),
         "approval_requests",
         ["company_id", "leave_end"],
-        unique=False,
         postgresql_where=sa.text("leave_end IS NOT NULL"),
     )
     op.create_index(
         "ix_approval_requests_pending",
         "approval_requests",
         ["company_id", "updated_at", "id"],
-        unique=False,
         postgresql_where=sa.text("current_approver_id IS NOT NULL"),
     )
     op.create_index(
         "ix_approval_requests_submitted",
         "approval_requests",
         ["submitter_id", sa.literal_column("created_at DESC"), "id"],
-        unique=False,
     )
     op.create_index(
         op.f("ix_approval_requests_submitter_id_leave_end"),
         "approval_requests",
         ["submitter_id", "leave_end"],
-        unique=False,
         postgresql_where=sa.text("leave_end IS NOT NULL"),
     )
-    op.create_index(
-        op.f("ix_approval_requests_template_id"), "approval_requests", ["template_id"], unique=False
-    )
+    op.create_index(op.f("ix_approval_requests_template_id"), "approval_requests", ["template_id"])
     op.create_index(
         "ix_approval_requests_to_me",
         "approval_requests",
         ["current_approver_id", sa.literal_column("updated_at DESC"), "id"],
-        unique=False,
         postgresql_where=sa.text("current_approver_id IS NOT NULL"),
     )
     op.create_table(
@@ -180,22 +141,10 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_template_cc_users_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["template_id"],
-            ["approval_templates.id"],
-            name=op.f("fk_template_cc_users_template_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_template_cc_users_user_id")
-        ),
-        sa.PrimaryKeyConstraint("template_id", "user_id", name=op.f("pk_template_cc_users")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["template_id"], ["approval_templates.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
+        sa.PrimaryKeyConstraint("template_id", "user_id"),
     )
     op.create_table(
         "template_steps",
@@ -203,26 +152,12 @@ def upgrade() -> None:
         sa.Column("order", sa.Integer(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("approver_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["approver_id"], ["users.id"], name=op.f("fk_template_steps_approver_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_template_steps_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["template_id"],
-            ["approval_templates.id"],
-            name=op.f("fk_template_steps_template_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("template_id", "order", name=op.f("pk_template_steps")),
+        sa.ForeignKeyConstraint(["approver_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["template_id"], ["approval_templates.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("template_id", "order"),
     )
-    op.create_index(
-        op.f("ix_template_steps_approver_id"), "template_steps", ["approver_id"], unique=False
-    )
+    op.create_index(op.f("ix_template_steps_approver_id"), "template_steps", ["approver_id"])
     op.create_table(
         "approval_actions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -232,36 +167,16 @@ def upgrade() -> None:
         sa.Column("actor_id", sa.Uuid(), nullable=False),
         sa.Column(
             "action",
-            sa.Enum(
-                "approve",
-                "reject",
-                "withdraw",
-                name="action_type",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
+            sa.Enum("approve", "reject", "withdraw", name="action_type", **ENUM_OPTIONS),
             nullable=False,
         ),
         sa.Column("comment", sa.Text(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["actor_id"], ["users.id"], name=op.f("fk_approval_actions_actor_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_approval_actions_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["request_id"],
-            ["approval_requests.id"],
-            name=op.f("fk_approval_actions_request_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_actions")),
-        sa.UniqueConstraint("request_id", "step", name=op.f("uq_approval_actions_request_id_step")),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["request_id"], ["approval_requests.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("request_id", "step"),
     )
     op.create_table(
         "read_receipts",
@@ -269,20 +184,10 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("first_read_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_read_receipts_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["request_id"],
-            ["approval_requests.id"],
-            name=op.f("fk_read_receipts_request_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_receipts_user_id")),
-        sa.PrimaryKeyConstraint("request_id", "user_id", name=op.f("pk_read_receipts")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["request_id"], ["approval_requests.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
+        sa.PrimaryKeyConstraint("request_id", "user_id"),
     )
     op.create_table(
         "request_participants",
@@ -292,35 +197,21 @@ def upgrade() -> None:
         sa.Column("cc_position", sa.Integer(), nullable=True),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_request_participants_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["request_id"],
-            ["approval_requests.id"],
-            name=op.f("fk_request_participants_request_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_request_participants_user_id")
-        ),
-        sa.PrimaryKeyConstraint("request_id", "user_id", name=op.f("pk_request_participants")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["request_id"], ["approval_requests.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
+        sa.PrimaryKeyConstraint("request_id", "user_id"),
     )
     op.create_index(
         "ix_request_participants_cc",
         "request_participants",
         ["user_id", sa.literal_column("submitted_at DESC"), "request_id"],
-        unique=False,
         postgresql_where=sa.text("cc_position IS NOT NULL"),
     )
     op.create_index(
         "ix_request_participants_done",
         "request_participants",
         ["user_id", sa.literal_column("done_at DESC"), "request_id"],
-        unique=False,
         postgresql_where=sa.text("done_at IS NOT NULL"),
     )
     op.create_table(
@@ -330,28 +221,15 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("approver_id", sa.Uuid(), nullable=False),
         sa.Column("is_pending", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["approver_id"], ["users.id"], name=op.f("fk_request_steps_approver_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_request_steps_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["request_id"],
-            ["approval_requests.id"],
-            name=op.f("fk_request_steps_request_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("request_id", "order", name=op.f("pk_request_steps")),
+        sa.ForeignKeyConstraint(["approver_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["request_id"], ["approval_requests.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("request_id", "order"),
     )
     op.create_index(
         op.f("ix_request_steps_approver_id"),
         "request_steps",
         ["approver_id"],
-        unique=False,
         postgresql_where=sa.text("is_pending"),
     )
     op.create_table(
@@ -365,34 +243,14 @@ def upgrade() -> None:
         sa.Column("previous_approver_id", sa.Uuid(), nullable=False),
         sa.Column("new_approver_id", sa.Uuid(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["actor_id"], ["users.id"], name=op.f("fk_step_reassignments_actor_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_step_reassignments_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["new_approver_id"], ["users.id"], name=op.f("fk_step_reassignments_new_approver_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["previous_approver_id"],
-            ["users.id"],
-            name=op.f("fk_step_reassignments_previous_approver_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["request_id"],
-            ["approval_requests.id"],
-            name=op.f("fk_step_reassignments_request_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_step_reassignments")),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["new_approver_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["previous_approver_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["request_id"], ["approval_requests.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(
-        op.f("ix_step_reassignments_request_id"), "step_reassignments", ["request_id"], unique=False
-    )
+    op.create_index(op.f("ix_step_reassignments_request_id"), "step_reassignments", ["request_id"])
 
 
 def downgrade() -> None:

@@ -6,6 +6,8 @@ from alembic import op
 revision = "0005"
 down_revision = "0004"
 
+ENUM_OPTIONS = {"native_enum": False, "create_constraint": True, "length": 32}
+
 
 def upgrade() -> None:
     op.create_table(
@@ -24,32 +26,21 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "work_start <> work_end", name=op.f("ck_attendance_rules_work_hours_differ")
         ),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_attendance_rules_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_rules")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
         op.f("ix_attendance_rules_company_id_sequence_number"),
         "attendance_rules",
         ["company_id", "sequence_number"],
-        unique=False,
     )
     op.create_table(
         "calendar_overrides",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("is_workday", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_calendar_overrides_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("company_id", "date", name=op.f("pk_calendar_overrides")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("company_id", "date"),
     )
     op.create_table(
         "attendance_records",
@@ -57,18 +48,7 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "in",
-                "out",
-                name="record_kind",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
-            nullable=False,
-        ),
+        sa.Column("kind", sa.Enum("in", "out", name="record_kind", **ENUM_OPTIONS), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("utc_offset_minutes", sa.SmallInteger(), nullable=False),
@@ -80,16 +60,7 @@ def upgrade() -> None:
         sa.Column("is_location_mocked", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
-            sa.Enum(
-                "normal",
-                "late",
-                "early",
-                "outside",
-                name="record_status",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
+            sa.Enum("normal", "late", "early", "outside", name="record_status", **ENUM_OPTIONS),
             nullable=False,
         ),
         sa.Column("late_minutes", sa.Integer(), nullable=False),
@@ -103,28 +74,13 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "at <= received_at", name=op.f("ck_attendance_records_at_is_not_after_received_at")
         ),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_attendance_records_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"],
-            ["users.id"],
-            name=op.f("fk_attendance_records_user_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_records")),
-        sa.UniqueConstraint(
-            "user_id", "date", "kind", name=op.f("uq_attendance_records_user_id_date_kind")
-        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("user_id", "date", "kind"),
     )
     op.create_index(
-        op.f("ix_attendance_records_company_id_date"),
-        "attendance_records",
-        ["company_id", "date"],
-        unique=False,
+        op.f("ix_attendance_records_company_id_date"), "attendance_records", ["company_id", "date"]
     )
     op.create_table(
         "inactive_periods",
@@ -133,26 +89,16 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_inactive_periods_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_inactive_periods_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_inactive_periods")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
         op.f("ix_inactive_periods_company_id_end_date"),
         "inactive_periods",
         ["company_id", "end_date"],
-        unique=False,
     )
-    op.create_index(
-        op.f("ix_inactive_periods_user_id"), "inactive_periods", ["user_id"], unique=False
-    )
+    op.create_index(op.f("ix_inactive_periods_user_id"), "inactive_periods", ["user_id"])
 
 
 def downgrade() -> None:

@@ -27,57 +27,41 @@ def upgrade() -> None:
             name=op.f("ck_media_one_record_or_expiry"),
         ),
         sa.ForeignKeyConstraint(
-            ["attendance_record_id"],
-            ["attendance_records.id"],
-            name=op.f("fk_media_attendance_record_id"),
-            ondelete="SET NULL",
+            ["attendance_record_id"], ["attendance_records.id"], ondelete="SET NULL"
         ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_media_company_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["request_id"],
-            ["approval_requests.id"],
-            name=op.f("fk_media_request_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["task_id"], ["tasks.id"], name=op.f("fk_media_task_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id")),
-        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["request_id"], ["approval_requests.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"]),
+        sa.PrimaryKeyConstraint("key"),
     )
     op.create_index(
         op.f("ix_media_attendance_record_id"),
         "media",
         ["attendance_record_id"],
-        unique=False,
         postgresql_where=sa.text("attendance_record_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_media_request_id"),
         "media",
         ["request_id"],
-        unique=False,
         postgresql_where=sa.text("request_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_media_task_id"),
         "media",
         ["task_id"],
-        unique=False,
         postgresql_where=sa.text("task_id IS NOT NULL"),
     )
     op.create_index(
         "ix_media_unattached",
         "media",
         ["expires_at"],
-        unique=False,
         postgresql_where=sa.text(
             "task_id IS NULL AND request_id IS NULL AND attendance_record_id IS NULL"
         ),
     )
-    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
+    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"])
 
 
 def downgrade() -> None:

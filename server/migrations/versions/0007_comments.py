@@ -18,43 +18,25 @@ def upgrade() -> None:
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
-        sa.Column(
-            "mentions", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
-        ),
+        sa.Column("mentions", postgresql.JSONB(), server_default="[]", nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "num_nonnulls(task_id, request_id) = 1", name=op.f("ck_comments_one_parent")
         ),
-        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_comments_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["request_id"],
-            ["approval_requests.id"],
-            name=op.f("fk_comments_request_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["task_id"], ["tasks.id"], name=op.f("fk_comments_task_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["request_id"], ["approval_requests.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"])
     op.create_index(
         op.f("ix_comments_request_id_sequence_number"),
         "comments",
         ["request_id", "sequence_number"],
-        unique=False,
     )
     op.create_index(
-        op.f("ix_comments_task_id_sequence_number"),
-        "comments",
-        ["task_id", "sequence_number"],
-        unique=False,
+        op.f("ix_comments_task_id_sequence_number"), "comments", ["task_id", "sequence_number"]
     )
 
 

@@ -6,6 +6,8 @@ from alembic import op
 revision = "0008"
 down_revision = "0007"
 
+ENUM_OPTIONS = {"native_enum": False, "create_constraint": True, "length": 32}
+
 
 def upgrade() -> None:
     kind_type = sa.Enum(
@@ -28,9 +30,7 @@ def upgrade() -> None:
         "attachmentAdded",
         "attachmentRemoved",
         name="activity_kind",
-        native_enum=False,
-        create_constraint=True,
-        length=32,
+        **ENUM_OPTIONS,
     )
     op.create_table(
         "activities",
