@@ -6,12 +6,17 @@ import {getListTag} from './tags';
 // A day's status also depends on approved leave and on who is employed.
 const STATUS_TAGS = ['Attendance', 'Request', 'User'].map(getListTag);
 const RULE_TAGS = [getListTag('AttendanceRule')];
+// A check-in and a check-out on each of 31 days.
+const MAX_MONTHLY_RECORD_COUNT = 62;
 
 export const attendanceApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {import('./generated/schema').AttendanceMonth} */
     getAttendanceMonth: build.query({
-      query: params => ({url: '/attendance', params}),
+      query: params => ({
+        url: '/attendance',
+        params: {...params, limit: MAX_MONTHLY_RECORD_COUNT},
+      }),
       providesTags: STATUS_TAGS,
     }),
     createAttendanceRecord: build.mutation({

@@ -33,7 +33,7 @@ class PageRequest:
         """Return the parameters of `paginate_statement`. An extra row reveals a next page."""
         return {"page_offset": self.offset, "page_limit": self.limit + 1}
 
-    def split_rows(self, rows: list[RowValues]) -> tuple[list[RowValues], int | None]:
+    def split_rows(self, rows: list[ItemT]) -> tuple[list[ItemT], int | None]:
         """Return the rows of this page and the next offset."""
         return rows[: self.limit], self.offset + self.limit if len(rows) > self.limit else None
 

@@ -61,6 +61,16 @@ async def test_history_contains_only_the_requested_month(attendee):
     assert [record["date"] for record in month["items"]] == ["2027-02-01", "2027-02-28"]
 
 
+async def test_history_pages_its_records_but_not_its_totals(attendee):
+    for day in (MONDAY, TUESDAY):
+        await attendee.attend_day(day)
+    whole_month = await attendee.get_json("/attendance")
+
+    page = await attendee.get_json("/attendance", offset=1, limit=2)
+
+    assert page == whole_month | {"items": whole_month["items"][1:3], "nextOffset": 3}
+
+
 @pytest.mark.parametrize("month", ["2027-13", "2027-3", "0000-01", "2027-03-01"])
 async def test_invalid_month_gets_422(attendee, month):
     response = await attendee.client.get("/attendance", params={"month": month})

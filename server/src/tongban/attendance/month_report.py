@@ -18,7 +18,13 @@ from tongban.pagination import PageRequest, fetch_page_rows, fetch_rows
 
 
 async def get_user_month(
-    db_session: AsyncSession, viewer: Actor, user_id: UUID, month_range: DateRange, now: datetime
+    db_session: AsyncSession,
+    viewer: Actor,
+    user_id: UUID,
+    page_request: PageRequest,
+    *,
+    month_range: DateRange,
+    now: datetime,
 ) -> AttendanceMonth:
     """Return the month of `user_id`, which is visible to that user and to admins."""
     statement = select_roster(viewer.company_id).where(User.id == user_id)
@@ -26,9 +32,12 @@ async def get_user_month(
     if not roster_rows or not (viewer.is_admin or viewer.id == user_id):
         raise NotFoundError(f"The attendance of user_id={user_id} was not found")
     [timesheet] = await load_timesheets(db_session, viewer, roster_rows, month_range, now)
+    # A record's flags depend on the other record of its day, so the whole month is loaded.
+    records = await list_records(db_session, viewer.company_id, [user_id], month_range)
+    items, next_offset = page_request.split_rows(records[page_request.offset :])
     return AttendanceMonth(
-        items=await list_records(db_session, viewer.company_id, [user_id], month_range),
-        next_offset=None,
+        items=items,
+        next_offset=next_offset,
         user=timesheet.user,
         days=[AttendanceDay.model_validate(day) for day in timesheet.days],
         totals=compute_totals(timesheet.days),

@@ -43,10 +43,13 @@ async def get_attendance_month(
     db_session: DatabaseSession,
     user: CompanyUser,
     now: CurrentTime,
+    page_request: Pagination,
     month_range: MonthRange,
     user_id: Annotated[UUID | None, Query(alias="userId")] = None,
 ) -> AttendanceMonth:
-    return await month_report.get_user_month(db_session, user, user_id or user.id, month_range, now)
+    return await month_report.get_user_month(
+        db_session, user, user_id or user.id, page_request, month_range=month_range, now=now
+    )
 
 
 @router.get("/attendance/rule")

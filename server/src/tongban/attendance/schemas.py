@@ -154,7 +154,7 @@ class AttendanceTotals(ResponseModel):
 
 
 class AttendanceMonth(Page[AttendanceRecordResponse]):
-    """One user's month. `items` holds all of its records."""
+    """One user's month. `days` and `totals` cover all of it, regardless of the page."""
 
     user: AttendanceUser
     days: list[AttendanceDay]
