@@ -5,8 +5,15 @@ from celery.contrib.testing.worker import start_worker
 
 from tests.support.polling import wait_until
 from tongban.celery_jobs import CeleryJobQueue, create_worker_app
+from tongban.clock import SystemClock
 from tongban.job_registry import JOBS_BY_NAME
 from tongban.mail.service import DELIVERY_JOB_NAME
+
+
+@pytest.fixture
+def clock():
+    """The worker's clock, with which it decides whether a code's e-mail has expired."""
+    return SystemClock()
 
 
 @pytest.fixture

@@ -17,8 +17,12 @@ TERMINATE_LISTENER_STATEMENT = text(
 )
 
 
+async def receive_message(socket):
+    return json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))
+
+
 async def receive_tags(socket):
-    return json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))["tags"]
+    return (await receive_message(socket))["tags"]
 
 
 async def receive_close_code(socket):
@@ -63,6 +67,14 @@ async def test_first_message_without_a_valid_token_closes_the_socket(open_socket
     socket = await open_socket(first_message)
 
     assert await receive_close_code(socket) == 4401
+
+
+async def test_idle_socket_receives_a_heartbeat(open_ready_socket, member, monkeypatch):
+    monkeypatch.setattr("tongban.notifications.event_socket.HEARTBEAT_INTERVAL_SECONDS", 0.1)
+
+    socket = await open_ready_socket(member)
+
+    assert await receive_message(socket) == {"type": "heartbeat"}
 
 
 async def test_sign_out_closes_only_the_socket_of_that_session(
