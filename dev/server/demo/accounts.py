@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 from typing import NamedTuple
+from uuid import NAMESPACE_URL, uuid5
 
 from pydantic import SecretStr
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -67,6 +68,8 @@ async def seed_users(db_session: AsyncSession, company: Company, now: datetime) 
     }
     users = {
         key: User(
+            # The app derives an avatar's colour from the id.
+            id=uuid5(NAMESPACE_URL, f"tongban://account/{key}"),
             company_id=company.id,
             department_id=departments[person.department_name].id,
             email=f"{key}@{EMAIL_DOMAIN}",
