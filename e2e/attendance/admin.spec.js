@@ -64,7 +64,7 @@ test('an admin follows an outside check-in from the day to the person’s calend
     path: '/admin/attendance-records',
   });
 
-  await getButton(page, /He Tao.*2\.0 km.*Outside.*Site visit/).click();
+  await getButton(page, /He Tao.*2\.0\skm.*Outside.*Site visit/).click();
   await expect(getButton(page, 'Check-in photo')).toBeVisible();
   await getButton(page, 'Open calendar').click();
 

@@ -9,7 +9,7 @@ test('the set-up guide leads to a step and records it', async ({
   const page = await openApp({account: await server.createCompany()});
   await expect(page.getByText('0 of 4 steps done')).toBeVisible();
 
-  await page.getByRole('button', {name: 'Create your first project'}).click();
+  await page.getByRole('button', {name: 'Start a project'}).click();
   await page.getByRole('textbox', {name: 'Name'}).fill('Office move');
   await getButton(page, 'Create project').click();
   await expect(page.getByRole('heading', {name: 'Office move'})).toBeVisible();

@@ -2,6 +2,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import AddRow from '@components/lists/AddRow';
+import Icon from '@components/primitives/Icon';
 import IconTile from '@components/primitives/IconTile';
 import {useToast} from '@hooks/useToast';
 import {enqueueTaskAttachments, usePendingUploads} from '@offline/uploads';
@@ -41,7 +42,13 @@ const TaskAttachments = ({taskId, attachments, canAdd}) => {
         ))}
         {canAdd && (
           <AddRow
-            leading={<IconTile icon={Paperclip} size={36} />}
+            leading={
+              count > 0 ? (
+                <IconTile icon={Paperclip} size={36} />
+              ) : (
+                <Icon icon={Paperclip} color="accent" />
+              )
+            }
             title={t('attachments.add')}
             value={count > 0 ? countText : undefined}
             isDisabled={picker.isPicking}

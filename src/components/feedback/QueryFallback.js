@@ -13,7 +13,7 @@ import Skeleton from './Skeleton';
  * or failed. `skeleton` is a layout of `Skeleton`.
  * @param {{query: import('@hooks/useQueryState').QueryState}} props
  */
-const QueryFallback = ({query, skeleton, isCompact}) => {
+const QueryFallback = ({query, skeleton, ...emptyStateProps}) => {
   const {t} = useTranslation();
   if (query.isUnavailable) {
     return (
@@ -22,7 +22,7 @@ const QueryFallback = ({query, skeleton, isCompact}) => {
         variant="grey"
         title={t('states.unavailable.title')}
         message={t('states.unavailable.message')}
-        isCompact={isCompact}
+        {...emptyStateProps}
       />
     );
   }
@@ -50,7 +50,7 @@ const QueryFallback = ({query, skeleton, isCompact}) => {
         icon: RotateCw,
         onPress: query.refetch,
       }}
-      isCompact={isCompact}
+      {...emptyStateProps}
     />
   );
 };

@@ -6,8 +6,9 @@ import Icon from '@components/primitives/Icon';
 import {useThemedStyles} from '@theme';
 
 /**
- * A row of `leading` element, title over subtitle, muted `value` text and
- * `trailing` element. With `onPress` it is a button and has a chevron.
+ * A row of `leading` element, title over subtitle, muted `value` text, `badge`
+ * and `trailing` element. With `onPress` it is a button and has a chevron.
+ * Without a subtitle, a `value` or `badge` that does not fit wraps below `title`.
  */
 const ListRow = ({
   leading,
@@ -15,6 +16,7 @@ const ListRow = ({
   titleColor,
   subtitle,
   value,
+  badge,
   trailing,
   hasChevron = true,
   style,
@@ -25,25 +27,28 @@ const ListRow = ({
   return (
     <Container style={[styles.row, style]} {...props}>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="label" color={titleColor} numberOfLines={1}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
-            {subtitle}
+      <View style={[styles.content, !subtitle && styles.wrappingContent]}>
+        <View style={styles.texts}>
+          <AppText variant="label" color={titleColor} numberOfLines={1}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.value}>
+            {value}
           </AppText>
         )}
+        {badge}
       </View>
-      {value !== undefined && (
-        <AppText
-          variant="caption"
-          color="textMuted"
-          numberOfLines={1}
-          style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {props.onPress && hasChevron && (
         <Icon icon={ChevronRight} size={18} color="textMuted" />
@@ -63,6 +68,13 @@ const buildStyles = ({sizes, spacing}) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
     },
-    texts: {flex: 1, paddingVertical: spacing.xxs},
-    value: {maxWidth: '45%'},
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    wrappingContent: {flexWrap: 'wrap'},
+    texts: {flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xxs},
+    value: {maxWidth: '100%'},
   });

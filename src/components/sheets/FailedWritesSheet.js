@@ -72,6 +72,6 @@ export default FailedWritesSheet;
 const buildStyles = ({spacing}) =>
   StyleSheet.create({
     card: {gap: spacing.md},
-    actions: {flexDirection: 'row', gap: spacing.md},
-    action: {flex: 1},
+    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+    action: {flexGrow: 1},
   });

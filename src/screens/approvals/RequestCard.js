@@ -8,6 +8,7 @@ import Avatar from '@components/primitives/Avatar';
 import Divider from '@components/primitives/Divider';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDateFormatter} from '@hooks/useDateFormatter';
+import {useIsNarrowWindow} from '@hooks/useIsNarrowWindow';
 import {ROUTES} from '@navigation/routeNames';
 import {useThemedStyles} from '@theme';
 import {joinDetails} from '@utils/text';
@@ -23,6 +24,7 @@ const RequestCard = ({request}) => {
   const user = useCurrentUser();
   const formatValue = useValueFormatter();
   const {formatTimestamp} = useDateFormatter();
+  const isNarrow = useIsNarrowWindow();
   const {currentApprover, currentStep, stepCount, submitter} = request;
 
   const summary = joinDetails(
@@ -48,11 +50,14 @@ const RequestCard = ({request}) => {
         navigation.navigate(ROUTES.requestDetail, {requestId: request.id})
       }>
       <View style={styles.body}>
-        <TemplateIcon name={request.icon} />
+        <TemplateIcon name={request.icon} size={isNarrow ? 32 : undefined} />
         <View style={styles.fill}>
           <View style={styles.row}>
             <View style={[styles.row, styles.fill]}>
-              <AppText variant="heading" numberOfLines={1} style={styles.title}>
+              <AppText
+                variant={isNarrow ? 'label' : 'heading'}
+                numberOfLines={1}
+                style={styles.title}>
                 {request.title}
               </AppText>
               {request.isUnread && (

@@ -77,7 +77,7 @@ const AttendanceHistoryScreen = ({route}) => {
             <DayRecords {...selectedDay} />
           </Section>
         ) : (
-          <QueryFallback isCompact query={query} />
+          <QueryFallback isCompact hasIllustration={false} query={query} />
         )}
       </ScrollContent>
     </Screen>

@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import Card from '@components/cards/Card';
 import AppText from '@components/primitives/AppText';
 import Avatar from '@components/primitives/Avatar';
-import Badge from '@components/primitives/Badge';
 import Icon from '@components/primitives/Icon';
+import RoleBadge from '@components/primitives/RoleBadge';
 import {ROUTES} from '@navigation/routeNames';
 import {useThemedStyles} from '@theme';
 import {joinDetails} from '@utils/text';
@@ -26,11 +26,9 @@ const ProfileCard = ({user}) => {
           <AppText variant="heading" numberOfLines={1} style={styles.name}>
             {user.name}
           </AppText>
-          {user.role !== 'employee' && (
-            <View>
-              <Badge label={t(`roles.${user.role}`)} variant="blue" />
-            </View>
-          )}
+          <View>
+            <RoleBadge role={user.role} />
+          </View>
         </View>
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
           {joinDetails([user.departmentName, user.company.name])}

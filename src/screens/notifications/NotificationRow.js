@@ -19,9 +19,27 @@ const NotificationRow = ({notification, onPress}) => {
     <Touchable onPress={onPress} style={styles.row}>
       <IconTile {...KIND_ICONS[notification.kind]} size={40} />
       <View style={styles.texts}>
-        <AppText variant="caption" color="textMuted" numberOfLines={3}>
-          {headline}
-        </AppText>
+        <View style={styles.header}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={3}
+            style={styles.headline}>
+            {headline}
+          </AppText>
+          <View style={styles.status}>
+            <AppText variant="caption" color="textMuted">
+              {formatTimestamp(notification.createdAt)}
+            </AppText>
+            {!notification.readAt && (
+              <View
+                role="img"
+                aria-label={t('notifications.unread')}
+                style={styles.unreadDot}
+              />
+            )}
+          </View>
+        </View>
         <AppText variant="label" numberOfLines={2}>
           {summary}
         </AppText>
@@ -33,18 +51,6 @@ const NotificationRow = ({notification, onPress}) => {
           </View>
         )}
       </View>
-      <View style={styles.status}>
-        <AppText variant="caption" color="textMuted">
-          {formatTimestamp(notification.createdAt)}
-        </AppText>
-        {!notification.readAt && (
-          <View
-            role="img"
-            aria-label={t('notifications.unread')}
-            style={styles.unreadDot}
-          />
-        )}
-      </View>
     </Touchable>
   );
 };
@@ -54,13 +60,15 @@ const buildStyles = ({colors, radii, spacing}) =>
   StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.md, padding: spacing.md},
     texts: {flex: 1, gap: spacing.xxs},
+    header: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+    headline: {flex: 1},
     excerpt: {
       marginTop: spacing.xxs,
       paddingLeft: spacing.sm,
       borderLeftWidth: 2,
       borderLeftColor: colors.border,
     },
-    status: {alignItems: 'flex-end', gap: spacing.sm},
+    status: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
     unreadDot: {
       width: 8,
       height: 8,

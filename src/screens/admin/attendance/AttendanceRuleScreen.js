@@ -45,9 +45,11 @@ const RuleForm = ({rule}) => {
         <ListRow
           leading={<IconTile icon={CalendarCog} />}
           title={t('attendance.workCalendar.title')}
+          titleColor={rule ? 'text' : 'textMuted'}
           subtitle={!rule && t('attendance.rule.saveFirst')}
-          isDisabled={!rule}
-          onPress={() => navigation.navigate(ROUTES.workCalendar)}
+          onPress={
+            rule ? () => navigation.navigate(ROUTES.workCalendar) : undefined
+          }
         />
       </Card>
       <SectionHeader title={t('attendance.rule.area')} />

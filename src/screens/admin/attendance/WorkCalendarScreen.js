@@ -83,7 +83,9 @@ const WorkCalendarScreen = () => {
           renderDay={renderDay}
           statistics={statistics}
         />
-        {!days && <QueryFallback isCompact query={query} />}
+        {!days && (
+          <QueryFallback isCompact hasIllustration={false} query={query} />
+        )}
         {overrides?.length > 0 && (
           <CardGroup>
             {overrides.map(({date, type}) => (

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import Badge from '@components/primitives/Badge';
+import RoleBadge from '@components/primitives/RoleBadge';
 
 const STATUS_VARIANTS = {invited: 'amber', deactivated: 'grey'};
-const ROLE_VARIANTS = {admin: 'blue', manager: 'violet'};
 
 /**
  * The status of a member who is not active, otherwise a role above Employee.
@@ -18,8 +18,6 @@ const StaffBadge = ({member: {status, role}}) => {
       />
     );
   }
-  return role === 'employee' ? null : (
-    <Badge label={t(`roles.${role}`)} variant={ROLE_VARIANTS[role]} />
-  );
+  return <RoleBadge role={role} />;
 };
 export default StaffBadge;

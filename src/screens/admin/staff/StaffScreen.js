@@ -14,11 +14,13 @@ import Avatar from '@components/primitives/Avatar';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {useSearch} from '@hooks/useSearch';
 import {ROUTES} from '@navigation/routeNames';
+import {useTheme} from '@theme';
 import StaffBadge from './StaffBadge';
 import StaffFilterChips, {buildFilterParams} from './StaffFilterChips';
 
 const StaffScreen = ({navigation}) => {
   const {t} = useTranslation();
+  const {spacing} = useTheme();
   const search = useSearch();
   const [filters, setFilters] = useState({});
   const query = usePagedQuery(usersApi.endpoints.listUsers, {
@@ -64,6 +66,7 @@ const StaffScreen = ({navigation}) => {
         query={query}
         searchQuery={search.query}
         header={<StaffFilterChips filters={filters} onChange={setFilters} />}
+        ListHeaderComponentStyle={{paddingBottom: spacing.sm}}
         renderItem={renderMember}
         hasFloatingButton
         emptyState={{
@@ -72,6 +75,7 @@ const StaffScreen = ({navigation}) => {
           message: t('staff.noMatches.message'),
           action: {
             label: t('staff.noMatches.action'),
+            variant: 'secondary',
             onPress: () => setFilters({}),
           },
         }}

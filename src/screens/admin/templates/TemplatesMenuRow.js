@@ -23,7 +23,7 @@ const TemplatesMenuRow = () => {
       leading={<IconTile icon={Workflow} variant="violet" />}
       title={t('templates.title')}
       value={blockedCount > 0 ? undefined : counts?.activeTemplateCount}
-      trailing={
+      badge={
         blockedCount > 0 && (
           <Badge
             variant="amber"

@@ -79,7 +79,7 @@ const TemplatesScreen = ({navigation}) => {
       renderTab={key =>
         key === 'templates' ? templateList : <RequestList segment={key} />
       }>
-      {activeTab === 'templates' && (
+      {activeTab === 'templates' && query.items?.length > 0 && (
         <FloatingButton
           label={t('templates.newTemplate')}
           onPress={openPresets}

@@ -1,11 +1,12 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Field from '@components/inputs/Field';
 import SelectField from '@components/inputs/SelectField';
 import AppText from '@components/primitives/AppText';
 import DateSheet from '@components/sheets/DateSheet';
 import {useDateFormatter} from '@hooks/useDateFormatter';
+import {useIsNarrowWindow} from '@hooks/useIsNarrowWindow';
 import {useSheet} from '@hooks/useSheet';
 import {useThemedStyles} from '@theme';
 import {useWorkdayLabel} from '../useWorkdayLabel';
@@ -34,8 +35,7 @@ const DateRangeField = ({
   const {formatWeekdayDate} = useDateFormatter();
   const {sheetName: editedBound, openSheet, closeSheet} = useSheet();
   const workdayLabel = useWorkdayLabel(showsWorkdays ? value : null);
-  const {width, fontScale} = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_ROW_WINDOW_WIDTH;
+  const isStacked = useIsNarrowWindow(MIN_ROW_WINDOW_WIDTH);
 
   const renderBound = bound => (
     <SelectField

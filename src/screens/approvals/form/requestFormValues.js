@@ -107,9 +107,11 @@ export const serializeValues = (fields, values) =>
     ({key, type}) => FIELD_TYPES[type].serialize(values[key]),
   );
 
-const getValueError = ({type, required}, value) => {
+const getValueError = ({label, type, required}, value) => {
   if (isEmptyValue(value)) {
-    return required ? t(`approvals.validation.required.${type}`) : null;
+    return required
+      ? t(`approvals.validation.required.${type}`, {label})
+      : null;
   }
   return FIELD_TYPES[type].getError(value);
 };

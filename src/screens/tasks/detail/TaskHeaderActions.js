@@ -54,6 +54,7 @@ const TaskHeaderActions = ({task}) => {
       />
       {sheetName === 'menu' && (
         <MenuSheet
+          title={task.title}
           items={[
             {
               label: t('tasks.move'),
