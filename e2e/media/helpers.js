@@ -24,13 +24,16 @@ export const createAssignedTask = async (
   return {admin, colleague, path: `/tasks/${task.id}`};
 };
 
+export const openSourceSheet = (page, t) =>
+  page.getByRole('button', {name: t('attachments.add')}).click();
+
 export const attachFiles = async (page, t, files, source = 'documents') => {
-  await getButton(page, t('attachments.add')).click();
+  await openSourceSheet(page, t);
   await pickFiles(getText(page, t(`attachments.sources.${source}`)), files);
 };
 
 export const attachCameraPhoto = async (page, t) => {
-  await getButton(page, t('attachments.add')).click();
+  await openSourceSheet(page, t);
   await getButton(page, t('attachments.sources.camera')).click();
   await expect(
     getButton(page, t('attachments.openFile', {name: 'photo.jpg'})),

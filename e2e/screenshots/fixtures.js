@@ -11,10 +11,13 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ['light', 'dark'];
 const ANIMATION_DELAY_MS = 300;
+// An open sheet animates to its new position after a resize.
+const RESIZE_DELAY_MS = 500;
 
 const captureVariants = async (page, pathPrefix) => {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(RESIZE_DELAY_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({colorScheme});
       await page.waitForTimeout(ANIMATION_DELAY_MS);

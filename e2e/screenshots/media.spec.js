@@ -4,26 +4,17 @@ import {
   buildDocument,
   createAssignedTask,
   MEGABYTE,
+  openSourceSheet,
   sendComment,
 } from '../media/helpers';
 import {getButton} from '../support/locators';
 import {disconnectNetwork, failApiPath, stallApiPath} from '../support/network';
 import {expect, test} from './fixtures';
+import {keepTextInView} from './scrolling';
 
 const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh 欧阳娜娜';
 const LONG_FILE_NAME =
   '2027 年第一季度办公室装修费用明细 final revision (signed).xlsx';
-
-/** Scrolls to `text`, and again after each change of the viewport's size. */
-const keepTextInView = (page, text) =>
-  page
-    .getByText(text)
-    .last()
-    .evaluate(element => {
-      window.onresize = () =>
-        setTimeout(() => element.scrollIntoView({block: 'center'}), 100);
-      window.onresize();
-    });
 
 test('attachments', async ({server, openApp, captureScreen, t}) => {
   const {admin, path} = await createAssignedTask(server);
@@ -48,7 +39,7 @@ test('attachments', async ({server, openApp, captureScreen, t}) => {
   await captureScreen(page, 'media/photo-viewer');
   await getButton(page, t('common.close')).click();
 
-  await getButton(page, t('attachments.add')).click();
+  await openSourceSheet(page, t);
   await captureScreen(page, 'media/source-sheet');
   await getButton(page, t('common.close')).click();
 

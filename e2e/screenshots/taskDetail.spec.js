@@ -63,6 +63,13 @@ test('new task', async ({server, openApp, captureScreen, t}) => {
   await captureScreen(page, 'tasks/editor-new');
   await getButton(page, t('common.save')).click();
   await captureScreen(page, 'tasks/editor-invalid');
+  await getButton(page, t('tasks.pickDate')).click();
+  await captureScreen(page, 'tasks/editor-date-sheet');
+  await getButton(page, t('common.done')).click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('forms.discard.keepEditing')).waitFor();
+  await captureScreen(page, 'tasks/editor-discard');
 });
 
 test('long content, stale edit and read-only states', async ({
