@@ -7,6 +7,7 @@ import OfflineNotice from '@components/feedback/OfflineNotice';
 import {useIsOffline} from '@hooks/useIsOffline';
 import {ROUTES} from '@navigation/routeNames';
 import {useThemedStyles} from '@theme';
+import NextReminderHint from './NextReminderHint';
 import NextRequestButton from './NextRequestButton';
 import RemindButton from './RemindButton';
 
@@ -42,6 +43,7 @@ const RequestButtons = ({request, hasDecided, onAction}) => {
       {isOffline && isAnyAllowed(request, ONLINE_OPERATIONS) && (
         <OfflineNotice message={t('approvals.detail.offline')} />
       )}
+      {isAllowed('remind') && <NextReminderHint request={request} />}
       <View style={styles.buttons}>
         {Object.keys(ACTION_BUTTON_VARIANTS)
           .filter(isAllowed)
