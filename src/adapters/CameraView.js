@@ -69,5 +69,4 @@ const CameraView = ({ref, facing, isActive, onReady, onUnavailable, style}) => {
     />
   );
 };
-
 export default CameraView;

@@ -80,7 +80,6 @@ const DevicePanel = () => {
     </aside>
   );
 };
-
 export default DevicePanel;
 
 const control = {

@@ -38,5 +38,4 @@ const FakeCameraView = ({
     </View>
   );
 };
-
 export default FakeCameraView;

@@ -56,7 +56,6 @@ const PickerWheel = ({
     </div>
   );
 };
-
 export default PickerWheel;
 
 /** Places wheels side by side over a band that marks the selected row. */

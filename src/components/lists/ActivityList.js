@@ -73,7 +73,6 @@ const ActivityList = ({projectId, taskId}) => {
     />
   );
 };
-
 export default ActivityList;
 
 const buildStyles = ({spacing}) =>

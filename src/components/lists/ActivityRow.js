@@ -69,7 +69,6 @@ const ActivityRow = ({activity, onOpenTask}) => {
     </Container>
   );
 };
-
 export default ActivityRow;
 
 const buildStyles = ({radii, spacing}) =>

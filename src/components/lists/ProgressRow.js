@@ -34,7 +34,6 @@ const ProgressRow = ({
     </Touchable>
   );
 };
-
 export default ProgressRow;
 
 const buildStyles = ({sizes, spacing}) =>

@@ -30,7 +30,6 @@ const ProjectTile = ({project, size = 40}) => {
     </View>
   );
 };
-
 export default ProjectTile;
 
 const styles = StyleSheet.create({

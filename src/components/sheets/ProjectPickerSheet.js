@@ -62,5 +62,4 @@ const ProjectPickerSheet = ({title, value, onChange, onClose}) => {
     />
   );
 };
-
 export default ProjectPickerSheet;

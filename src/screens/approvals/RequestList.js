@@ -11,7 +11,7 @@ import {requestsApi} from '@api/requestsApi';
 import QueryList from '@components/lists/QueryList';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {ROUTES} from '@navigation/routeNames';
-import RequestCard from './RequestCard';
+import RequestSummaryCard from './RequestSummaryCard';
 
 const EMPTY_STATES = {
   toMe: {icon: Stamp, hasAction: true},
@@ -22,7 +22,7 @@ const EMPTY_STATES = {
   blocked: {icon: UserRoundCheck},
 };
 
-const renderRequest = ({item}) => <RequestCard request={item} />;
+const renderRequest = ({item}) => <RequestSummaryCard request={item} />;
 
 const RequestList = ({segment, searchQuery, ...listProps}) => {
   const {t} = useTranslation();

@@ -13,5 +13,4 @@ const ProjectLoader = ({projectId, title, children}) => {
   }
   return <QueryFallbackScreen title={title} query={query} />;
 };
-
 export default ProjectLoader;

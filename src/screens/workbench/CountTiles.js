@@ -55,7 +55,6 @@ const CountTiles = ({workbench: {pendingApprovalCount, overdueTaskCount}}) => {
     </View>
   );
 };
-
 export default CountTiles;
 
 const buildStyles = ({spacing}) =>

@@ -61,5 +61,4 @@ const DueTodaySection = ({
     </Section>
   );
 };
-
 export default DueTodaySection;

@@ -23,7 +23,6 @@ const EmptySectionCard = ({icon, variant, title, message, action}) => {
     </CardGroup>
   );
 };
-
 export default EmptySectionCard;
 
 const buildStyles = ({spacing}) =>

@@ -31,7 +31,6 @@ const ProjectRow = ({project}) => {
     />
   );
 };
-
 export default ProjectRow;
 
 const buildStyles = ({spacing}) =>

@@ -41,5 +41,4 @@ const RecentProjectsSection = ({projects}) => {
     </Section>
   );
 };
-
 export default RecentProjectsSection;

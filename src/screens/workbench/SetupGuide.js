@@ -121,7 +121,6 @@ const SetupGuide = ({setup}) => {
     </CardGroup>
   );
 };
-
 export default SetupGuide;
 
 const buildStyles = ({spacing}) =>

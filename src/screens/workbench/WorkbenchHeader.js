@@ -72,7 +72,6 @@ const WorkbenchHeader = ({unreadCount}) => {
     />
   );
 };
-
 export default WorkbenchHeader;
 
 const buildStyles = ({spacing}) =>

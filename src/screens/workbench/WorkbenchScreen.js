@@ -33,5 +33,4 @@ const WorkbenchScreen = () => {
     </Screen>
   );
 };
-
 export default WorkbenchScreen;

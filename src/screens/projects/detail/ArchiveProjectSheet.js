@@ -26,5 +26,4 @@ const ArchiveProjectSheet = ({project, onClose}) => {
     />
   );
 };
-
 export default ArchiveProjectSheet;

@@ -23,5 +23,4 @@ const ArchivedBanner = ({project}) => {
     />
   );
 };
-
 export default ArchivedBanner;

@@ -44,5 +44,4 @@ const DeleteProjectSheet = ({project, onClose}) => {
     />
   );
 };
-
 export default DeleteProjectSheet;

@@ -109,5 +109,4 @@ const ProjectDetailScreen = ({route}) => {
     </>
   );
 };
-
 export default ProjectDetailScreen;

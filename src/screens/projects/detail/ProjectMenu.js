@@ -88,5 +88,4 @@ const ProjectMenu = ({project, onDelete}) => {
     </>
   );
 };
-
 export default ProjectMenu;

@@ -74,5 +74,4 @@ const DateShiftField = ({project, value: shiftDays, onChange, error}) => {
     </>
   );
 };
-
 export default DateShiftField;

@@ -88,5 +88,4 @@ const DuplicateProjectScreen = ({route}) => {
     </ProjectLoader>
   );
 };
-
 export default DuplicateProjectScreen;

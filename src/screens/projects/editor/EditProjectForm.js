@@ -58,5 +58,4 @@ const EditProjectForm = ({project, fetchProject}) => {
     </FormScreen>
   );
 };
-
 export default EditProjectForm;

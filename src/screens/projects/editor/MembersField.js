@@ -70,5 +70,4 @@ const MembersField = ({value: members, onChange, error}) => {
     </Field>
   );
 };
-
 export default MembersField;

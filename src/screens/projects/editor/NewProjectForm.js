@@ -41,5 +41,4 @@ const NewProjectForm = () => {
     </FormScreen>
   );
 };
-
 export default NewProjectForm;

@@ -21,5 +21,4 @@ const ProjectEditorScreen = ({route}) => {
     </ProjectLoader>
   );
 };
-
 export default ProjectEditorScreen;

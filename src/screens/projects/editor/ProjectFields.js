@@ -27,5 +27,4 @@ const ProjectFields = ({form, autoFocus}) => {
     </>
   );
 };
-
 export default ProjectFields;

@@ -14,5 +14,4 @@ const ProjectNameField = props => {
     />
   );
 };
-
 export default ProjectNameField;

@@ -46,5 +46,4 @@ const ProjectBadge = ({project}) => {
   const urgency = describeUrgency(t, project);
   return urgency && <Badge {...urgency} />;
 };
-
 export default ProjectBadge;

@@ -60,7 +60,6 @@ const ProjectCard = ({project}) => {
     </Card>
   );
 };
-
 export default ProjectCard;
 
 const buildStyles = ({spacing}) =>

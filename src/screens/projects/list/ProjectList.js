@@ -28,5 +28,4 @@ const ProjectList = ({filters, emptyState}) => {
     </>
   );
 };
-
 export default ProjectList;

@@ -79,5 +79,4 @@ const ProjectsScreen = () => {
     </TabbedScreen>
   );
 };
-
 export default ProjectsScreen;

@@ -29,5 +29,4 @@ const ChangeManagerSheet = ({project, member: {id, name}, onClose}) => {
     />
   );
 };
-
 export default ChangeManagerSheet;

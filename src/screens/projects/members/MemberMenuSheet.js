@@ -40,5 +40,4 @@ const MemberMenuSheet = ({
   ];
   return <MenuSheet title={member.name} items={items} onClose={onClose} />;
 };
-
 export default MemberMenuSheet;

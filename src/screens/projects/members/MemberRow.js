@@ -27,5 +27,4 @@ const MemberRow = ({member, isManager, onPress}) => {
     />
   );
 };
-
 export default MemberRow;

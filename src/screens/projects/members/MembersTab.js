@@ -107,7 +107,6 @@ const MembersTab = ({project, onShowTasks, onRefresh}) => {
     </>
   );
 };
-
 export default MembersTab;
 
 const buildStyles = ({spacing}) =>

@@ -62,5 +62,4 @@ const RemoveMemberSheet = ({project, member, onClose}) => {
     </ConfirmSheet>
   );
 };
-
 export default RemoveMemberSheet;

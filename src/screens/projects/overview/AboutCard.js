@@ -48,7 +48,6 @@ const AboutCard = ({project}) => {
     </OverviewCard>
   );
 };
-
 export default AboutCard;
 
 const buildStyles = ({spacing}) =>

@@ -104,7 +104,6 @@ const BurnUpChart = ({points}) => {
     </View>
   );
 };
-
 export default BurnUpChart;
 
 const buildStyles = ({colors, typography}) =>

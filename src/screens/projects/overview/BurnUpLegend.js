@@ -29,7 +29,6 @@ const BurnUpLegend = () => {
     </View>
   );
 };
-
 export default BurnUpLegend;
 
 const buildStyles = ({spacing}) =>

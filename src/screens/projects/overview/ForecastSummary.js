@@ -38,7 +38,6 @@ const ForecastSummary = ({forecast: {status, completionDate, delayDays}}) => {
     </View>
   );
 };
-
 export default ForecastSummary;
 
 const buildStyles = ({spacing}) =>

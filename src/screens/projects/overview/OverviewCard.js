@@ -17,7 +17,6 @@ const OverviewCard = ({title, trailing, children}) => {
     </Card>
   );
 };
-
 export default OverviewCard;
 
 const buildStyles = ({spacing}) =>

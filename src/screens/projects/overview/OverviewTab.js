@@ -81,5 +81,4 @@ const OverviewTab = ({project, onShowTasks}) => {
     </QueryContent>
   );
 };
-
 export default OverviewTab;

@@ -54,5 +54,4 @@ const WorkloadCard = ({workload, onShowTasks}) => {
     </OverviewCard>
   );
 };
-
 export default WorkloadCard;

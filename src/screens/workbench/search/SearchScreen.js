@@ -57,7 +57,6 @@ const SearchScreen = ({navigation}) => {
     />
   );
 };
-
 export default SearchScreen;
 
 // Centred on the screen, the text would be behind the keyboard.

@@ -65,5 +65,4 @@ const SearchSummary = ({searchQuery, onShowAll}) => {
     </QueryContent>
   );
 };
-
 export default SearchSummary;

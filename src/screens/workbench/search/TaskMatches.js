@@ -19,5 +19,4 @@ const TaskMatches = ({searchQuery}) => {
     />
   );
 };
-
 export default TaskMatches;

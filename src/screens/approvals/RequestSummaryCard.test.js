@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {buildPerson, buildRequest} from '@testing/builders/approvals';
 import {renderWithProviders} from '@testing/renderWithProviders';
-import RequestCard from './RequestCard';
+import RequestSummaryCard from './RequestSummaryCard';
 
 const renderCard = overrides =>
   renderWithProviders(
-    <RequestCard request={buildRequest({summary: [], ...overrides})} />,
+    <RequestSummaryCard request={buildRequest({summary: [], ...overrides})} />,
   );
 
 test.each([
