@@ -66,7 +66,7 @@ class Installation:
         self.api = self._create_service(
             "api",
             f"uvicorn tongban.main:app --port {api_port} --workers {API_WORKER_COUNT} "
-            "--timeout-worker-healthcheck 60 --ws-max-size 4096",
+            "--timeout-worker-healthcheck 60 --ws-max-size 4096 --ws-per-message-deflate false",
             ready_text="Application startup complete",
         )
         self.worker = self._create_service(

@@ -12,8 +12,9 @@ ENUM_OPTIONS = {"native_enum": False, "create_constraint": True, "length": 32}
 CREATE_NGRAM_FUNCTION = """
 CREATE FUNCTION extract_short_ngrams(value text) RETURNS text[]
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
-    SELECT array_agg(lower(substr(value, start_index, ngram_length)))
-    FROM generate_series(1, char_length(value)) AS start_index,
+    SELECT array_agg(substr(lower_value, start_index, ngram_length))
+    FROM lower(value) AS lower_value,
+        generate_series(1, char_length(lower_value)) AS start_index,
         generate_series(1, 2) AS ngram_length
 $$
 """

@@ -1,14 +1,13 @@
 """The engine, the session factory and the building blocks of every model."""
 
 import time
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-import asyncpg
 from pydantic.alias_generators import to_snake
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection, Dialect
@@ -74,11 +73,6 @@ def build_dsn(database_url: str) -> str:
     return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
-async def open_connection(database_url: str) -> "asyncpg.Connection[Any]":
-    with _convert_connect_errors(asyncpg.PostgresError):
-        return await asyncpg.connect(build_dsn(database_url), timeout=CONNECT_TIMEOUT_SECONDS)
-
-
 def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
     engine = create_async_engine(
         "postgresql+asyncpg://",
@@ -117,20 +111,14 @@ async def open_standalone_session(database_url: str) -> AsyncIterator[AsyncSessi
         await engine.dispose()
 
 
-@contextmanager
-def _convert_connect_errors(driver_error_class: type[Exception]) -> Iterator[None]:
-    """Raise `ConnectionError`, whichever layer failed."""
-    try:
-        yield
-    except (OSError, driver_error_class) as error:
-        raise ConnectionError(f"{type(error).__name__}: {error}") from error
-
-
 def _connect_dialect(
     dialect: Dialect, _entry: ConnectionPoolEntry, arguments: list[Any], options: dict[str, Any]
 ) -> DBAPIConnection:
-    with _convert_connect_errors(dialect.loaded_dbapi.Error):
+    """Connect, or raise `ConnectionError` whichever layer failed."""
+    try:
         return dialect.connect(*arguments, **options)
+    except (OSError, dialect.loaded_dbapi.Error) as error:
+        raise ConnectionError(f"{type(error).__name__}: {error}") from error
 
 
 def _check_connections_on_checkout(engine: AsyncEngine) -> None:

@@ -1,7 +1,18 @@
 import re
 
-from sqlalchemy import ColumnElement, Index, SQLColumnExpression, Text, and_, bindparam, func, text
+from sqlalchemy import (
+    ColumnElement,
+    Index,
+    SQLColumnExpression,
+    Text,
+    and_,
+    bindparam,
+    cast,
+    func,
+    text,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
 
@@ -35,9 +46,10 @@ def build_ngram_index(table_name: str, column_name: str) -> Index:
     )
 
 
-def match_indexed_substring(column: SQLColumnExpression[str]) -> ColumnElement[bool]:
+def match_indexed_substring(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
     """Match `SEARCH_PATTERN`, and an implied condition that can use the n-gram index."""
-    search_ngrams = func.extract_short_ngrams(SEARCH_TEXT)
+    # The cast applies the collation of `column`, which determines the lower case.
+    search_ngrams = func.extract_short_ngrams(cast(SEARCH_TEXT, column.type))
     has_ngrams = func.extract_short_ngrams(column).bool_op("@>")(search_ngrams)
     return and_(column.ilike(SEARCH_PATTERN), has_ngrams)
 
