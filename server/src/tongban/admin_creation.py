@@ -20,5 +20,5 @@ async def create_or_promote_admin(db_session: AsyncSession, email: str, now: dat
     user.role = Role.ADMIN
     user.active = True
     user.deactivated_at = None
-    await publish_account_change(db_session, [user.id])
+    publish_account_change(db_session, [user.id])
     return user

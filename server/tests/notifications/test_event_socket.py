@@ -35,7 +35,7 @@ async def receive_close_code(socket):
 def publish_tags(session_factory):
     async def publish_tags(tags, **recipients):
         async with session_factory.begin() as db_session:
-            await publish_event(db_session, tags=tags, **recipients)
+            publish_event(db_session, tags=tags, **recipients)
 
     return publish_tags
 

@@ -8,6 +8,6 @@ from tongban.live_events import publish_event
 ACCOUNT_TAG = "Me"
 
 
-async def publish_account_change(db_session: AsyncSession, user_ids: Iterable[UUID]) -> None:
+def publish_account_change(db_session: AsyncSession, user_ids: Iterable[UUID]) -> None:
     """Make the devices of `user_ids` reload the profile and their WebSockets re-authenticate."""
-    await publish_event(db_session, tags=[ACCOUNT_TAG], user_ids=user_ids)
+    publish_event(db_session, tags=[ACCOUNT_TAG], user_ids=user_ids)

@@ -85,13 +85,13 @@ async def update_profile(
         user.locale = profile_update.locale
     if "name" in changes:
         user.set_name(profile_update.name)
-        await publish_event(db_session, tags=["User"], company_id=user.company_id)
-    await publish_account_change(db_session, [user.id])
+        publish_event(db_session, tags=["User"], company_id=user.company_id)
+    publish_account_change(db_session, [user.id])
 
 
 async def revoke_session(db_session: AsyncSession, session_user: SessionUser) -> None:
     await db_session.execute(delete(UserSession).where(UserSession.id == session_user.session_id))
-    await publish_account_change(db_session, [session_user.id])
+    publish_account_change(db_session, [session_user.id])
 
 
 def _is_current_password_required(user: User, user_session: UserSession, now: datetime) -> bool:

@@ -69,7 +69,7 @@ async def sign_in_with_code(
     user = await get_or_create_user(db_session, email)
     if user.first_signed_in_at is None and credentials.locale is not None:
         user.locale = credentials.locale
-    user_session = await _start_session(db_session, user, now)
+    user_session = _start_session(db_session, user, now)
     user_session.password_reset_expires_at = now + PASSWORD_RESET_WINDOW
     return user_session
 
@@ -99,14 +99,14 @@ async def sign_in_with_password(
             "invalid_credentials", "The email or password is wrong", field="password"
         )
 
-    return await _start_session(db_session, user, now)
+    return _start_session(db_session, user, now)
 
 
-async def _start_session(db_session: AsyncSession, user: User, now: datetime) -> UserSession:
+def _start_session(db_session: AsyncSession, user: User, now: datetime) -> UserSession:
     check_user_is_active(user.id, active=user.active)
     if user.first_signed_in_at is None:
         user.first_signed_in_at = now
-        await publish_event(db_session, tags=["User"], company_id=user.company_id)
+        publish_event(db_session, tags=["User"], company_id=user.company_id)
     user_session = UserSession(user_id=user.id, expires_at=now + SESSION_LIFETIME)
     db_session.add(user_session)
     return user_session

@@ -22,7 +22,7 @@ def build_notification_target(request: ApprovalRequest) -> NotificationTarget:
 
 async def publish_request_change(db_session: AsyncSession, request: ApprovalRequest) -> None:
     viewer_ids = await get_request_viewer_ids(db_session, request)
-    await publish_event(db_session, tags=[f"Request:{request.id}"], user_ids=viewer_ids)
+    publish_event(db_session, tags=[f"Request:{request.id}"], user_ids=viewer_ids)
 
 
 async def publish_transition(

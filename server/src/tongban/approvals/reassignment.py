@@ -41,7 +41,7 @@ async def reassign_step(
         await publish_request_change(db_session, request)
         # The previous approver may no longer be a viewer, which also hides their notifications.
         stale_tags = [f"Request:{request_id}", "Notification"]
-        await publish_event(db_session, tags=stale_tags, user_ids=[previous_approver_id])
+        publish_event(db_session, tags=stale_tags, user_ids=[previous_approver_id])
 
 
 async def transfer_approver_steps(
@@ -75,7 +75,7 @@ async def transfer_approver_steps(
                 steps_by_request.setdefault(request, []).append(step)
     if steps_by_request:
         await _reassign_steps(db_session, user, steps_by_request, to_user_id, now)
-    await publish_event(db_session, tags=["Request", "Template"], company_id=user.company_id)
+    publish_event(db_session, tags=["Request", "Template"], company_id=user.company_id)
 
 
 async def _reassign_steps(

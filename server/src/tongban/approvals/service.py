@@ -74,7 +74,7 @@ async def remind_approver(
         target=build_notification_target(request),
         now=now,
     )
-    await publish_event(db_session, tags=[f"Request:{request_id}"], user_ids=[user.id])
+    publish_event(db_session, tags=[f"Request:{request_id}"], user_ids=[user.id])
 
 
 async def mark_request_read(

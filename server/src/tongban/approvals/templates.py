@@ -52,7 +52,7 @@ async def create_template(
     )
     _check_leave_field(template)
     db_session.add(template)
-    await publish_template_change(db_session, user)
+    publish_template_change(db_session, user)
     return template_id
 
 
@@ -68,7 +68,7 @@ async def update_template(
     if "cc_ids" in body.model_fields_set:
         template.cc_users = await _build_cc_users(db_session, user, body.cc_ids)
     _check_leave_field(template)
-    await publish_template_change(db_session, user)
+    publish_template_change(db_session, user)
 
 
 async def delete_template(db_session: AsyncSession, user: Actor, template_id: UUID) -> None:
@@ -76,11 +76,11 @@ async def delete_template(db_session: AsyncSession, user: Actor, template_id: UU
     if await db_session.scalar(select(exists().where(ApprovalRequest.template_id == template_id))):
         raise ConflictError("template_in_use", f"A request refers to template_id={template_id}")
     await db_session.delete(template)
-    await publish_template_change(db_session, user)
+    publish_template_change(db_session, user)
 
 
-async def publish_template_change(db_session: AsyncSession, user: Actor) -> None:
-    await publish_event(db_session, tags=["Template"], company_id=user.company_id)
+def publish_template_change(db_session: AsyncSession, user: Actor) -> None:
+    publish_event(db_session, tags=["Template"], company_id=user.company_id)
 
 
 async def _build_steps(

@@ -58,4 +58,4 @@ async def set_calendar_day(
                 index_elements=list(primary_key), set_={"is_workday": is_workday}
             )
         )
-    await publish_event(db_session, tags=RULE_CHANGE_TAGS, company_id=admin.company_id)
+    publish_event(db_session, tags=RULE_CHANGE_TAGS, company_id=admin.company_id)

@@ -78,7 +78,7 @@ async def save_rule(
             update(Company).where(Company.id == admin.company_id).values(timezone=timezone)
         )
         tags.extend(TIMEZONE_CHANGE_TAGS)
-    await publish_event(db_session, tags=tags, company_id=admin.company_id)
+    publish_event(db_session, tags=tags, company_id=admin.company_id)
     return build_rule_response(rule, timezone)
 
 

@@ -146,7 +146,7 @@ async def _store_record(
 
 async def _publish_attendance_change(db_session: AsyncSession, user: Actor) -> None:
     admin_ids = await db_session.scalars(ADMIN_IDS_STATEMENT, user.build_parameters())
-    await publish_event(db_session, tags=["Attendance"], user_ids=[user.id, *admin_ids])
+    publish_event(db_session, tags=["Attendance"], user_ids=[user.id, *admin_ids])
 
 
 async def _get_record_response(

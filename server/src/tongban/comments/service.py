@@ -59,7 +59,7 @@ async def delete_comment(
     viewer_ids = await parent.get_viewer_ids(db_session)
     await db_session.delete(comment)
     await _delete_notifications(db_session, parent, comment, viewer_ids)
-    await _publish_comment_change(db_session, parent, viewer_ids)
+    _publish_comment_change(db_session, parent, viewer_ids)
 
 
 async def _delete_notifications(
@@ -77,7 +77,7 @@ async def _delete_notifications(
         )
         .returning(Notification.user_id)
     )
-    await publish_event(db_session, tags=["Notification"], user_ids=recipient_ids)
+    publish_event(db_session, tags=["Notification"], user_ids=recipient_ids)
 
 
 async def _insert_comment(
@@ -122,7 +122,7 @@ async def _insert_comment(
             now=now,
             excerpt=body.text,
         )
-    await _publish_comment_change(db_session, parent, viewer_ids)
+    _publish_comment_change(db_session, parent, viewer_ids)
 
 
 async def _build_mentions(db_session: AsyncSession, user_ids: set[UUID]) -> list[StoredMention]:
@@ -141,7 +141,7 @@ async def _get_subscriber_ids(db_session: AsyncSession, parent: CommentParent) -
     return {*parent.responsible_user_ids, *author_ids}
 
 
-async def _publish_comment_change(
+def _publish_comment_change(
     db_session: AsyncSession, parent: CommentParent, viewer_ids: set[UUID]
 ) -> None:
-    await publish_event(db_session, tags=[f"Comment:{parent.id}"], user_ids=viewer_ids)
+    publish_event(db_session, tags=[f"Comment:{parent.id}"], user_ids=viewer_ids)

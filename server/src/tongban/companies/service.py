@@ -42,5 +42,5 @@ async def create_company(
     admin.company_id = company_id
     admin.joined_at = now
     admin.set_name(company_create.admin_name)
-    await publish_account_change(db_session, [user_id])
+    publish_account_change(db_session, [user_id])
     return company

@@ -36,7 +36,7 @@ async def update_setting(
         .values(user_id=user.id, company_id=user.company_id, **initial_values)
         .on_conflict_do_update(index_elements=["user_id", "category"], set_=changes)
     )
-    await publish_account_change(db_session, [user.id])
+    publish_account_change(db_session, [user.id])
 
 
 def _build_default_setting(category: NotificationCategory) -> CategorySetting:

@@ -102,7 +102,7 @@ async def mark_notification_read(
     )
     if updated_id is None:
         raise NotFoundError(f"notification_id={notification_id} was not found")
-    await publish_event(db_session, tags=["Notification"], user_ids=[user.id])
+    publish_event(db_session, tags=["Notification"], user_ids=[user.id])
 
 
 async def mark_all_notifications_read(
@@ -114,7 +114,7 @@ async def mark_all_notifications_read(
     user_ids = await db_session.scalars(
         statement.values(read_at=now).returning(Notification.user_id)
     )
-    await publish_event(db_session, tags=["Notification"], user_ids=user_ids)
+    publish_event(db_session, tags=["Notification"], user_ids=user_ids)
 
 
 @cache

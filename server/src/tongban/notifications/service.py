@@ -135,7 +135,7 @@ async def insert_notifications(
         "overdue_counts": [draft.overdue_count for draft in drafts],
     }
     rows = (await db_session.execute(INSERT_STATEMENT, parameters)).all()
-    await publish_event(db_session, tags=["Notification"], user_ids=[row.user_id for row in rows])
+    publish_event(db_session, tags=["Notification"], user_ids=[row.user_id for row in rows])
     if any(row.is_email_pending for row in rows):
         enqueue_after_commit(db_session, EMAIL_JOB_NAME)
 

@@ -23,7 +23,7 @@ async def publish_project_change(
     """Tell the viewers of `project_ids` that those projects, their history and `tags` are stale."""
     viewer_ids = await get_project_viewer_ids(db_session, company_id, project_ids)
     project_tags = [f"Project:{project_id}" for project_id in project_ids]
-    await publish_event(db_session, tags=[*project_tags, "Activity", *tags], user_ids=viewer_ids)
+    publish_event(db_session, tags=[*project_tags, "Activity", *tags], user_ids=viewer_ids)
 
 
 def build_notification_target(project: Project) -> NotificationTarget:

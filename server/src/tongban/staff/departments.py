@@ -107,4 +107,4 @@ async def _publish_department_change(db_session: AsyncSession, department: Depar
     member_ids = await db_session.scalars(
         select(User.id).where(User.department_id == department.id)
     )
-    await publish_staff_change(db_session, department.company_id, member_ids)
+    publish_staff_change(db_session, department.company_id, member_ids)

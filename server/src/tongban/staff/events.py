@@ -7,8 +7,8 @@ from tongban.accounts.events import publish_account_change
 from tongban.live_events import publish_event
 
 
-async def publish_staff_change(
+def publish_staff_change(
     db_session: AsyncSession, company_id: UUID, user_ids: Iterable[UUID]
 ) -> None:
-    await publish_account_change(db_session, user_ids)
-    await publish_event(db_session, tags=["User", "Department"], company_id=company_id)
+    publish_account_change(db_session, user_ids)
+    publish_event(db_session, tags=["User", "Department"], company_id=company_id)

@@ -75,7 +75,7 @@ async def invite_users(
     ids_by_email = {invitee.email: invitee.id for invitee in invitees}
     user_ids = [ids_by_email[email] for email in names_by_email if email in ids_by_email]
     await _queue_invitation_emails(db_session, admin, invitees, server_address)
-    await publish_staff_change(db_session, admin.company_id, user_ids)
+    publish_staff_change(db_session, admin.company_id, user_ids)
     return InvitationResult(
         users=await get_staff_members(db_session, admin, user_ids),
         rejected_emails=[entry.text for entry in entries if entry.email not in ids_by_email],

@@ -37,14 +37,14 @@ async def update_staff_member(
     if "role" in changes and body.role != user.role:
         await _check_other_admin_remains(db_session, user)
         user.role = body.role
-        await publish_event(db_session, tags=ACCESS_DEPENDENT_TAGS, user_ids=[user_id])
+        publish_event(db_session, tags=ACCESS_DEPENDENT_TAGS, user_ids=[user_id])
     if "active" in changes and body.active != user.active:
         await _set_user_active(db_session, admin, user, active=body.active, now=now)
     if body.transfer_to_id is not None:
         await transfer_open_work(
             db_session, admin, from_user_id=user_id, to_user_id=body.transfer_to_id, now=now
         )
-    await publish_staff_change(db_session, admin.company_id, [user_id])
+    publish_staff_change(db_session, admin.company_id, [user_id])
 
 
 async def revoke_invitation(
@@ -78,7 +78,7 @@ async def revoke_invitation(
         )
     )
     await db_session.execute(delete(TemplateCcUser).where(TemplateCcUser.user_id == user_id))
-    await publish_staff_change(db_session, admin.company_id, [user_id])
+    publish_staff_change(db_session, admin.company_id, [user_id])
 
 
 async def _lock_company_staff(db_session: AsyncSession, admin: Actor) -> None:
@@ -95,7 +95,7 @@ async def _set_user_active(
         await _check_other_admin_remains(db_session, user)
     user.active = active
     user.deactivated_at = None if active else now
-    await publish_event(db_session, tags=ACCESS_DEPENDENT_TAGS, company_id=admin.company_id)
+    publish_event(db_session, tags=ACCESS_DEPENDENT_TAGS, company_id=admin.company_id)
 
 
 async def _check_other_admin_remains(db_session: AsyncSession, user: User) -> None:

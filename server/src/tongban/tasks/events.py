@@ -44,7 +44,7 @@ class TaskEvent:
         task_tags = ["Task"] if is_bulk else [f"Task:{task_id}" for task_id in self.task_ids]
         project_tags = [f"Project:{project_id}" for project_id in self.project_ids]
         viewer_ids = await get_project_viewer_ids(db_session, company_id, self.project_ids)
-        await publish_event(
+        publish_event(
             db_session,
             tags=[*task_tags, *project_tags, "Activity"],
             user_ids=[*viewer_ids, *self.participant_ids],
