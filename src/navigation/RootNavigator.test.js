@@ -1,4 +1,4 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {act, renderAsync, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import AppProviders from '@providers/AppProviders';
 import {sessionStarted} from '@redux/slices/sessionSlice';
@@ -28,7 +28,8 @@ jest.mock('./TabNavigator', () => {
 const renderApp = async ({user}) => {
   const adapters = createFakeAdapters();
   const store = createTestStore({user, adapters});
-  render(
+  // The navigator mounts after the initial URL resolves; this flushes its effects.
+  await renderAsync(
     <AppProviders store={store} adapters={adapters}>
       <RootNavigator />
     </AppProviders>,
