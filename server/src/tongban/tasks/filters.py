@@ -21,7 +21,7 @@ from sqlalchemy.dialects.postgresql import array
 
 from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.conditions import build_literal, match_any_row
-from tongban.projects.models import IS_NOT_ARCHIVED
+from tongban.projects.models import IS_NOT_ARCHIVED, Project
 from tongban.schemas import RequestModel, SearchText
 from tongban.tasks.models import TODAY, Task, TaskPriority, TaskStatus, build_overdue_condition
 from tongban.tasks.visibility import build_member_scopes, build_task_visibility
@@ -79,6 +79,15 @@ class FilterShape(NamedTuple):
         return not (self.segment or self.has_project or self.has_assignee)
 
 
+# A subquery, because for a join PostgreSQL may hash every project of the company.
+IS_OUTSIDE_ARCHIVED_PROJECT = (
+    select(IS_NOT_ARCHIVED)
+    .where(Project.id == Task.project_id)
+    .correlate(Task)
+    .scalar_subquery()
+    .is_not(False)
+)
+
 PRIORITY_RANK = case({TaskPriority.HIGH: 0, TaskPriority.NORMAL: 1}, value=Task.priority, else_=2)
 
 # In PostgreSQL, NULL is first in descending order and last in ascending order. Open tasks thus
@@ -133,11 +142,11 @@ def build_sort_keys(shape: FilterShape) -> list[SQLColumnExpression[Any]]:
 
 
 def build_conditions(shape: FilterShape) -> list[ColumnElement[bool]]:
-    """Return the conditions on `Task`, outer-joined to `Project`, including visibility."""
+    """Return the conditions on `Task`, including visibility."""
     conditions = [build_task_visibility(shape.user)]
     if shape.segment:
         conditions.append(_build_segment_condition(shape.user, shape.segment))
-        conditions.append(IS_NOT_ARCHIVED)
+        conditions.append(IS_OUTSIDE_ARCHIVED_PROJECT)
     if shape.has_project:
         conditions.append(Task.project_id == bindparam("project_id"))
     if shape.statuses:

@@ -12,7 +12,6 @@ from sqlalchemy import (
     and_,
     bindparam,
     func,
-    outerjoin,
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -54,8 +53,6 @@ def _select_user_name(user_id_column: SQLColumnExpression[UUID]) -> ScalarSelect
     return select(User.name).where(User.id == user_id_column).scalar_subquery()
 
 
-TASKS_WITH_PROJECTS = outerjoin(Task, Project, Project.id == Task.project_id)
-
 IS_ASSIGNEE_ELIGIBLE = (
     select(build_eligibility_condition(Task.project_id))
     .where(User.id == Task.assignee_id)
@@ -84,7 +81,7 @@ SUMMARY_STATEMENT = select(
     _select_user_name(Task.assignee_id).label("assignee_name"),
     select(func.count()).where(Comment.task_id == Task.id).label("comment_count"),
     select_attachment_count(Media.task_id, Task.id).label("attachment_count"),
-).select_from(TASKS_WITH_PROJECTS)
+).outerjoin_from(Task, Project, Project.id == Task.project_id)
 
 DETAIL_STATEMENT = SUMMARY_STATEMENT.add_columns(
     Task.description,
@@ -126,7 +123,7 @@ async def count_tasks(
 def select_overdue_count(user: ActorPlaceholder) -> Select[int]:
     """Select the size of the Overdue segment of `user`, with the parameter `today`."""
     conditions = build_conditions(FilterShape(user, TaskSegment.OVERDUE))
-    return select(func.count()).select_from(TASKS_WITH_PROJECTS).where(*conditions)
+    return select(func.count()).select_from(Task).where(*conditions)
 
 
 async def get_task_response(
@@ -156,7 +153,7 @@ async def list_written_tasks(
 def _select_page(shape: FilterShape) -> AnySelect:
     """Select the page's ids first, so that only their rows are read and aggregated."""
     sort_keys = build_sort_keys(shape)
-    ids = select(Task.id).select_from(TASKS_WITH_PROJECTS).where(*build_conditions(shape))
+    ids = select(Task.id).where(*build_conditions(shape))
     page_ids = paginate_statement(ids.order_by(*sort_keys).correlate(None), Task.id)
     return SUMMARY_STATEMENT.where(match_any_row(Task.id, page_ids)).order_by(*sort_keys, Task.id)
 
@@ -173,7 +170,7 @@ def _select_counts(shape: FilterShape) -> AnySelect:
         "assigned_to_others": Task.assignee_id != shape.user.id,
     }
     counts = [func.count().filter(value).label(name) for name, value in conditions_by_name.items()]
-    return select(*counts).select_from(TASKS_WITH_PROJECTS).where(*build_conditions(shape))
+    return select(*counts).select_from(Task).where(*build_conditions(shape))
 
 
 @cache
