@@ -1,11 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {requestsApi} from '@api/requestsApi';
-import FloatingButton from '@components/buttons/FloatingButton';
 import Header from '@components/layout/Header';
 import TabbedScreen from '@components/layout/TabbedScreen';
 import {useCachedQuery} from '@hooks/useCachedQuery';
 import {useSearch} from '@hooks/useSearch';
-import {ROUTES} from '@navigation/routeNames';
 import RequestList from './RequestList';
 
 const SEGMENTS = ['toMe', 'submitted', 'cc', 'done'];
@@ -38,17 +36,9 @@ const ApprovalsScreen = ({navigation, route}) => {
       }
       onChange={segment => navigation.setParams({segment})}
       renderTab={segment => (
-        <RequestList
-          hasFloatingButton
-          segment={segment}
-          searchQuery={search.query}
-        />
-      )}>
-      <FloatingButton
-        label={t('approvals.newRequest')}
-        onPress={() => navigation.navigate(ROUTES.templatePicker)}
-      />
-    </TabbedScreen>
+        <RequestList segment={segment} searchQuery={search.query} />
+      )}
+    />
   );
 };
 export default ApprovalsScreen;

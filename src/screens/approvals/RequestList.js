@@ -8,6 +8,7 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import {useTranslation} from 'react-i18next';
 import {requestsApi} from '@api/requestsApi';
+import FloatingButton from '@components/buttons/FloatingButton';
 import QueryList from '@components/lists/QueryList';
 import {usePagedQuery} from '@hooks/usePagedQuery';
 import {ROUTES} from '@navigation/routeNames';
@@ -32,25 +33,31 @@ const RequestList = ({segment, searchQuery, ...listProps}) => {
     query: searchQuery,
   });
   const {icon, hasAction} = EMPTY_STATES[segment];
+  const createAction = {
+    label: t('approvals.newRequest'),
+    icon: Plus,
+    onPress: () => navigation.navigate(ROUTES.templatePicker),
+  };
+  const hasFloatingButton = hasAction && query.items?.length > 0;
   return (
-    <QueryList
-      hasSeparateCards
-      query={query}
-      searchQuery={searchQuery}
-      skeleton="cards"
-      renderItem={renderRequest}
-      emptyState={{
-        icon,
-        title: t(`approvals.empty.${segment}.title`),
-        message: t(`approvals.empty.${segment}.message`),
-        action: hasAction && {
-          label: t('approvals.startRequest'),
-          icon: Plus,
-          onPress: () => navigation.navigate(ROUTES.templatePicker),
-        },
-      }}
-      {...listProps}
-    />
+    <>
+      <QueryList
+        hasSeparateCards
+        hasFloatingButton={hasFloatingButton}
+        query={query}
+        searchQuery={searchQuery}
+        skeleton="cards"
+        renderItem={renderRequest}
+        emptyState={{
+          icon,
+          title: t(`approvals.empty.${segment}.title`),
+          message: t(`approvals.empty.${segment}.message`),
+          action: hasAction && createAction,
+        }}
+        {...listProps}
+      />
+      {hasFloatingButton && <FloatingButton {...createAction} />}
+    </>
   );
 };
 export default RequestList;
