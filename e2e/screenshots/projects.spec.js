@@ -40,7 +40,7 @@ test('list', async ({server, openApp, captureState, t}) => {
   await getButton(page, t('common.cancel')).click();
   await selectTab(page, t('projects.statuses.active'));
   await disconnectNetwork(page);
-  await captureState(page, 'list-offline', t('offline.showingSavedData'));
+  await captureState(page, 'list-offline', t('offline.updatesPaused'));
 });
 
 test('list without data', async ({server, openApp, captureState, t}) => {

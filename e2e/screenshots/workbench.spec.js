@@ -8,7 +8,7 @@ test('in use', async ({server, openApp, captureScreen, t}) => {
   await getButton(page, t('workbench.recentProjects.all')).waitFor();
   await captureScreen(page, 'workbench/home');
   await disconnectNetwork(page);
-  await page.getByText(t('offline.showingSavedData')).waitFor();
+  await page.getByText(t('offline.updatesPaused')).waitFor();
   await captureScreen(page, 'workbench/offline');
 });
 

@@ -27,7 +27,7 @@ const SyncBanners = () => {
           message={
             pendingCount > 0
               ? t('offline.pendingChanges', {count: pendingCount})
-              : t('offline.showingSavedData')
+              : t('offline.updatesPaused')
           }
         />
       )}

@@ -10,7 +10,7 @@ const renderOffline = async userOverrides => {
   startFakeServer({});
   const user = buildUser(userOverrides);
   const {store} = renderScreen(MeScreen, {user, screens: meScreens});
-  await screen.findByText(/Showing saved data/);
+  await screen.findByText(/Updates resume when you reconnect/);
   return store;
 };
 
