@@ -4,7 +4,6 @@ import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Keyboard,
-  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -21,8 +20,9 @@ import {useTheme, useThemedStyles} from '@theme';
 const ANIMATION_DURATION_MS = 180;
 const HANDLE_HEIGHT = 20;
 const TALL_WINDOW_HEIGHT_RATIO = 0.8;
-// iOS cannot present a modal or a system picker while it dismisses another.
-const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 80 : 0;
+// Until the modal is gone, an input under it cannot take the focus, and iOS
+// cannot present another modal or a system picker.
+const DISMISSAL_DELAY_MS = 80;
 const MODAL_PROPS = {
   statusBarTranslucent: true,
   navigationBarTranslucent: true,
