@@ -93,6 +93,7 @@ test('deactivation transfers open work to a colleague', async ({
   await page.getByRole('button', {name: 'Deactivate'}).click();
   await page.getByRole('button', {name: 'Transfer to'}).click();
   await page.getByRole('radio', {name: 'Liu Yang'}).click();
+  await expect(page.getByRole('button', {name: /: Liu Yang$/})).toBeVisible();
   await getButton(page, 'Transfer and deactivate').click();
 
   await expect(

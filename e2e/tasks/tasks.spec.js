@@ -19,8 +19,10 @@ test('a task due yesterday appears in the Overdue segment of its assignee', asyn
   await page.getByRole('textbox', {name: 'Title'}).fill('Book the inspection');
   await getButton(page, 'Project: None').click();
   await page.getByRole('radio', {name: 'Office fit-out'}).click();
+  await expect(getButton(page, 'Project: Office fit-out')).toBeVisible();
   await getButton(page, 'Assignee: Zhou Wen').click();
   await page.getByRole('radio', {name: 'Chen Jie'}).click();
+  await expect(getButton(page, 'Assignee: Chen Jie')).toBeVisible();
   await getButton(page, 'Date').click();
   await pickDate(page, getRelativeDate(-1));
   await getButton(page, 'Done').click();
