@@ -30,7 +30,7 @@ const expectPhotoInHistory = async page => {
     .toBeGreaterThan(0);
 };
 
-test('a check-in at 09:10 from 50 m is late, and its photo is in the history', async ({
+test('acceptance check 3: a check-in at 09:10 from 50 m is late, and its photo is in the history', async ({
   clock,
   openApp,
   t,
@@ -47,7 +47,7 @@ test('a check-in at 09:10 from 50 m is late, and its photo is in the history', a
   await expect(getText(page, /^Late 1\d min$/)).toBeVisible();
 });
 
-test('a check-in from 2 km needs a remark, and is saved as outside', async ({
+test('acceptance check 4: a check-in from 2 km needs a remark, and is saved as outside', async ({
   openApp,
   t,
 }) => {
@@ -67,7 +67,7 @@ test('a check-in from 2 km needs a remark, and is saved as outside', async ({
   ]);
 });
 
-test('a denied camera shows an explanation and the settings button, and creates no record', async ({
+test('acceptance check 5: a denied camera shows an explanation and the settings button, and creates no record', async ({
   openApp,
 }) => {
   const page = await openApp({account: employee});
@@ -95,7 +95,7 @@ test.describe('in airplane mode', () => {
     await expect(getText(page, 'Uploading')).toBeVisible();
   });
 
-  test('a check-in shows "Uploading" until the phone reconnects', async () => {
+  test('acceptance check 6: a check-in shows "Uploading" until the phone reconnects', async () => {
     await reconnectNetwork(page);
 
     await expect(getText(page, 'Uploading')).toBeHidden();

@@ -8,7 +8,7 @@ import {
   getTaskRow,
 } from './helpers';
 
-test('a task due yesterday appears in the Overdue segment of its assignee', async ({
+test('acceptance check 10: a task due yesterday appears in the Overdue segment of its assignee', async ({
   server,
   openApp,
 }) => {
