@@ -92,7 +92,13 @@ def upgrade() -> None:
     op.create_index(
         "ix_tasks_default_order",
         "tasks",
-        ["company_id", sa.literal_column("completed_at DESC"), "due_date"],
+        [
+            "company_id",
+            sa.literal_column("completed_at DESC"),
+            "due_date",
+            sa.text("array_position(ARRAY['high', 'normal', 'low'], priority)"),
+            "sequence_number",
+        ],
     )
     op.create_index(
         op.f("ix_tasks_project_id_status_due_date"), "tasks", ["project_id", "status", "due_date"]

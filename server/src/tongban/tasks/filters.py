@@ -11,8 +11,8 @@ from sqlalchemy import (
     SQLColumnExpression,
     and_,
     bindparam,
-    case,
     func,
+    literal_column,
     or_,
     select,
     union_all,
@@ -23,7 +23,14 @@ from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.conditions import build_literal, match_any_row
 from tongban.projects.models import IS_NOT_ARCHIVED, Project
 from tongban.schemas import RequestModel, SearchText
-from tongban.tasks.models import TODAY, Task, TaskPriority, TaskStatus, build_overdue_condition
+from tongban.tasks.models import (
+    PRIORITY_ORDER_SQL,
+    TODAY,
+    Task,
+    TaskPriority,
+    TaskStatus,
+    build_overdue_condition,
+)
 from tongban.tasks.visibility import build_member_scopes, build_task_visibility
 from tongban.text_search import SEARCH_PATTERN, SEARCH_TEXT, build_search_parameters
 
@@ -88,7 +95,7 @@ IS_OUTSIDE_ARCHIVED_PROJECT = (
     .is_not(False)
 )
 
-PRIORITY_RANK = case({TaskPriority.HIGH: 0, TaskPriority.NORMAL: 1}, value=Task.priority, else_=2)
+PRIORITY_RANK = func.array_position(literal_column(PRIORITY_ORDER_SQL), Task.priority)
 
 # In PostgreSQL, NULL is first in descending order and last in ascending order. Open tasks thus
 # precede done ones, and tasks without a due date follow those with one.

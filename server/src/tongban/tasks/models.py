@@ -49,6 +49,7 @@ class TaskAction(StrEnum):
     COMMENT = "comment"
 
 
+PRIORITY_ORDER_SQL = "ARRAY['high', 'normal', 'low']"
 OPEN_STATUSES = [TaskStatus.TODO, TaskStatus.DOING]
 
 
@@ -91,7 +92,14 @@ class Task(Base):
             for name in ("assignee_id", "creator_id")
         ),
         Index(None, "company_id", "sequence_number"),
-        Index("ix_tasks_default_order", "company_id", text("completed_at DESC"), "due_date"),
+        Index(
+            "ix_tasks_default_order",
+            "company_id",
+            text("completed_at DESC"),
+            "due_date",
+            text(f"array_position({PRIORITY_ORDER_SQL}, priority)"),
+            "sequence_number",
+        ),
         Index(
             "ix_tasks_title_trigrams",
             "title",
