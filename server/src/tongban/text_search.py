@@ -9,6 +9,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
+    or_,
     text,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -46,12 +47,16 @@ def build_ngram_index(table_name: str, column_name: str) -> Index:
     )
 
 
-def match_indexed_substring(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
-    """Match `SEARCH_PATTERN`, and an implied condition that can use the n-gram index."""
-    # The cast applies the collation of `column`, which determines the lower case.
-    search_ngrams = func.extract_short_ngrams(cast(SEARCH_TEXT, column.type))
-    has_ngrams = func.extract_short_ngrams(column).bool_op("@>")(search_ngrams)
-    return and_(column.ilike(SEARCH_PATTERN), has_ngrams)
+def match_indexed_substring(*columns: InstrumentedAttribute[str]) -> ColumnElement[bool]:
+    """Match `SEARCH_PATTERN` in any of `columns`, each of which has an n-gram index.
+
+    The second condition is implied by the first. It stands apart, so that the indexes answer it
+    and PostgreSQL extracts no n-grams from the matching rows.
+    """
+    return and_(
+        or_(*(column.ilike(SEARCH_PATTERN) for column in columns)),
+        or_(*(_match_ngrams(column) for column in columns)),
+    )
 
 
 async def disable_plan_cache(db_session: AsyncSession) -> None:
@@ -61,3 +66,9 @@ async def disable_plan_cache(db_session: AsyncSession) -> None:
     cached plan suits both.
     """
     await db_session.execute(CUSTOM_PLAN_STATEMENT)
+
+
+def _match_ngrams(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
+    # The cast applies the collation of `column`, which determines the lower case.
+    search_ngrams = func.extract_short_ngrams(cast(SEARCH_TEXT, column.type))
+    return func.extract_short_ngrams(column).bool_op("@>")(search_ngrams)

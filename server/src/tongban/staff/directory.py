@@ -4,7 +4,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -120,9 +120,7 @@ def _build_filter_conditions(filters: StaffFilters) -> list[ColumnElement[bool]]
     ]
     conditions = [column == value for column, value in expected_values if value is not None]
     if filters.query:
-        conditions.append(
-            or_(*(match_indexed_substring(column) for column in (User.name, User.email)))
-        )
+        conditions.append(match_indexed_substring(User.name, User.email))
     return conditions
 
 
