@@ -66,7 +66,7 @@ test('new task', async ({server, openApp, captureScreen, t}) => {
   await getButton(page, t('tasks.pickDate')).click();
   await captureScreen(page, 'tasks/editor-date-sheet');
   await getButton(page, t('common.done')).click();
-  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await getButton(page, t('tasks.pickDate')).waitFor({state: 'hidden'});
   await getButton(page, t('common.close')).click();
   await getButton(page, t('forms.discard.keepEditing')).waitFor();
   await captureScreen(page, 'tasks/editor-discard');
