@@ -24,6 +24,11 @@ PORT_RANGE = range(20_000, 30_000)
 DROP_DAC_OVERRIDE_COMMAND = ["setpriv", "--bounding-set=-dac_override", "--inh-caps=-dac_override"]
 
 
+def build_script_command(script_name, *arguments):
+    # `poetry -C server install` writes shebangs that are relative to the server directory.
+    return [sys.executable, SCRIPT_DIRECTORY / script_name, *arguments]
+
+
 def find_free_ports(port_count):
     ports = []
     with ExitStack() as exit_stack:
@@ -122,14 +127,13 @@ class Installation:
             subdirectory.chmod(mode)
 
     def _run_cli(self, *arguments):
-        command = [SCRIPT_DIRECTORY / "tongban", *arguments]
+        command = build_script_command("tongban", *arguments)
         subprocess.run(command, check=True, cwd=self.directory, env=self.environment)
 
     def _create_service(self, name, command_line, *, ready_text):
-        script_name, *arguments = command_line.split()
         command_prefix = DROP_DAC_OVERRIDE_COMMAND if os.geteuid() == 0 else []
         return ServiceProcess(
-            [*command_prefix, SCRIPT_DIRECTORY / script_name, *arguments],
+            [*command_prefix, *build_script_command(*command_line.split())],
             log_path=self.directory / f"{name}.log",
             ready_text=ready_text,
             stop_signal=signal.SIGKILL,
