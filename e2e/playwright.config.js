@@ -28,6 +28,8 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     viewport: {width: 390, height: 800},
     timezoneId: 'Asia/Shanghai',
+    // A click is lost when its target moves between press and release.
+    contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 20000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},

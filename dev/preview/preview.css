@@ -53,3 +53,8 @@ body,
 div:has(+ input[role='switch']) {
   background-color: #ffffff !important;
 }
+
+/* An opening sheet must not scroll its still hidden content into view. */
+div[data-testid='AnimatedView'] {
+  overflow: clip;
+}
