@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {getButton} from '../support/locators';
 import {createTaskTeam, getRelativeDate, getTaskRow} from '../tasks/helpers';
-import {test} from './fixtures';
+import {expect, test} from './fixtures';
 
 const LONG_TITLE =
   'Compare the three contractors’ revised quotes for the reception, kitchen and meeting rooms 并提交年度预算';
@@ -66,7 +66,10 @@ test('new task', async ({server, openApp, captureScreen, t}) => {
   await getButton(page, t('tasks.pickDate')).click();
   await captureScreen(page, 'tasks/editor-date-sheet');
   await getButton(page, t('common.done')).click();
-  await getButton(page, t('tasks.pickDate')).waitFor({state: 'hidden'});
+  await expect(getButton(page, t('dates.today'))).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
   await getButton(page, t('common.close')).click();
   await getButton(page, t('forms.discard.keepEditing')).waitFor();
   await captureScreen(page, 'tasks/editor-discard');
