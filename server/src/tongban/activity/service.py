@@ -7,35 +7,39 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import any_, bindparam, insert, select, update
+from pydantic_core import to_json
+from sqlalchemy import text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
 from tongban.activity.models import Activity, ActivityKind
-from tongban.projects.models import Project
 
 MAX_VALUE_LENGTH = 200
 # Limits the updates of a busy project's row to one a minute.
 LAST_ACTIVITY_PRECISION = timedelta(minutes=1)
 
-INSERT_STATEMENT = insert(Activity)
-
 # SKIP LOCKED: a transaction that holds the row is recording its own activity, and waiting for it
 # while holding task locks could deadlock.
-UPDATE_LAST_ACTIVITY_STATEMENT = (
-    update(Project)
-    .values(last_activity_at=bindparam("now"))
-    .where(
-        Project.id.in_(
-            select(Project.id)
-            .where(
-                Project.id == any_(bindparam("project_ids")),
-                Project.last_activity_at < bindparam("threshold"),
-            )
-            .with_for_update(key_share=True, skip_locked=True)
+RECORD_STATEMENT = text("""
+    WITH new_activities AS (
+        INSERT INTO activities (
+            id, company_id, actor_id, at, project_id, task_id, kind,
+            field, old_text, old_record_id, new_text, new_record_id
         )
+        SELECT
+            gen_random_uuid(), :actor_company_id, :actor_user_id, :now, project_id, task_id, kind,
+            field, old_text, old_record_id, new_text, new_record_id
+        FROM json_populate_recordset(CAST(NULL AS activities), :rows)
+        RETURNING project_id
     )
-)
+    UPDATE projects SET last_activity_at = :now
+    WHERE id = ANY(ARRAY(
+        SELECT id FROM projects
+        WHERE id = ANY(ARRAY(SELECT project_id FROM new_activities))
+            AND last_activity_at < :threshold
+        FOR NO KEY UPDATE SKIP LOCKED
+    ))
+""")
 
 ActivityValue = str | date | UUID | None
 
@@ -75,18 +79,13 @@ async def record_activities(
 
     An entry with neither a project nor a task belongs to no history and is skipped.
     """
-    rows = [_build_row(user, entry, now) for entry in entries if entry.project_id or entry.task_id]
+    rows = [_build_row(entry) for entry in entries if entry.project_id or entry.task_id]
     if not rows:
         return
-    await db_session.flush()
-    connection = await db_session.connection()
-    await connection.execute(INSERT_STATEMENT, rows)
-    project_ids = list({entry.project_id for entry in entries if entry.project_id})
-    if project_ids:
-        await connection.execute(
-            UPDATE_LAST_ACTIVITY_STATEMENT,
-            {"project_ids": project_ids, "now": now, "threshold": now - LAST_ACTIVITY_PRECISION},
-        )
+    parameters = user.build_parameters(
+        rows=to_json(rows).decode(), now=now, threshold=now - LAST_ACTIVITY_PRECISION
+    )
+    await db_session.execute(RECORD_STATEMENT, parameters)
 
 
 async def move_task_activities(
@@ -98,21 +97,18 @@ async def move_task_activities(
     )
 
 
-def _build_row(user: Actor, entry: ActivityEntry, now: datetime) -> dict[str, object]:
+def _build_row(entry: ActivityEntry) -> dict[str, object]:
     old_text, old_record_id = _serialize_value(entry.old_value)
     new_text, new_record_id = _serialize_value(entry.new_value)
     return {
-        "company_id": user.company_id,
         "project_id": entry.project_id,
         "task_id": entry.task_id,
-        "actor_id": user.id,
         "kind": entry.kind,
         "field": entry.field and to_camel(entry.field),
         "old_text": old_text,
         "old_record_id": old_record_id,
         "new_text": new_text,
         "new_record_id": new_record_id,
-        "at": now,
     }
 
 
@@ -120,7 +116,7 @@ def _serialize_value(value: ActivityValue) -> tuple[str | None, UUID | None]:
     """Return `value` as a pair of text and record id, of which at most one is set."""
     if value is None or isinstance(value, UUID):
         return None, value
-    text = str(value)
-    if len(text) > MAX_VALUE_LENGTH:
-        text = f"{text[:MAX_VALUE_LENGTH]}…"
-    return text or None, None
+    value_text = str(value)
+    if len(value_text) > MAX_VALUE_LENGTH:
+        value_text = f"{value_text[:MAX_VALUE_LENGTH]}…"
+    return value_text or None, None
