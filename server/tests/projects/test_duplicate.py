@@ -49,15 +49,69 @@ async def test_shifts_project_and_task_dates(
 async def test_resets_statuses_and_checklists(
     create_task, member, project, duplicate_project, get_single_task
 ):
-    checklist = [{"id": str(uuid4()), "text": "Count the desks", "is_done": True}]
+    checklist = [
+        {"id": str(uuid4()), "text": "Count the desks", "is_done": True},
+        {"id": str(uuid4()), "text": "Book the movers", "is_done": False},
+    ]
     await create_task(assignee=member, project=project, status="done", checklist=checklist)
 
     task = await get_single_task((await duplicate_project(project))["id"])
 
     assert task["status"] == "todo"
     assert [(item["text"], item["isDone"]) for item in task["checklist"]] == [
-        ("Count the desks", False)
+        ("Count the desks", False),
+        ("Book the movers", False),
     ]
+
+
+async def test_copies_task_values_with_caller_as_creator(
+    create_task, manager, member, project, duplicate_project, get_single_task
+):
+    values = {"title": "清点工位", "description": "含会议室", "priority": "high"}
+    await create_task(assignee=member, project=project, **values)
+
+    task = await get_single_task((await duplicate_project(project, shiftDays=7))["id"])
+
+    assert {name: task[name] for name in values} == values
+    assert (task["assigneeId"], task["creatorId"]) == (str(member.id), str(manager.id))
+    assert (task["dueDate"], task["checklist"]) == (None, [])
+
+
+async def test_keeps_the_order_of_tasks(
+    create_task, member, project, manager_client, duplicate_project
+):
+    for title, status in [("First", "done"), ("Second", "todo"), ("Third", "doing")]:
+        await create_task(assignee=member, project=project, title=title, status=status)
+
+    copy = await duplicate_project(project)
+
+    tasks = (await manager_client.get(f"/tasks?projectId={copy['id']}")).json()["items"]
+    assert [task["title"] for task in tasks] == ["First", "Second", "Third"]
+
+
+async def test_assignee_gets_one_notification_for_all_copies(
+    create_task, member, member_client, project, duplicate_project
+):
+    for _ in range(2):
+        await create_task(assignee=member, project=project)
+
+    await duplicate_project(project)
+
+    notifications = (await member_client.get("/notifications")).json()["items"]
+    assert sorted((item["kind"], item["recordCount"]) for item in notifications) == [
+        ("projectMemberAdded", 1),
+        ("taskAssigned", 2),
+    ]
+
+
+async def test_task_lists_of_members_become_stale(
+    create_task, member, project, duplicate_project, get_published_tags
+):
+    await create_task(assignee=member, project=project)
+
+    copy = await duplicate_project(project)
+
+    assert {"Task", f"Project:{copy['id']}"} <= await get_published_tags(member)
 
 
 async def test_tasks_of_deactivated_member_go_to_manager(

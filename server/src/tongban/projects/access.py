@@ -21,6 +21,12 @@ UNLOCKED_PROJECTS = select(Project)
 SHARE_LOCKED_PROJECTS = select(Project).with_for_update(read=True, key_share=True)
 EXCLUSIVELY_LOCKED_PROJECTS = select(Project).with_for_update()
 
+ACTIVE_MEMBER_IDS_STATEMENT = (
+    select(ProjectMember.user_id)
+    .join(User, User.id == ProjectMember.user_id)
+    .where(ProjectMember.project_id == bindparam("project_id"), User.active)
+)
+
 VIEWER_IDS_STATEMENT = union(
     select(ProjectMember.user_id).where(ProjectMember.project_id.in_(bindparam("project_ids"))),
     select(User.id).where(User.company_id == bindparam("company_id"), IS_ADMIN),
@@ -68,12 +74,7 @@ async def lock_managed_project(
 
 
 async def get_active_member_ids(db_session: AsyncSession, project_id: UUID) -> set[UUID]:
-    statement = (
-        select(ProjectMember.user_id)
-        .join(User, User.id == ProjectMember.user_id)
-        .where(ProjectMember.project_id == project_id, User.active)
-    )
-    return set(await db_session.scalars(statement))
+    return set(await db_session.scalars(ACTIVE_MEMBER_IDS_STATEMENT, {"project_id": project_id}))
 
 
 async def get_project_viewer_ids(

@@ -24,7 +24,8 @@ from tongban.projects.schemas import (
     ProjectUpdate,
 )
 from tongban.spreadsheets import OPENAPI_SPREADSHEET_RESPONSES, SpreadsheetResponse, build_workbook
-from tongban.tasks.service import copy_project_tasks, reassign_open_tasks
+from tongban.tasks.duplication import copy_project_tasks
+from tongban.tasks.service import reassign_open_tasks
 
 router = APIRouter(tags=["projects"])
 

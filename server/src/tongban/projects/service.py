@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -25,6 +25,10 @@ from tongban.projects.schemas import ProjectCreate, ProjectDuplicate, ProjectUpd
 from tongban.schemas import MAX_YEAR, MIN_YEAR
 from tongban.stale_edits import check_expected_values
 from tongban.tasks.models import Task
+
+TASK_DATE_RANGE_STATEMENT = select(func.min(Task.due_date), func.max(Task.due_date)).where(
+    Task.project_id == bindparam("project_id")
+)
 
 
 async def create_project(
@@ -126,9 +130,7 @@ def _check_can_create_project(user: Actor) -> None:
 
 
 async def _check_shifted_dates(db_session: AsyncSession, source: Project, shift: timedelta) -> None:
-    task_date_range = await db_session.execute(
-        select(func.min(Task.due_date), func.max(Task.due_date)).where(Task.project_id == source.id)
-    )
+    task_date_range = await db_session.execute(TASK_DATE_RANGE_STATEMENT, {"project_id": source.id})
     for due_date in (source.due_date, *task_date_range.one()):
         if due_date and not MIN_YEAR <= (due_date + shift).year <= MAX_YEAR:
             raise InvalidInputError(
@@ -157,7 +159,6 @@ async def _insert_project(
         last_activity_at=now,
     )
     db_session.add(project)
-    await db_session.flush()
     member_ids = [user.id, *values.member_ids]
     await members.insert_memberships(db_session, user.company_id, [project.id], member_ids)
     kind = ActivityKind.PROJECT_DUPLICATED if source_id else ActivityKind.PROJECT_CREATED
@@ -166,7 +167,8 @@ async def _insert_project(
     await notify_project_users(
         db_session, user, project, NotificationKind.PROJECT_MEMBER_ADDED, member_ids, now
     )
-    await publish_project_change(db_session, user.company_id, [project.id])
+    stale_tags = ["Task"] if source_id else []
+    await publish_project_change(db_session, user.company_id, [project.id], stale_tags)
     return project.id
 
 

@@ -4,16 +4,26 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, bindparam, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.accounts.models import User
 from tongban.errors import InvalidInputError
 from tongban.projects.models import Project, ProjectMember
+from tongban.tasks.models import Task
 
 
-def build_eligibility_condition(
+def _build_eligibility_condition(
     project_id: SQLColumnExpression[UUID | None],
 ) -> ColumnElement[bool]:
     """Return the condition on `User`, for a `project_id` that can be NULL."""
@@ -26,10 +36,20 @@ def build_eligibility_condition(
     return and_(User.active, or_(project_id.is_(None), is_member))
 
 
+def select_assignee_eligibility(project_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[bool]:
+    """Select whether the assignee of the enclosing statement's task is eligible in `project_id`."""
+    return (
+        select(_build_eligibility_condition(project_id))
+        .where(User.id == Task.assignee_id)
+        .correlate(Task)
+        .scalar_subquery()
+    )
+
+
 ELIGIBLE_IDS_STATEMENT = select(User.id).where(
     User.id.in_(bindparam("user_ids")),
     User.company_id == ActorPlaceholder.company_id,
-    build_eligibility_condition(bindparam("project_id", type_=Uuid)),
+    _build_eligibility_condition(bindparam("project_id", type_=Uuid)),
 )
 
 

@@ -3,8 +3,10 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -14,6 +16,9 @@ from tongban.notifications.kinds import NotificationKind, NotificationTarget, Ta
 from tongban.notifications.service import notify_users_in_bulk
 from tongban.projects.access import get_project_viewer_ids
 from tongban.tasks.models import Task
+
+# An entity, or a row with its `id`, `title` and `assignee_id`.
+AnyTask = Task | Row[*tuple[Any, ...]]
 
 
 class TaskEvent:
@@ -61,7 +66,7 @@ async def record_task_change(
 
 
 async def notify_assignees(
-    db_session: AsyncSession, user: Actor, tasks: Iterable[Task], now: datetime
+    db_session: AsyncSession, user: Actor, tasks: Iterable[AnyTask], now: datetime
 ) -> None:
     recipients = [(task.assignee_id, task) for task in tasks]
     await _notify_recipients(db_session, user, NotificationKind.TASK_ASSIGNED, recipients, now)
@@ -80,7 +85,7 @@ async def _notify_recipients(
     db_session: AsyncSession,
     user: Actor,
     kind: NotificationKind,
-    recipients: Iterable[tuple[UUID, Task]],
+    recipients: Iterable[tuple[UUID, AnyTask]],
     now: datetime,
 ) -> None:
     targets_by_user_id: dict[UUID, list[NotificationTarget]] = defaultdict(list)

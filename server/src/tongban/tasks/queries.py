@@ -33,7 +33,7 @@ from tongban.pagination import (
 )
 from tongban.projects.models import Project, ProjectStatus
 from tongban.tasks.access import IS_REQUESTED_TASK, get_allowed_actions
-from tongban.tasks.assignees import build_eligibility_condition
+from tongban.tasks.assignees import select_assignee_eligibility
 from tongban.tasks.filters import (
     FilterShape,
     TaskFilters,
@@ -53,12 +53,7 @@ def _select_user_name(user_id_column: SQLColumnExpression[UUID]) -> ScalarSelect
     return select(User.name).where(User.id == user_id_column).scalar_subquery()
 
 
-IS_ASSIGNEE_ELIGIBLE = (
-    select(build_eligibility_condition(Task.project_id))
-    .where(User.id == Task.assignee_id)
-    .correlate(Task)
-    .scalar_subquery()
-)
+IS_ASSIGNEE_ELIGIBLE = select_assignee_eligibility(Task.project_id)
 
 SUMMARY_STATEMENT = select(
     Task.id,

@@ -1,8 +1,8 @@
-"""Deletion, read receipts, and the operations on many tasks that other features call."""
+"""Deletion, read receipts, and the reassignment of a user's open tasks."""
 
 from collections.abc import Collection
-from datetime import datetime, timedelta
-from uuid import UUID, uuid4
+from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,11 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tongban.accounts.actor import Actor
 from tongban.activity.models import ActivityKind
 from tongban.activity.service import ActivityEntry, record_activities
-from tongban.projects.access import lock_writable_project
 from tongban.projects.models import Project, ProjectStatus
 from tongban.tasks.access import get_visible_task, lock_tasks
-from tongban.tasks.assignees import get_eligible_assignees
-from tongban.tasks.events import TaskEvent, notify_assignees
+from tongban.tasks.events import TaskEvent
 from tongban.tasks.models import IS_TASK_OPEN, Task, TaskAction
 from tongban.tasks.updates import TaskChange, apply_changes
 
@@ -78,47 +76,3 @@ async def reassign_open_tasks(
     changes = [TaskChange(task, {"assignee_id": to_user_id}) for task in tasks]
     await apply_changes(db_session, user, changes, now)
     return len(changes)
-
-
-async def copy_project_tasks(
-    db_session: AsyncSession,
-    user: Actor,
-    *,
-    source_project_id: UUID,
-    target_project_id: UUID,
-    shift_days: int,
-    now: datetime,
-) -> int:
-    """Copy the tasks of a project that `user` can see, with statuses and checklists reset.
-
-    Returns the number of copies whose original assignee was not eligible.
-    """
-    project = await lock_writable_project(db_session, user, target_project_id)
-    statement = select(Task).where(Task.project_id == source_project_id)
-    originals = (await db_session.scalars(statement.order_by(Task.sequence_number))).all()
-    assignees = await get_eligible_assignees(
-        db_session, user, project, {task.assignee_id for task in originals}
-    )
-    copies = [
-        Task(
-            id=uuid4(),
-            company_id=user.company_id,
-            project_id=project.id,
-            title=task.title,
-            description=task.description,
-            assignee_id=assignees.resolve_assignee(task.assignee_id),
-            creator_id=user.id,
-            assigner_id=user.id,
-            due_date=task.due_date and task.due_date + timedelta(days=shift_days),
-            priority=task.priority,
-            checklist=[{**item, "is_done": False} for item in task.checklist],
-            created_at=now,
-            updated_at=now,
-        )
-        for task in originals
-    ]
-    db_session.add_all(copies)
-    await db_session.flush()
-    await notify_assignees(db_session, user, copies, now)
-    await TaskEvent(copies).publish_to_viewers(db_session, user.company_id)
-    return sum(task.assignee_id not in assignees.user_ids for task in originals)
