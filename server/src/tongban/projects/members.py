@@ -1,10 +1,10 @@
 """Changes to a project's members and manager."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, delete, exists, func, select, text
+from sqlalchemy import delete, exists, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.active_users import get_active_user_ids
@@ -23,21 +23,24 @@ from tongban.projects.events import (
 from tongban.projects.models import MAX_MEMBER_COUNT, Project, ProjectMember, ProjectStatus
 from tongban.tasks.models import IS_TASK_OPEN, Task
 
+# The subquery does not see the inserted rows.
 INSERT_MEMBERSHIPS_STATEMENT = text("""
-    INSERT INTO project_members (company_id, project_id, user_id)
-    SELECT :company_id, project_id, user_id
-    FROM unnest(CAST(:project_ids AS uuid[])) AS project_id,
-        unnest(CAST(:user_ids AS uuid[])) AS user_id
-    ON CONFLICT DO NOTHING
-    RETURNING project_id, user_id
+    WITH new_members AS (
+        INSERT INTO project_members (company_id, project_id, user_id)
+        SELECT :company_id, project_id, user_id
+        FROM unnest(CAST(:project_ids AS uuid[])) AS project_id,
+            unnest(CAST(:user_ids AS uuid[])) AS user_id
+        ON CONFLICT DO NOTHING
+        RETURNING project_id, user_id
+    )
+    SELECT
+        project_id,
+        array_agg(user_id) AS new_user_ids,
+        count(*) + (SELECT count(*) FROM project_members WHERE project_id = new_members.project_id)
+            AS member_count
+    FROM new_members
+    GROUP BY project_id
 """)
-
-OVERSIZED_PROJECT_STATEMENT = (
-    select(ProjectMember.project_id)
-    .where(ProjectMember.project_id.in_(bindparam("project_ids")))
-    .group_by(ProjectMember.project_id)
-    .having(func.count() > bindparam("max_member_count"))
-)
 
 
 async def add_members(
@@ -146,22 +149,21 @@ async def insert_memberships(
     company_id: UUID,
     project_ids: Collection[UUID],
     user_ids: Collection[UUID],
-) -> Sequence[Row[UUID, UUID]]:
-    """Make each of `user_ids` a member of each of `project_ids`, and return the new rows."""
+) -> list[tuple[UUID, UUID]]:
+    """Add each of `user_ids` to each of `project_ids`. Return the new (project, user) id pairs."""
     parameters = {
         "company_id": company_id,
         "project_ids": list(project_ids),
         "user_ids": list(user_ids),
-        "max_member_count": MAX_MEMBER_COUNT,
     }
-    memberships = (await db_session.execute(INSERT_MEMBERSHIPS_STATEMENT, parameters)).all()
-    oversized_project_id = await db_session.scalar(OVERSIZED_PROJECT_STATEMENT, parameters)
-    if oversized_project_id is not None:
-        raise InvalidInputError(
-            "too_many_members",
-            f"project_id={oversized_project_id} would exceed {MAX_MEMBER_COUNT} members",
-        )
-    return memberships
+    rows = (await db_session.execute(INSERT_MEMBERSHIPS_STATEMENT, parameters)).all()
+    for row in rows:
+        if row.member_count > MAX_MEMBER_COUNT:
+            raise InvalidInputError(
+                "too_many_members",
+                f"project_id={row.project_id} would exceed {MAX_MEMBER_COUNT} members",
+            )
+    return [(row.project_id, user_id) for row in rows for user_id in row.new_user_ids]
 
 
 async def check_users_are_active(
@@ -214,12 +216,12 @@ async def _add_memberships(
     """Insert, record and publish memberships. Return the user id of each new one."""
     memberships = await insert_memberships(db_session, user.company_id, project_ids, user_ids)
     entries = [
-        ActivityEntry(ActivityKind.MEMBER_ADDED, row.project_id, new_value=row.user_id)
-        for row in memberships
+        ActivityEntry(ActivityKind.MEMBER_ADDED, project_id, new_value=user_id)
+        for project_id, user_id in memberships
     ]
     await record_activities(db_session, user, entries, now)
     await publish_project_change(db_session, user.company_id, project_ids, ["Task"])
-    return [row.user_id for row in memberships]
+    return [user_id for _project_id, user_id in memberships]
 
 
 async def _check_no_open_tasks(db_session: AsyncSession, project_id: UUID, user_id: UUID) -> None:
