@@ -1,8 +1,11 @@
 """Progress, burn-up and forecast calculations."""
 
 import math
+from bisect import bisect_left
+from collections import Counter
 from collections.abc import Mapping
 from datetime import date, timedelta
+from itertools import accumulate
 
 from tongban.projects.schemas import BurnUpPoint, Forecast, ForecastStatus
 
@@ -33,13 +36,11 @@ def build_burn_up(
     point_dates = [
         today - timedelta(days=index * interval_days) for index in range(interval_count, -1, -1)
     ]
+    task_counts = _accumulate_counts(created_counts, point_dates)
+    done_counts = _accumulate_counts(completed_counts, point_dates)
     return [
-        BurnUpPoint(
-            date=point_date,
-            task_count=_sum_counts(created_counts, date.min, point_date),
-            done_count=_sum_counts(completed_counts, date.min, point_date),
-        )
-        for point_date in point_dates
+        BurnUpPoint(date=point_date, task_count=task_counts[index], done_count=done_counts[index])
+        for index, point_date in enumerate(point_dates)
     ]
 
 
@@ -58,7 +59,9 @@ def compute_forecast(
 
     window_days = min((today - min(created_counts)).days + 1, FORECAST_WINDOW_DAYS)
     window_start = today - timedelta(days=window_days - 1)
-    completion_count = _sum_counts(completed_counts, window_start, today)
+    completion_count = sum(
+        count for day, count in completed_counts.items() if window_start <= day <= today
+    )
     if window_days < MIN_FORECAST_HISTORY_DAYS or completion_count < MIN_FORECAST_COMPLETIONS:
         return Forecast(status=ForecastStatus.INSUFFICIENT_HISTORY)
 
@@ -74,5 +77,9 @@ def compute_forecast(
     )
 
 
-def _sum_counts(counts: CountsByDate, first_date: date, last_date: date) -> int:
-    return sum(count for day, count in counts.items() if first_date <= day <= last_date)
+def _accumulate_counts(counts: CountsByDate, sorted_dates: list[date]) -> list[int]:
+    """Return the sum of `counts` up to and including each of `sorted_dates`."""
+    interval_counts: Counter[int] = Counter()
+    for day, count in counts.items():
+        interval_counts[bisect_left(sorted_dates, day)] += count
+    return list(accumulate(interval_counts[index] for index in range(len(sorted_dates))))
