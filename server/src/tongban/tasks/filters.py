@@ -195,10 +195,7 @@ def _build_search_condition(shape: FilterShape) -> ColumnElement[bool]:
     if shape.user.is_admin and shape.covers_all_visible_tasks:
         if shape.has_trigram:
             return Task.title.ilike(SEARCH_PATTERN)
-        # One n-gram gives a better row estimate than the several of `match_indexed_substring`.
-        query_ngrams = array([func.lower(SEARCH_TEXT)])
-        has_ngram = func.extract_short_ngrams(Task.title).bool_op("@>")(query_ngrams)
-        return and_(Task.title.ilike(SEARCH_PATTERN), has_ngram)
+        return _match_short_query()
     # Equivalent to ILIKE, but avoids the title indexes, whose cost grows with the company.
     has_substring = func.lower(Task.title).like(func.lower(SEARCH_PATTERN))
     if not shape.covers_all_visible_tasks:
@@ -209,3 +206,16 @@ def _build_search_condition(shape: FilterShape) -> ColumnElement[bool]:
         for scope in build_member_scopes(shape.user)
     ]
     return match_any_row(Task.id, union_all(*matching_ids))
+
+
+def _match_short_query() -> ColumnElement[bool]:
+    """Match a `SEARCH_TEXT` that is a single n-gram, whose frequency PostgreSQL knows.
+
+    The first condition only saves extracting n-grams from each scanned row. As a LIKE, it would
+    count that frequency twice, and could start a scan of the whole trigram index.
+    """
+    ngram = func.lower(SEARCH_TEXT)
+    return and_(
+        func.strpos(func.lower(Task.title), ngram) != 0,
+        func.extract_short_ngrams(Task.title).bool_op("@>")(array([ngram])),
+    )
