@@ -1,8 +1,22 @@
+import asyncio
 from io import StringIO
 
+import pytest
 from alembic import command
 
 from tongban.provisioning import build_alembic_config, create_temporary_database
+
+
+@pytest.fixture
+def upgrade_from(database_url):
+    """Convert the test's records to the schema of `revision`, and upgrade them from there."""
+
+    async def upgrade_from(revision):
+        config = build_alembic_config(database_url)
+        await asyncio.to_thread(command.downgrade, config, revision)
+        await asyncio.to_thread(command.upgrade, config, "head")
+
+    return upgrade_from
 
 
 def test_migrations_match_the_models_after_a_downgrade_and_upgrade(migrated_database_url):
@@ -16,3 +30,24 @@ def test_migrations_match_the_models_after_a_downgrade_and_upgrade(migrated_data
         command.check(config)
 
     assert config.stdout.getvalue().strip() == "No new upgrade operations detected."
+
+
+@pytest.mark.parametrize("query", ["预算", "chen j"])
+async def test_requests_of_revision_0010_are_searchable(
+    approval_team, create_approval_request, upgrade_from, query
+):
+    for reason in ("年度预算", f"{'说明' * 1000}预算"):
+        await create_approval_request({"reason": reason})
+
+    await upgrade_from("0010")
+
+    assert len(await approval_team.cc_user.list_requests("cc", query=query)) == 2
+
+
+async def test_requests_of_revision_0010_stay_read(approval_team, pending_request, upgrade_from):
+    await approval_team.cc_user.mark_read(pending_request)
+
+    await upgrade_from("0010")
+
+    (item,) = await approval_team.cc_user.list_requests("cc")
+    assert item["isUnread"] is False

@@ -106,6 +106,8 @@ def update_participants(request: ApprovalRequest, cc_ids: list[UUID]) -> None:
             company_id=request.company_id,
             cc_position=cc_ids.index(user_id) if user_id in cc_ids else None,
             submitted_at=request.created_at,
+            submitter_id=request.submitter_id,
+            short_search_text=request.short_search_text,
         )
         for user_id in user_ids
     ]

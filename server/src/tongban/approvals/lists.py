@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -14,9 +14,10 @@ from tongban.approvals.schemas import RequestSegment, RequestSummary
 from tongban.conditions import match_any_row
 from tongban.errors import ForbiddenError
 from tongban.pagination import AnySelect, Page, PageRequest, RowValues, fetch_page
-from tongban.text_search import SEARCH_PATTERN, build_search_parameters
+from tongban.text_search import SEARCH_PATTERN, build_search_parameters, match_indexed_substring
 
 ADMIN_SEGMENTS = (RequestSegment.ALL_PENDING, RequestSegment.BLOCKED)
+PARTICIPANT_SEGMENTS = (RequestSegment.CC, RequestSegment.DONE)
 
 HEADER_COLUMNS = (
     ApprovalRequest.id,
@@ -87,28 +88,42 @@ def select_blocked_request_ids(user: AnyActor) -> Select[UUID]:
 def _select_requests(
     user: ActorPlaceholder, segment: RequestSegment, *, has_query: bool
 ) -> AnySelect:
-    own_read_time = (
-        select(ReadReceipt.first_read_at)
+    own_receipt = (
+        select(ReadReceipt.request_id)
         .where(ReadReceipt.request_id == ApprovalRequest.id, ReadReceipt.user_id == user.id)
         .scalar_subquery()
     )
-    is_unread = and_(ApprovalRequest.submitter_id != user.id, own_read_time.is_(None))
+    is_unread = and_(ApprovalRequest.submitter_id != user.id, own_receipt.is_(None))
     statement = (
         _select_segment(user, segment)
         .add_columns(is_unread.label("is_unread"))
         .where(ApprovalRequest.company_id == user.company_id)
     )
-    return statement.where(_build_search_condition()) if has_query else statement
+    return statement.where(_build_search_condition(user, segment)) if has_query else statement
 
 
-def _build_search_condition() -> ColumnElement[bool]:
-    # With the joined `Submitter.name` in place of this subquery, PostgreSQL searches every request
-    # of the company before it applies the segment.
-    submitter_name = select(User.name).where(User.id == ApprovalRequest.submitter_id)
-    return or_(
-        ApprovalRequest.search_text.ilike(SEARCH_PATTERN),
-        submitter_name.scalar_subquery().ilike(SEARCH_PATTERN),
+def _build_search_condition(user: ActorPlaceholder, segment: RequestSegment) -> ColumnElement[bool]:
+    search_text, submitter_id = _get_search_columns(segment)
+    matching_user_ids = select(User.id).where(
+        User.company_id == user.company_id, match_indexed_substring(User.name)
     )
+    return or_(search_text.ilike(SEARCH_PATTERN), submitter_id.in_(matching_user_ids))
+
+
+def _get_search_columns(
+    segment: RequestSegment,
+) -> tuple[SQLColumnExpression[str | None], SQLColumnExpression[UUID]]:
+    """Prefer a participant's copies, with which only the matching requests have to be read."""
+    if segment not in PARTICIPANT_SEGMENTS:
+        return ApprovalRequest.search_text, ApprovalRequest.submitter_id
+    full_search_text = (
+        select(ApprovalRequest.search_text)
+        .where(ApprovalRequest.id == RequestParticipant.request_id)
+        .correlate(RequestParticipant)
+        .scalar_subquery()
+    )
+    search_text = func.coalesce(RequestParticipant.short_search_text, full_search_text)
+    return search_text, RequestParticipant.submitter_id
 
 
 def _select_segment(user: ActorPlaceholder, segment: RequestSegment) -> AnySelect:

@@ -17,6 +17,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tongban.database import Base, CompanyId, PrimaryKey, build_enum_type
 
+# An index entry holds at most 2,704 bytes.
+MAX_SHORT_SEARCH_TEXT_LENGTH = 300
+
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id"))]
 TemplateId = Annotated[UUID, mapped_column(ForeignKey("approval_templates.id", ondelete="CASCADE"))]
 RequestId = Annotated[UUID, mapped_column(ForeignKey("approval_requests.id", ondelete="CASCADE"))]
@@ -116,6 +119,7 @@ class RequestParticipant(Base):
             "user_id",
             text("submitted_at DESC"),
             "request_id",
+            postgresql_include=["submitter_id", "short_search_text"],
             postgresql_where=text("cc_position IS NOT NULL"),
         ),
         Index(
@@ -123,6 +127,7 @@ class RequestParticipant(Base):
             "user_id",
             text("done_at DESC"),
             "request_id",
+            postgresql_include=["submitter_id", "short_search_text"],
             postgresql_where=text("done_at IS NOT NULL"),
         ),
     )
@@ -132,8 +137,11 @@ class RequestParticipant(Base):
     company_id: Mapped[CompanyId]
     # The index in the CC list, or null for a user who is not on it.
     cc_position: Mapped[int | None]
-    # A copy of the request's `created_at`, so that the CC segment is sorted by its index.
+    # Copies of immutable values of the request, so that a segment's index suffices to sort and
+    # search it. `short_search_text` is null where `search_text` is too long for an index entry.
     submitted_at: Mapped[datetime]
+    submitter_id: Mapped[UUID]
+    short_search_text: Mapped[str | None]
     # When the user last acted or, without an action, when the request finished.
     done_at: Mapped[datetime | None]
 
@@ -177,7 +185,7 @@ class ApprovalRequest(Base):
     values: Mapped[dict[str, Any]] = mapped_column(JSONB)
     # Derived from the immutable `values`, so that lists, search and attendance need not read them.
     summary: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
-    search_text: Mapped[str] = mapped_column(deferred=True)
+    search_text: Mapped[str]
     leave_start: Mapped[date | None]
     leave_end: Mapped[date | None]
     state: Mapped[RequestState] = mapped_column(build_enum_type(RequestState))
@@ -205,6 +213,10 @@ class ApprovalRequest(Base):
             for participant in self.participants
             if participant.cc_position is not None
         ]
+
+    @property
+    def short_search_text(self) -> str | None:
+        return self.search_text if len(self.search_text) <= MAX_SHORT_SEARCH_TEXT_LENGTH else None
 
     def get_current_step(self) -> RequestStep:
         return self.steps[self.current_step - 1]
@@ -241,7 +253,7 @@ class StepReassignment(Base):
 class ReadReceipt(Base):
     __tablename__ = "read_receipts"
 
-    request_id: Mapped[RequestId] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    request_id: Mapped[RequestId] = mapped_column(primary_key=True, index=True)
     company_id: Mapped[CompanyId]
     first_read_at: Mapped[datetime]
