@@ -1,6 +1,6 @@
 """XLSX workbooks and their download response."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import AsyncIterable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from http import HTTPStatus
@@ -34,7 +34,7 @@ class Column:
 class Sheet:
     name: str
     columns: Sequence[Column]
-    rows: Iterable[Sequence[CellValue]]
+    rows: AsyncIterable[Sequence[CellValue]]
 
 
 class SpreadsheetResponse(Response):
@@ -52,19 +52,19 @@ class SpreadsheetResponse(Response):
         super().__init__(content, status_code, headers, XLSX_MEDIA_TYPE)
 
 
-def build_workbook(sheets: Iterable[Sheet]) -> bytes:
-    """Return an XLSX file. This is CPU-bound, so a route calls it in a thread.
+async def build_workbook(sheets: Iterable[Sheet]) -> bytes:
+    """Return an XLSX file. This is CPU-bound, so a route calls `export_workbook` instead.
 
     An aware datetime is written as the local time of its own timezone.
     """
     output = BytesIO()
     with Workbook(output, {"constant_memory": True, "remove_timezone": True}) as workbook:
         for sheet in sheets:
-            _write_sheet(workbook, sheet)
+            await _write_sheet(workbook, sheet)
     return output.getvalue()
 
 
-def _write_sheet(workbook: Workbook, sheet: Sheet) -> None:
+async def _write_sheet(workbook: Workbook, sheet: Sheet) -> None:
     worksheet = workbook.add_worksheet(sheet.name)
     header_format = workbook.add_format(HEADER_FORMAT)
     cell_formats: dict[type, object] = {
@@ -76,7 +76,8 @@ def _write_sheet(workbook: Workbook, sheet: Sheet) -> None:
         worksheet.write_string(0, column_index, column.title, header_format)
 
     row_index = 0
-    for row_index, row in enumerate(sheet.rows, start=1):
+    async for row in sheet.rows:
+        row_index += 1
         for column_index, value in enumerate(row):
             if isinstance(value, str):
                 _write_text(worksheet, row_index, column_index, value)

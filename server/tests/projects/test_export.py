@@ -3,6 +3,8 @@ from io import BytesIO
 
 from openpyxl import load_workbook
 
+from tongban.provisioning import replace_database_name
+
 
 async def download_rows(client, project):
     response = await client.get(f"/projects/{project.id}/export")
@@ -64,3 +66,13 @@ async def test_file_name_is_percent_encoded(create_project, manager, manager_cli
     assert response.headers["Content-Disposition"] == (
         "attachment; filename*=UTF-8''%E8%A3%85%E4%BF%AE%2F%22A%22%0D%0AB.xlsx"
     )
+
+
+async def test_export_that_cannot_connect_to_the_database_gets_503(
+    settings, project, member_client
+):
+    settings.database_url = replace_database_name(settings.database_url, "tongban_test_missing")
+
+    response = await member_client.get(f"/projects/{project.id}/export")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")

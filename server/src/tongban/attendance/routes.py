@@ -1,3 +1,4 @@
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -20,7 +21,8 @@ from tongban.attendance.schemas import (
     WorkdayCount,
 )
 from tongban.attendance.timesheets import compute_totals
-from tongban.dependencies import AdminUser, CompanyUser, CurrentTime, DatabaseSession
+from tongban.dependencies import AdminUser, AppSettings, CompanyUser, CurrentTime, DatabaseSession
+from tongban.export_process import export_workbook
 from tongban.pagination import Page, Pagination
 from tongban.schemas import BoundedDate
 from tongban.spreadsheets import OPENAPI_SPREADSHEET_RESPONSES, SpreadsheetResponse
@@ -152,11 +154,19 @@ async def get_month_report(
 async def export_attendance_month(
     db_session: DatabaseSession,
     admin: AdminUser,
+    settings: AppSettings,
     now: CurrentTime,
     month_range: MonthRange,
     department_id: DepartmentFilter = None,
 ) -> SpreadsheetResponse:
-    content = await export.export_month(
-        db_session, admin, month_range=month_range, department_id=department_id, now=now
+    # The export has a connection of its own.
+    await db_session.close()
+    build_sheets = partial(
+        export.build_month_sheets,
+        admin=admin,
+        month_range=month_range,
+        department_id=department_id,
+        now=now,
     )
+    content = await export_workbook(settings.database_url, build_sheets)
     return SpreadsheetResponse(content, export.build_export_file_name(month_range, admin.locale))

@@ -1,6 +1,6 @@
 """A project's tasks as a spreadsheet, in the user's language."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import AsyncIterator
 from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -12,7 +12,7 @@ from sqlalchemy.orm import aliased
 from tongban.accounts.actor import Actor
 from tongban.accounts.models import User
 from tongban.locales import Label
-from tongban.pagination import RowValues, fetch_rows
+from tongban.pagination import AnySelect, fetch_rows
 from tongban.spreadsheets import CellValue, Column, Sheet
 from tongban.tasks.models import Task, build_overdue_condition
 
@@ -44,12 +44,18 @@ COLUMN_WIDTHS = {
 }
 
 
-async def build_task_sheet(
-    db_session: AsyncSession, user: Actor, project_id: UUID, today: date
-) -> Sheet:
+def build_task_sheets(
+    db_session: AsyncSession, *, user: Actor, project_id: UUID, today: date
+) -> list[Sheet]:
     """Return the tasks of `project_id`, which the caller has loaded for `user`, oldest first."""
+    columns = [Column(label.get_text(user.locale), width) for label, width in COLUMN_WIDTHS.items()]
+    rows = _iterate_rows(db_session, user, _select_tasks(project_id, today))
+    return [Sheet(SHEET_LABEL.get_text(user.locale), columns, rows)]
+
+
+def _select_tasks(project_id: UUID, today: date) -> AnySelect:
     assignee, creator = aliased(User), aliased(User)
-    statement = (
+    return (
         select(
             Task.title,
             Task.status,
@@ -69,14 +75,13 @@ async def build_task_sheet(
         .where(Task.project_id == project_id)
         .order_by(Task.sequence_number)
     )
-    columns = [Column(label.get_text(user.locale), width) for label, width in COLUMN_WIDTHS.items()]
-    rows = _iterate_rows(await fetch_rows(db_session, statement), user)
-    return Sheet(SHEET_LABEL.get_text(user.locale), columns, rows)
 
 
-def _iterate_rows(tasks: Iterable[RowValues], user: Actor) -> Iterator[list[CellValue]]:
+async def _iterate_rows(
+    db_session: AsyncSession, user: Actor, statement: AnySelect
+) -> AsyncIterator[list[CellValue]]:
     timezone = ZoneInfo(user.timezone)
-    for task in tasks:
+    for task in await fetch_rows(db_session, statement):
         yield [
             task["title"],
             STATUS_LABELS[task["status"]].get_text(user.locale),

@@ -1,5 +1,5 @@
-import asyncio
 from datetime import datetime
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -8,7 +8,8 @@ from fastapi import APIRouter, Query
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
-from tongban.dependencies import CompanyUser, CurrentTime, DatabaseSession
+from tongban.dependencies import AppSettings, CompanyUser, CurrentTime, DatabaseSession
+from tongban.export_process import export_workbook
 from tongban.pagination import Page, Pagination
 from tongban.projects import export, members, overview, queries, service
 from tongban.projects.access import get_visible_project
@@ -23,7 +24,7 @@ from tongban.projects.schemas import (
     ProjectSummary,
     ProjectUpdate,
 )
-from tongban.spreadsheets import OPENAPI_SPREADSHEET_RESPONSES, SpreadsheetResponse, build_workbook
+from tongban.spreadsheets import OPENAPI_SPREADSHEET_RESPONSES, SpreadsheetResponse
 from tongban.tasks.duplication import copy_project_tasks
 from tongban.tasks.service import reassign_open_tasks
 
@@ -166,11 +167,19 @@ async def get_project_overview(
     responses=OPENAPI_SPREADSHEET_RESPONSES,
 )
 async def export_project_tasks(
-    project_id: UUID, db_session: DatabaseSession, user: CompanyUser, now: CurrentTime
+    project_id: UUID,
+    db_session: DatabaseSession,
+    user: CompanyUser,
+    settings: AppSettings,
+    now: CurrentTime,
 ) -> SpreadsheetResponse:
     project = await get_visible_project(db_session, user, project_id)
-    sheet = await export.build_task_sheet(db_session, user, project.id, user.get_today(now))
-    content = await asyncio.to_thread(build_workbook, [sheet])
+    # The export has a connection of its own.
+    await db_session.close()
+    build_sheets = partial(
+        export.build_task_sheets, user=user, project_id=project_id, today=user.get_today(now)
+    )
+    content = await export_workbook(settings.database_url, build_sheets)
     return SpreadsheetResponse(content, file_name=f"{project.name}.xlsx")
 
 
