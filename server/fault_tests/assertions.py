@@ -78,8 +78,8 @@ async def assert_logs_have_no_secret(installation, token):
 
 
 @asynccontextmanager
-async def open_event_socket(installation, token):
-    url = f"{installation.api_url.replace('http', 'ws')}/events"
+async def open_event_socket(api_url, token):
+    url = f"{api_url.replace('http', 'ws')}/events"
     socket_options = {"open_timeout": TIMEOUT_SECONDS, "ping_interval": None, "max_queue": None}
     async with connect(url, proxy=None, **socket_options) as socket:
         await socket.send(json.dumps({"token": token}))

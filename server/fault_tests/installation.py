@@ -8,7 +8,7 @@ import signal
 import socket
 import subprocess
 import sys
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack, asynccontextmanager, contextmanager
 from pathlib import Path
 
 from fault_tests.backing_services import DATABASE_USER, SmtpServer, create_postgresql, create_redis
@@ -68,12 +68,7 @@ class Installation:
         )
         self.redis = create_redis(redis_port, directory / "redis.log")
         self.smtp = SmtpServer(smtp_port)
-        self.api = self._create_service(
-            "api",
-            f"uvicorn tongban.main:app --port {api_port} --workers {API_WORKER_COUNT} "
-            "--timeout-worker-healthcheck 60 --ws-max-size 4096 --ws-per-message-deflate false",
-            ready_text="Application startup complete",
-        )
+        self.api = self._create_api_service("api", api_port)
         self.worker = self._create_service(
             "worker",
             "celery --app tongban.worker worker --concurrency 2 --loglevel INFO",
@@ -113,6 +108,17 @@ class Installation:
         os.kill(pid, signal.SIGKILL)
         await self.api.wait_until_ready(started_count + 1)
 
+    @asynccontextmanager
+    async def run_second_api_host(self):
+        """Yield the URL of another uvicorn instance with the same settings."""
+        (port,) = find_free_ports(1)
+        api = self._create_api_service("second_api", port)
+        try:
+            await api.start_process()
+            yield f"http://127.0.0.1:{port}"
+        finally:
+            api.stop_process()
+
     @contextmanager
     def deny_media_writes(self):
         self._set_media_directory_mode(0o500)
@@ -129,6 +135,14 @@ class Installation:
     def _run_cli(self, *arguments):
         command = build_script_command("tongban", *arguments)
         subprocess.run(command, check=True, cwd=self.directory, env=self.environment)
+
+    def _create_api_service(self, name, port):
+        return self._create_service(
+            name,
+            f"uvicorn tongban.main:app --port {port} --workers {API_WORKER_COUNT} "
+            "--timeout-worker-healthcheck 60 --ws-max-size 4096 --ws-per-message-deflate false",
+            ready_text="Application startup complete",
+        )
 
     def _create_service(self, name, command_line, *, ready_text):
         command_prefix = DROP_DAC_OVERRIDE_COMMAND if os.geteuid() == 0 else []

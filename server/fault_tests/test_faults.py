@@ -17,13 +17,13 @@ from tongban.notifications.event_socket import CloseCode
 
 
 async def test_killed_api_workers_lose_no_write(installation, workload, token):
-    async with open_event_socket(installation, token) as socket, workload.run_writers():
+    async with open_event_socket(installation.api_url, token) as socket, workload.run_writers():
         for pid in installation.get_api_worker_pids():
             await installation.kill_api_worker(pid)
             await workload.wait_for_writes()
         await asyncio.wait_for(socket.wait_closed(), TIMEOUT_SECONDS)
 
-    async with open_event_socket(installation, token) as new_socket:
+    async with open_event_socket(installation.api_url, token) as new_socket:
         await assert_write_is_published(new_socket, workload)
     await assert_writes_are_stored_once(installation, workload)
     await assert_served_files_are_complete(installation, workload)
@@ -34,7 +34,7 @@ async def test_killed_api_workers_lose_no_write(installation, workload, token):
 async def test_postgresql_crash_loses_no_write(installation, workload, token):
     worker_pids = installation.get_api_worker_pids()
 
-    async with open_event_socket(installation, token) as socket, workload.run_writers():
+    async with open_event_socket(installation.api_url, token) as socket, workload.run_writers():
         async with installation.postgresql.simulate_outage():
             await workload.wait_for_failures()
             await asyncio.wait_for(socket.wait_closed(), TIMEOUT_SECONDS)
@@ -44,7 +44,7 @@ async def test_postgresql_crash_loses_no_write(installation, workload, token):
     assert health_response.status_code == 503
     assert "database_unavailable" in workload.failures
     assert socket.close_code == CloseCode.TRY_AGAIN_LATER
-    async with open_event_socket(installation, token) as new_socket:
+    async with open_event_socket(installation.api_url, token) as new_socket:
         await assert_write_is_published(new_socket, workload)
     assert installation.get_api_worker_pids() == worker_pids
     await assert_writes_are_stored_once(installation, workload)
@@ -58,7 +58,7 @@ async def test_postgresql_crash_loses_no_write(installation, workload, token):
 async def test_redis_outage_only_delays_email(installation, workload, token):
     async with workload.run_writers() as stop_writers, installation.redis.simulate_outage():
         await workload.wait_for_writes()
-        async with open_event_socket(installation, token) as socket:
+        async with open_event_socket(installation.api_url, token) as socket:
             await assert_write_is_published(socket, workload)
         # With no write after the outage, only Celery beat can start the delivery.
         await stop_writers()
