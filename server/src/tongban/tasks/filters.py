@@ -80,6 +80,7 @@ class FilterShape(NamedTuple):
     has_assignee: bool = False
     has_query: bool = False
     has_trigram: bool = False
+    has_cased_letter: bool = False
 
     @property
     def covers_all_visible_tasks(self) -> bool:
@@ -128,6 +129,7 @@ def build_filter_shape(user: Actor, filters: TaskFilters) -> FilterShape:
         has_assignee=filters.assignee_id is not None,
         has_query=bool(filters.query),
         has_trigram=len(filters.query) >= TRIGRAM_LENGTH,
+        has_cased_letter=filters.query.lower() != filters.query.upper(),
     )
 
 
@@ -193,9 +195,12 @@ def _build_due_condition(due: DueFilter) -> ColumnElement[bool]:
 
 def _build_search_condition(shape: FilterShape) -> ColumnElement[bool]:
     if shape.user.is_admin and shape.covers_all_visible_tasks:
-        if shape.has_trigram:
+        if not shape.has_trigram:
+            return _match_short_query()
+        if shape.has_cased_letter:
             return Task.title.ilike(SEARCH_PATTERN)
-        return _match_short_query()
+        # Chinese text has no case, and ILIKE spends most of its time converting each title.
+        return Task.title.like(SEARCH_PATTERN)
     # Equivalent to ILIKE, but avoids the title indexes, whose cost grows with the company.
     has_substring = func.lower(Task.title).like(func.lower(SEARCH_PATTERN))
     if not shape.covers_all_visible_tasks:
