@@ -4,6 +4,8 @@ import pytest
 
 DATES = {"start": "2027-02-01", "end": "2027-02-03"}
 
+SEARCHED_SEGMENTS = [("first_approver", "toMe"), ("cc_user", "cc"), ("admin", "allPending")]
+
 
 async def test_row_summary_has_dates_number_and_one_line_of_text(team, create_approval_request):
     await create_approval_request({"reason": "Client\n visit", "amount": "1280.50", "dates": DATES})
@@ -93,7 +95,7 @@ async def test_pages_are_sorted_newest_first(team, pending_request, create_appro
         ("reason", 0),
     ],
 )
-@pytest.mark.parametrize(("role", "segment"), [("first_approver", "toMe"), ("cc_user", "cc")])
+@pytest.mark.parametrize(("role", "segment"), SEARCHED_SEGMENTS)
 async def test_search_matches_title_values_and_submitter(
     team, create_approval_request, role, segment, query, expected_count
 ):
@@ -103,13 +105,16 @@ async def test_search_matches_title_values_and_submitter(
 
 
 @pytest.mark.parametrize("text_length", [280, 9_000])
-async def test_search_reaches_the_end_of_a_long_text(team, create_approval_request, text_length):
+@pytest.mark.parametrize(("role", "segment"), SEARCHED_SEGMENTS)
+async def test_search_reaches_the_end_of_a_long_text(
+    team, create_approval_request, role, segment, text_length
+):
     # Distinct four-byte characters, which PostgreSQL cannot compress to fit an index entry.
     text = "".join(chr(0x20000 + index) for index in range(text_length))
     request = await create_approval_request({"reason": f"{text}预算"})
     await create_approval_request({"reason": text})
 
-    assert await team.cc_user.list_request_ids("cc", query="预算") == [request["id"]]
+    assert await getattr(team, role).list_request_ids(segment, query="预算") == [request["id"]]
 
 
 @pytest.mark.parametrize("query", ["client visit", "chen j"])

@@ -1,4 +1,4 @@
-"""The request lists. Each personal segment reads one index in its sort order."""
+"""The request lists. Each selects its page's ids from one index, and reads only those requests."""
 
 from functools import cache
 from uuid import UUID
@@ -13,7 +13,14 @@ from tongban.approvals.models import ApprovalRequest, ReadReceipt, RequestPartic
 from tongban.approvals.schemas import RequestSegment, RequestSummary
 from tongban.conditions import match_any_row
 from tongban.errors import ForbiddenError
-from tongban.pagination import AnySelect, Page, PageRequest, RowValues, fetch_page
+from tongban.pagination import (
+    AnySelect,
+    Page,
+    PageRequest,
+    RowValues,
+    fetch_rows,
+    paginate_statement,
+)
 from tongban.text_search import SEARCH_PATTERN, build_search_parameters, match_indexed_substring
 
 ADMIN_SEGMENTS = (RequestSegment.ALL_PENDING, RequestSegment.BLOCKED)
@@ -64,14 +71,12 @@ async def list_requests(
 ) -> Page[RequestSummary]:
     if segment in ADMIN_SEGMENTS and not user.is_admin:
         raise ForbiddenError("admin_required", f"segment={segment} requires role=admin")
-    return await fetch_page(
-        db_session,
-        _select_requests(user.placeholder, segment, has_query=bool(search_text)),
-        page_request,
-        id_column=ApprovalRequest.id,
-        build_item=_build_summary,
-        parameters=user.build_parameters(**build_search_parameters(search_text)),
+    statement = _select_page(user.placeholder, segment, has_query=bool(search_text))
+    parameters = user.build_parameters(
+        **build_search_parameters(search_text.lower()), **page_request.build_parameters()
     )
+    rows, next_offset = page_request.split_rows(await fetch_rows(db_session, statement, parameters))
+    return Page(items=[_build_summary(row) for row in rows], next_offset=next_offset)
 
 
 def select_blocked_request_ids(user: AnyActor) -> Select[UUID]:
@@ -85,74 +90,68 @@ def select_blocked_request_ids(user: AnyActor) -> Select[UUID]:
 
 
 @cache
-def _select_requests(
-    user: ActorPlaceholder, segment: RequestSegment, *, has_query: bool
-) -> AnySelect:
+def _select_page(user: ActorPlaceholder, segment: RequestSegment, *, has_query: bool) -> AnySelect:
+    ids = _select_segment_ids(user, segment).correlate(None)
+    (id_column,) = ids.selected_columns
+    if has_query:
+        ids = ids.where(_build_search_condition(user, segment, id_column))
+    page_ids = func.array(paginate_statement(ids, id_column).scalar_subquery())
+    page = func.unnest(page_ids).table_valued("id", with_ordinality="position").render_derived()
+
     own_receipt = (
         select(ReadReceipt.request_id)
         .where(ReadReceipt.request_id == ApprovalRequest.id, ReadReceipt.user_id == user.id)
         .scalar_subquery()
     )
     is_unread = and_(ApprovalRequest.submitter_id != user.id, own_receipt.is_(None))
-    statement = (
-        _select_segment(user, segment)
-        .add_columns(is_unread.label("is_unread"))
+    return (
+        SUMMARY_STATEMENT.add_columns(is_unread.label("is_unread"))
+        .join(page, page.c.id == ApprovalRequest.id)
         .where(ApprovalRequest.company_id == user.company_id)
+        .order_by(page.c.position)
     )
-    return statement.where(_build_search_condition(user, segment)) if has_query else statement
 
 
-def _build_search_condition(user: ActorPlaceholder, segment: RequestSegment) -> ColumnElement[bool]:
-    search_text, submitter_id = _get_search_columns(segment)
-    matching_user_ids = select(User.id).where(
-        User.company_id == user.company_id, match_indexed_substring(User.name)
-    )
-    return or_(search_text.ilike(SEARCH_PATTERN), submitter_id.in_(matching_user_ids))
-
-
-def _get_search_columns(
-    segment: RequestSegment,
-) -> tuple[SQLColumnExpression[str | None], SQLColumnExpression[UUID]]:
-    """Prefer a participant's copies, with which only the matching requests have to be read."""
-    if segment not in PARTICIPANT_SEGMENTS:
-        return ApprovalRequest.search_text, ApprovalRequest.submitter_id
-    full_search_text = (
-        select(ApprovalRequest.search_text)
-        .where(ApprovalRequest.id == RequestParticipant.request_id)
-        .correlate(RequestParticipant)
-        .scalar_subquery()
-    )
-    search_text = func.coalesce(RequestParticipant.short_search_text, full_search_text)
-    return search_text, RequestParticipant.submitter_id
-
-
-def _select_segment(user: ActorPlaceholder, segment: RequestSegment) -> AnySelect:
+def _select_segment_ids(user: ActorPlaceholder, segment: RequestSegment) -> Select[UUID]:
+    request_ids = select(ApprovalRequest.id)
+    participated_ids = select(RequestParticipant.request_id).filter_by(user_id=user.id)
     match segment:
         case RequestSegment.TO_ME:
-            statement = SUMMARY_STATEMENT.where(ApprovalRequest.current_approver_id == user.id)
+            statement = request_ids.where(ApprovalRequest.current_approver_id == user.id)
             return statement.order_by(ApprovalRequest.updated_at.desc())
         case RequestSegment.SUBMITTED:
-            statement = SUMMARY_STATEMENT.where(ApprovalRequest.submitter_id == user.id)
+            statement = request_ids.where(ApprovalRequest.submitter_id == user.id)
             return statement.order_by(ApprovalRequest.created_at.desc())
         case RequestSegment.CC:
-            statement = _select_participated(user).where(
-                RequestParticipant.cc_position.is_not(None)
-            )
+            statement = participated_ids.where(RequestParticipant.cc_position.is_not(None))
             return statement.order_by(RequestParticipant.submitted_at.desc())
         case RequestSegment.DONE:
-            statement = _select_participated(user).where(RequestParticipant.done_at.is_not(None))
+            statement = participated_ids.where(RequestParticipant.done_at.is_not(None))
             return statement.order_by(RequestParticipant.done_at.desc())
         case RequestSegment.ALL_PENDING:
-            statement = SUMMARY_STATEMENT.where(ApprovalRequest.current_approver_id.is_not(None))
+            statement = request_ids.where(
+                ApprovalRequest.company_id == user.company_id,
+                ApprovalRequest.current_approver_id.is_not(None),
+            )
             return statement.order_by(ApprovalRequest.updated_at)
         case RequestSegment.BLOCKED:
             is_blocked = match_any_row(ApprovalRequest.id, select_blocked_request_ids(user))
-            return _select_segment(user, RequestSegment.ALL_PENDING).where(is_blocked)
+            return _select_segment_ids(user, RequestSegment.ALL_PENDING).where(is_blocked)
 
 
-def _select_participated(user: ActorPlaceholder) -> AnySelect:
-    return SUMMARY_STATEMENT.join(ApprovalRequest.participants).where(
-        RequestParticipant.user_id == user.id
+def _build_search_condition(
+    user: ActorPlaceholder, segment: RequestSegment, id_column: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Match the columns that the segment's index includes. Only a long text needs its row."""
+    model = RequestParticipant if segment in PARTICIPANT_SEGMENTS else ApprovalRequest
+    request = aliased(ApprovalRequest)
+    full_text = select(request.search_text).where(request.id == id_column).scalar_subquery()
+    matching_user_ids = select(User.id).where(
+        User.company_id == user.company_id, match_indexed_substring(User.name)
+    )
+    return or_(
+        func.coalesce(model.short_search_text, full_text).like(SEARCH_PATTERN),
+        model.submitter_id.in_(matching_user_ids),
     )
 
 

@@ -17,8 +17,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tongban.database import Base, CompanyId, PrimaryKey, build_enum_type
 
-# An index entry holds at most 2,704 bytes.
-MAX_SHORT_SEARCH_TEXT_LENGTH = 300
+# A list segment whose index includes these columns is searched in that index alone.
+SEARCH_COLUMN_NAMES = ["submitter_id", "short_search_text"]
 
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id"))]
 TemplateId = Annotated[UUID, mapped_column(ForeignKey("approval_templates.id", ondelete="CASCADE"))]
@@ -119,7 +119,7 @@ class RequestParticipant(Base):
             "user_id",
             text("submitted_at DESC"),
             "request_id",
-            postgresql_include=["submitter_id", "short_search_text"],
+            postgresql_include=SEARCH_COLUMN_NAMES,
             postgresql_where=text("cc_position IS NOT NULL"),
         ),
         Index(
@@ -127,7 +127,7 @@ class RequestParticipant(Base):
             "user_id",
             text("done_at DESC"),
             "request_id",
-            postgresql_include=["submitter_id", "short_search_text"],
+            postgresql_include=SEARCH_COLUMN_NAMES,
             postgresql_where=text("done_at IS NOT NULL"),
         ),
     )
@@ -137,8 +137,7 @@ class RequestParticipant(Base):
     company_id: Mapped[CompanyId]
     # The index in the CC list, or null for a user who is not on it.
     cc_position: Mapped[int | None]
-    # Copies of immutable values of the request, so that a segment's index suffices to sort and
-    # search it. `short_search_text` is null where `search_text` is too long for an index entry.
+    # Copies of immutable values of the request, for the two indexes.
     submitted_at: Mapped[datetime]
     submitter_id: Mapped[UUID]
     short_search_text: Mapped[str | None]
@@ -168,6 +167,7 @@ class ApprovalRequest(Base):
             "company_id",
             "updated_at",
             "id",
+            postgresql_include=SEARCH_COLUMN_NAMES,
             postgresql_where=text("current_approver_id IS NOT NULL"),
         ),
         Index("ix_approval_requests_submitted", "submitter_id", text("created_at DESC"), "id"),
@@ -185,7 +185,10 @@ class ApprovalRequest(Base):
     values: Mapped[dict[str, Any]] = mapped_column(JSONB)
     # Derived from the immutable `values`, so that lists, search and attendance need not read them.
     summary: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # In lower case, because LIKE is several times faster than ILIKE.
     search_text: Mapped[str]
+    # Equal to `search_text`, or null where that is too long for an index entry.
+    short_search_text: Mapped[str | None]
     leave_start: Mapped[date | None]
     leave_end: Mapped[date | None]
     state: Mapped[RequestState] = mapped_column(build_enum_type(RequestState))
@@ -213,10 +216,6 @@ class ApprovalRequest(Base):
             for participant in self.participants
             if participant.cc_position is not None
         ]
-
-    @property
-    def short_search_text(self) -> str | None:
-        return self.search_text if len(self.search_text) <= MAX_SHORT_SEARCH_TEXT_LENGTH else None
 
     def get_current_step(self) -> RequestStep:
         return self.steps[self.current_step - 1]

@@ -27,6 +27,9 @@ from tongban.idempotency import is_repeated_create
 from tongban.media.attachments import set_attachments
 from tongban.media.models import Media
 
+# An index entry holds at most 2,704 bytes.
+MAX_SHORT_SEARCH_TEXT_LENGTH = 300
+
 
 async def submit_request(
     db_session: AsyncSession, user: Actor, body: RequestCreate, now: datetime
@@ -102,6 +105,8 @@ def _set_values(
     request.values = validate_values(fields, raw_values)
     request.summary = build_summary(fields, request.values)
     request.search_text = build_search_text(request.title, fields, request.values)
+    if len(request.search_text) <= MAX_SHORT_SEARCH_TEXT_LENGTH:
+        request.short_search_text = request.search_text
     leave_field = get_leave_field(fields)
     if template.is_leave and leave_field is not None:
         leave_range = DateRange.model_validate(request.values[leave_field.key])

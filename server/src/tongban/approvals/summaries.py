@@ -24,8 +24,8 @@ def build_summary(fields: Sequence[TemplateField], values: FieldValues) -> list[
 
 
 def build_search_text(title: str, fields: Sequence[TemplateField], values: FieldValues) -> str:
-    """Return `title`, the texts, and the numbers both with and without digit grouping."""
+    """Return `title`, the texts, and the numbers with and without digit grouping, in lower case."""
     texts = select_values(fields, values, FieldType.TEXT).values()
     numbers = select_values(fields, values, FieldType.NUMBER).values()
     grouped_numbers = [f"{Decimal(number):,}" for number in numbers]
-    return "\n".join([title, *texts, *numbers, *grouped_numbers])
+    return "\n".join([title, *texts, *numbers, *grouped_numbers]).lower()
