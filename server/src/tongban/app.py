@@ -32,15 +32,16 @@ from tongban.workbench.routes import router as workbench_router
 # The largest file plus its multipart framing.
 MAX_REQUEST_BODY_BYTES = MAX_FILE_SIZE + 2**16
 
+# Routes are matched in order, so the most frequent come first.
 ROUTERS = (
+    tasks_router,
+    projects_router,
     health_router,
     accounts_router,
     companies_router,
     media_router,
     notifications_router,
     activity_router,
-    projects_router,
-    tasks_router,
     approvals_router,
     attendance_router,
     comments_router,
