@@ -3,7 +3,18 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import ColumnElement, SelectBase, SQLColumnExpression, any_, func, literal_column
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SelectBase,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    literal_column,
+    select,
+)
 
 
 def build_literal(member: StrEnum) -> ColumnElement[str]:
@@ -18,3 +29,12 @@ def match_any_row(column: SQLColumnExpression[Any], subquery: SelectBase) -> Col
     `IN (subquery)` can scan the whole table, and always does inside an OR.
     """
     return column == any_(func.array(subquery.scalar_subquery()))
+
+
+def match_any_id(column: SQLColumnExpression[Any], parameter_name: str) -> ColumnElement[bool]:
+    """Match the list of ids in `parameter_name`, with one SQL text and one plan for any length.
+
+    SQLAlchemy renders an `IN` list again at each execution, and PostgreSQL plans `= ANY(parameter)`
+    again whenever the lists are short.
+    """
+    return match_any_row(column, select(func.unnest(bindparam(parameter_name, type_=ARRAY(Uuid)))))

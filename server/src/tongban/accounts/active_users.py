@@ -1,13 +1,14 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.models import User
+from tongban.conditions import match_any_id
 
 ACTIVE_IDS_STATEMENT = select(User.id).where(
-    User.id == any_(bindparam("user_ids")), User.company_id == bindparam("company_id"), User.active
+    match_any_id(User.id, "user_ids"), User.company_id == bindparam("company_id"), User.active
 )
 LOCKED_ACTIVE_IDS_STATEMENT = ACTIVE_IDS_STATEMENT.with_for_update(read=True)
 

@@ -1,13 +1,14 @@
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.active_users import get_active_user_ids
 from tongban.accounts.models import User
 from tongban.approvals.template_schemas import Approver
 from tongban.companies.models import Department
+from tongban.conditions import match_any_id
 from tongban.errors import InvalidInputError
 from tongban.pagination import fetch_rows
 
@@ -16,7 +17,7 @@ PEOPLE_STATEMENT = select(
     User.name,
     User.active,
     select(Department.name).where(Department.id == User.department_id).label("department_name"),
-).where(User.id == any_(bindparam("user_ids")))
+).where(match_any_id(User.id, "user_ids"))
 
 
 async def get_people_by_id(

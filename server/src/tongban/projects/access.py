@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.accounts.models import IS_ADMIN, Role, User
+from tongban.conditions import match_any_id
 from tongban.errors import ConflictError, ForbiddenError, NotFoundError
 from tongban.projects.models import Project, ProjectMember, ProjectStatus
 from tongban.projects.visibility import build_project_visibility
@@ -28,7 +29,7 @@ ACTIVE_MEMBER_IDS_STATEMENT = (
 )
 
 VIEWER_IDS_STATEMENT = union(
-    select(ProjectMember.user_id).where(ProjectMember.project_id.in_(bindparam("project_ids"))),
+    select(ProjectMember.user_id).where(match_any_id(ProjectMember.project_id, "project_ids")),
     select(User.id).where(User.company_id == bindparam("company_id"), IS_ADMIN),
 )
 

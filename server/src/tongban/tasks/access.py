@@ -4,11 +4,12 @@ from collections.abc import Collection
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.active_users import get_active_user_ids
 from tongban.accounts.actor import Actor, ActorPlaceholder
+from tongban.conditions import match_any_id
 from tongban.errors import ForbiddenError, NotFoundError
 from tongban.projects.access import (
     can_manage_project,
@@ -24,7 +25,7 @@ OWNER_ACTIONS = [TaskAction.EDIT, TaskAction.DELETE, TaskAction.COMMENT]
 ASSIGNEE_ACTIONS = [TaskAction.EDIT, TaskAction.COMMENT]
 VIEWER_ACTIONS = [TaskAction.COMMENT]
 
-IS_REQUESTED_TASK = Task.id.in_(bindparam("task_ids"))
+IS_REQUESTED_TASK = match_any_id(Task.id, "task_ids")
 
 PROJECT_LOCK_STATEMENT = (
     select(Project)

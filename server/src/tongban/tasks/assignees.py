@@ -18,6 +18,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.accounts.models import User
+from tongban.conditions import match_any_id
 from tongban.errors import InvalidInputError
 from tongban.projects.models import Project, ProjectMember
 from tongban.tasks.models import Task
@@ -47,7 +48,7 @@ def select_assignee_eligibility(project_id: SQLColumnExpression[UUID | None]) ->
 
 
 ELIGIBLE_IDS_STATEMENT = select(User.id).where(
-    User.id.in_(bindparam("user_ids")),
+    match_any_id(User.id, "user_ids"),
     User.company_id == ActorPlaceholder.company_id,
     _build_eligibility_condition(bindparam("project_id", type_=Uuid)),
 )
