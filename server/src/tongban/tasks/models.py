@@ -86,7 +86,10 @@ class Task(Base):
                 *("created_at", "status", "priority", "title"),
             ],
         ),
-        Index(None, "assignee_id", "status", "due_date"),
+        *(
+            Index(None, name, "status", "due_date")
+            for name in ("assignee_id", "creator_id", "assigner_id")
+        ),
         *(
             Index(f"ix_tasks_personal_{name}", name, postgresql_where=text("project_id IS NULL"))
             for name in ("assignee_id", "creator_id")
@@ -117,9 +120,9 @@ class Task(Base):
     title: Mapped[str]
     description: Mapped[str] = mapped_column(server_default="")
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # The user who last set `assignee_id`.
-    assigner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    assigner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     due_date: Mapped[date | None]
     priority: Mapped[TaskPriority] = mapped_column(
         build_enum_type(TaskPriority), default=TaskPriority.NORMAL
