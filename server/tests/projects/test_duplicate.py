@@ -64,6 +64,19 @@ async def test_resets_statuses_and_checklists(
     ]
 
 
+async def test_each_copy_has_only_its_own_checklist(
+    create_task, member, project, manager_client, duplicate_project
+):
+    checklist = [{"id": str(uuid4()), "text": "Count the desks", "is_done": True}]
+    await create_task(assignee=member, project=project, checklist=checklist)
+    await create_task(assignee=member, project=project)
+
+    copy = await duplicate_project(project)
+
+    tasks = (await manager_client.get(f"/tasks?projectId={copy['id']}")).json()["items"]
+    assert [task["checklistItemCount"] for task in tasks] == [1, 0]
+
+
 async def test_copies_task_values_with_caller_as_creator(
     create_task, manager, member, project, duplicate_project, get_single_task
 ):
