@@ -1,6 +1,8 @@
+import asyncpg
 import pytest
 from sqlalchemy import func, select
 
+from tests.support.polling import wait_until
 from tongban import database
 
 
@@ -17,12 +19,27 @@ async def get_backend_pid(engine):
 
 
 async def test_connection_that_the_server_closed_is_replaced(pooled_engine, db_session):
-    closed_pid = await get_backend_pid(pooled_engine)
-    timeout_ms = 10_000
+    async with pooled_engine.connect() as connection:
+        driver_connection = (await connection.get_raw_connection()).driver_connection
+    closed_pid = driver_connection.get_server_pid()
 
-    await db_session.execute(select(func.pg_terminate_backend(closed_pid, timeout_ms)))
+    await db_session.execute(select(func.pg_terminate_backend(closed_pid)))
+    await wait_until(driver_connection.is_closed)
 
     assert await get_backend_pid(pooled_engine) != closed_pid
+
+
+async def test_request_on_a_connection_that_the_server_is_closing_gets_503(
+    member_client, monkeypatch
+):
+    async def raise_state_error(_transaction):
+        raise asyncpg.InternalClientError("cannot switch to state 15")
+
+    monkeypatch.setattr("asyncpg.transaction.Transaction.start", raise_state_error)
+
+    response = await member_client.get("/projects")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
 
 
 async def test_idle_connection_that_answers_its_ping_is_reused(pooled_engine, monkeypatch):

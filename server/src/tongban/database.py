@@ -8,9 +8,10 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+from asyncpg import InternalClientError
 from pydantic.alias_generators import to_snake
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event, make_url
-from sqlalchemy.engine.interfaces import DBAPIConnection, Dialect
+from sqlalchemy.engine.interfaces import DBAPIConnection, Dialect, ExceptionContext
 from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -90,6 +91,7 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "do_connect", _connect_dialect)
+    event.listen(engine.sync_engine, "handle_error", _detect_disconnect)
     _check_connections_on_checkout(engine)
     return engine
 
@@ -119,6 +121,12 @@ def _connect_dialect(
         return dialect.connect(*arguments, **options)
     except (OSError, dialect.loaded_dbapi.Error) as error:
         raise ConnectionError(f"{type(error).__name__}: {error}") from error
+
+
+def _detect_disconnect(context: ExceptionContext) -> None:
+    """asyncpg raises `InternalClientError` between a FATAL message and the socket's EOF."""
+    if isinstance(context.original_exception.__cause__, InternalClientError):
+        context.is_disconnect = True
 
 
 def _check_connections_on_checkout(engine: AsyncEngine) -> None:
