@@ -64,6 +64,17 @@ def paginate_statement(statement: AnySelect, id_column: SQLColumnExpression[Any]
     return statement.order_by(id_column).offset(offset).limit(limit)
 
 
+async def execute_paginated_statement(
+    db_session: AsyncSession,
+    statement: AnySelect,
+    page_request: PageRequest,
+    parameters: Parameters | None = None,
+) -> tuple[list[RowValues], int | None]:
+    """Return the rows and the next offset of a `statement` that contains `paginate_statement`."""
+    page_parameters = {**(parameters or {}), **page_request.build_parameters()}
+    return page_request.split_rows(await fetch_rows(db_session, statement, page_parameters))
+
+
 async def fetch_page_rows(
     db_session: AsyncSession,
     statement: AnySelect,
@@ -73,9 +84,9 @@ async def fetch_page_rows(
     parameters: Parameters | None = None,
 ) -> tuple[list[RowValues], int | None]:
     """Return one page of `statement` and the next offset. `id_column` is the last sort key."""
-    page_parameters = {**(parameters or {}), **page_request.build_parameters()}
-    rows = await fetch_rows(db_session, paginate_statement(statement, id_column), page_parameters)
-    return page_request.split_rows(rows)
+    return await execute_paginated_statement(
+        db_session, paginate_statement(statement, id_column), page_request, parameters
+    )
 
 
 async def fetch_page(

@@ -18,7 +18,7 @@ from tongban.pagination import (
     Page,
     PageRequest,
     RowValues,
-    fetch_rows,
+    execute_paginated_statement,
     paginate_statement,
 )
 from tongban.text_search import SEARCH_PATTERN, build_search_parameters, match_indexed_substring
@@ -72,10 +72,10 @@ async def list_requests(
     if segment in ADMIN_SEGMENTS and not user.is_admin:
         raise ForbiddenError("admin_required", f"segment={segment} requires role=admin")
     statement = _select_page(user.placeholder, segment, has_query=bool(search_text))
-    parameters = user.build_parameters(
-        **build_search_parameters(search_text.lower()), **page_request.build_parameters()
+    parameters = user.build_parameters(**build_search_parameters(search_text.lower()))
+    rows, next_offset = await execute_paginated_statement(
+        db_session, statement, page_request, parameters
     )
-    rows, next_offset = page_request.split_rows(await fetch_rows(db_session, statement, parameters))
     return Page(items=[_build_summary(row) for row in rows], next_offset=next_offset)
 
 

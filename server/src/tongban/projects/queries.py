@@ -22,6 +22,7 @@ from tongban.pagination import (
     Page,
     PageRequest,
     RowValues,
+    execute_paginated_statement,
     fetch_rows,
     paginate_statement,
 )
@@ -104,12 +105,10 @@ async def list_projects(
     statement = _select_page(
         user.placeholder, filters.status, filters.sort, has_query=bool(filters.query)
     )
-    parameters = user.build_parameters(
-        today=today,
-        **build_search_parameters(filters.query),
-        **page_request.build_parameters(),
+    parameters = user.build_parameters(today=today, **build_search_parameters(filters.query))
+    rows, next_offset = await execute_paginated_statement(
+        db_session, statement, page_request, parameters
     )
-    rows, next_offset = page_request.split_rows(await fetch_rows(db_session, statement, parameters))
     return Page(items=[_build_summary(row, today) for row in rows], next_offset=next_offset)
 
 

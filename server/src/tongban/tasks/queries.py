@@ -28,6 +28,7 @@ from tongban.pagination import (
     Page,
     PageRequest,
     RowValues,
+    execute_paginated_statement,
     fetch_rows,
     paginate_statement,
 )
@@ -100,9 +101,9 @@ async def list_tasks(
     shape = build_filter_shape(user, filters)
     if user.is_admin and shape.has_query and shape.covers_all_visible_tasks:
         await disable_plan_cache(db_session)
-    parameters = build_filter_parameters(user, filters, today) | page_request.build_parameters()
-    rows, next_offset = page_request.split_rows(
-        await fetch_rows(db_session, _select_page(shape), parameters)
+    parameters = build_filter_parameters(user, filters, today)
+    rows, next_offset = await execute_paginated_statement(
+        db_session, _select_page(shape), page_request, parameters
     )
     return Page(items=[_build_summary(user, row) for row in rows], next_offset=next_offset)
 
