@@ -126,9 +126,5 @@ def _select_inbox(user: ActorPlaceholder, *, unread_only: bool) -> AnySelect:
 
 
 def _build_inbox_condition(user: ActorPlaceholder) -> ColumnElement[bool]:
-    is_recipient = Notification.user_id == user.id
-    if user.is_admin:
-        # An admin can see every record of the company, so no target has to be read.
-        return is_recipient & (Notification.company_id == user.company_id)
     # The notification of a deleted record stays, and opens the "no longer available" state.
-    return is_recipient & build_target_visibility(user).is_not(False)
+    return (Notification.user_id == user.id) & build_target_visibility(user).is_not(False)
