@@ -3,7 +3,7 @@ from collections.abc import Collection
 from datetime import date, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import and_, any_, bindparam, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.attendance.capture_time import MAX_UNFLAGGED_UPLOAD_DELAY
@@ -12,13 +12,14 @@ from tongban.attendance.enums import RecordFlag, RecordKind
 from tongban.attendance.models import AttendanceRecord
 from tongban.attendance.schemas import AttendanceRecordResponse
 from tongban.attendance.timesheets import RecordResult
+from tongban.conditions import match_any_id
 from tongban.pagination import RowValues, fetch_rows
 
 IS_UPLOAD_DELAYED = AttendanceRecord.received_at - AttendanceRecord.at > MAX_UNFLAGGED_UPLOAD_DELAY
 
 IS_REQUESTED_RECORD = and_(
     AttendanceRecord.company_id == bindparam("company_id"),
-    AttendanceRecord.user_id == any_(bindparam("user_ids")),
+    match_any_id(AttendanceRecord.user_id, "user_ids"),
     AttendanceRecord.date.between(RANGE_START, RANGE_END),
 )
 RECORDS_STATEMENT = (

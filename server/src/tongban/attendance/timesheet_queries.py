@@ -4,7 +4,7 @@ from datetime import date, datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Subquery, any_, bindparam, select
+from sqlalchemy import Subquery, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
@@ -15,6 +15,7 @@ from tongban.attendance.roster import INACTIVE_PERIODS, LEAVE_PERIODS
 from tongban.attendance.schemas import AttendanceUser
 from tongban.attendance.timesheets import Timesheet, build_timesheet_day
 from tongban.clock import get_local_date
+from tongban.conditions import match_any_id
 from tongban.pagination import AnySelect, Parameters, RowValues
 
 
@@ -64,7 +65,7 @@ async def _load_ranges_by_user_id(
 
 @cache
 def _select_periods_of_users(periods: Subquery) -> AnySelect:
-    return select(periods).where(periods.c.user_id == any_(bindparam("user_ids")))
+    return select(periods).where(match_any_id(periods.c.user_id, "user_ids"))
 
 
 def _get_employment_range(roster_row: RowValues, timezone: str) -> DateRange:
