@@ -3,6 +3,7 @@ import pytest
 from sqlalchemy import func, select
 
 from tests.support.polling import wait_until
+from tests.support.responses import get_error
 from tongban import database
 
 
@@ -39,7 +40,7 @@ async def test_request_on_a_connection_that_the_server_is_closing_gets_503(
 
     response = await member_client.get("/projects")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
 
 
 async def test_idle_connection_that_answers_its_ping_is_reused(pooled_engine, monkeypatch):

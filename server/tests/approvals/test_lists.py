@@ -106,7 +106,7 @@ async def test_search_matches_title_values_and_submitter(
 
 @pytest.mark.parametrize("text_length", [280, 9_000])
 @pytest.mark.parametrize(("role", "segment"), SEARCHED_SEGMENTS)
-async def test_search_reaches_the_end_of_a_long_text(
+async def test_search_matches_the_end_of_a_long_text(
     team, create_approval_request, role, segment, text_length
 ):
     # Distinct four-byte characters, which PostgreSQL cannot compress to fit an index entry.

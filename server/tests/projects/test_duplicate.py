@@ -3,6 +3,12 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.responses import get_json
+
+
+async def list_tasks(client, project_id):
+    return (await get_json(client, "/tasks", projectId=project_id))["items"]
+
 
 @pytest.fixture
 def duplicate_project(manager_client):
@@ -16,7 +22,7 @@ def duplicate_project(manager_client):
 @pytest.fixture
 def get_single_task(manager_client):
     async def get_single_task(project_id):
-        (item,) = (await manager_client.get(f"/tasks?projectId={project_id}")).json()["items"]
+        (item,) = await list_tasks(manager_client, project_id)
         return (await manager_client.get(f"/tasks/{item['id']}")).json()
 
     return get_single_task
@@ -73,7 +79,7 @@ async def test_each_copy_has_only_its_own_checklist(
 
     copy = await duplicate_project(project)
 
-    tasks = (await manager_client.get(f"/tasks?projectId={copy['id']}")).json()["items"]
+    tasks = await list_tasks(manager_client, copy["id"])
     assert [task["checklistItemCount"] for task in tasks] == [1, 0]
 
 
@@ -98,7 +104,7 @@ async def test_keeps_the_order_of_tasks(
 
     copy = await duplicate_project(project)
 
-    tasks = (await manager_client.get(f"/tasks?projectId={copy['id']}")).json()["items"]
+    tasks = await list_tasks(manager_client, copy["id"])
     assert [task["title"] for task in tasks] == ["First", "Second", "Third"]
 
 
@@ -110,7 +116,7 @@ async def test_assignee_gets_one_notification_for_all_copies(
 
     await duplicate_project(project)
 
-    notifications = (await member_client.get("/notifications")).json()["items"]
+    notifications = (await get_json(member_client, "/notifications"))["items"]
     assert sorted((item["kind"], item["recordCount"]) for item in notifications) == [
         ("projectMemberAdded", 1),
         ("taskAssigned", 2),

@@ -3,6 +3,7 @@ from io import BytesIO
 
 from openpyxl import load_workbook
 
+from tests.support.responses import get_error
 from tongban.provisioning import replace_database_name
 
 
@@ -75,4 +76,4 @@ async def test_export_that_cannot_connect_to_the_database_gets_503(
 
     response = await member_client.get(f"/projects/{project.id}/export")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
