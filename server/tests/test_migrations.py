@@ -5,6 +5,7 @@ import pytest
 from alembic import command
 from sqlalchemy import text
 
+from tests.support.responses import get_json
 from tongban.provisioning import build_alembic_config, create_temporary_database
 
 
@@ -57,3 +58,17 @@ async def test_requests_of_revision_0010_stay_read(
 
     (item,) = await approval_team.cc_user.list_requests("cc")
     assert item["isUnread"] is False
+
+
+@pytest.mark.parametrize("path", ["/projects", "/tasks", "/users"])
+async def test_records_of_revision_0012_are_searchable(
+    create_user, create_project, create_task, create_client, upgrade_from_revision, path
+):
+    admin = await create_user(name="高峰", role="admin")
+    await create_project(manager=admin, name="高峰论坛")
+    await create_task(assignee=admin, title="筹备高峰论坛")
+
+    await upgrade_from_revision("0012")
+
+    page = await get_json(await create_client(admin), path, query="高峰")
+    assert len(page["items"]) == 1

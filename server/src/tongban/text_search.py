@@ -5,6 +5,7 @@ from sqlalchemy import (
     Index,
     SQLColumnExpression,
     Text,
+    TextClause,
     and_,
     bindparam,
     cast,
@@ -38,13 +39,21 @@ def build_search_parameters(search_text: str) -> dict[str, object]:
     return {"search_text": search_text, "search_pattern": build_substring_pattern(search_text)}
 
 
-def build_ngram_index(table_name: str, column_name: str) -> Index:
+def build_ngram_index(table_name: str, column_name: str, where: TextClause | None = None) -> Index:
     """Index each one or two characters. Trigrams cannot serve most Chinese words and names."""
     return Index(
         f"ix_{table_name}_{column_name}_short_ngrams",
-        text(f"extract_short_ngrams({column_name})"),
+        text(f"extract_ngram_keys({column_name})"),
         postgresql_using="gin",
+        postgresql_where=where,
     )
+
+
+def match_ngrams(column: InstrumentedAttribute[str | None]) -> ColumnElement[bool]:
+    """Match the rows that have every n-gram of `SEARCH_TEXT`, in any order."""
+    # The cast applies the collation of `column`, which determines the lower case.
+    search_keys = func.extract_search_keys(cast(SEARCH_TEXT, column.type))
+    return func.extract_ngram_keys(column).bool_op("@>")(search_keys)
 
 
 def match_indexed_substring(*columns: InstrumentedAttribute[str]) -> ColumnElement[bool]:
@@ -54,8 +63,9 @@ def match_indexed_substring(*columns: InstrumentedAttribute[str]) -> ColumnEleme
     and PostgreSQL extracts no n-grams from the matching rows.
     """
     return and_(
-        or_(*(column.ilike(SEARCH_PATTERN) for column in columns)),
-        or_(*(_match_ngrams(column) for column in columns)),
+        # ILIKE converts the case of both operands, so a match is first tried with LIKE.
+        or_(*(column.like(SEARCH_PATTERN) | column.ilike(SEARCH_PATTERN) for column in columns)),
+        or_(*(match_ngrams(column) for column in columns)),
     )
 
 
@@ -66,9 +76,3 @@ async def disable_plan_cache(db_session: AsyncSession) -> None:
     cached plan suits both.
     """
     await db_session.execute(CUSTOM_PLAN_STATEMENT)
-
-
-def _match_ngrams(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
-    # The cast applies the collation of `column`, which determines the lower case.
-    search_ngrams = func.extract_short_ngrams(cast(SEARCH_TEXT, column.type))
-    return func.extract_short_ngrams(column).bool_op("@>")(search_ngrams)

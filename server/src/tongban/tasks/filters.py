@@ -17,7 +17,6 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import array
 
 from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.conditions import build_literal, match_any_row
@@ -32,7 +31,7 @@ from tongban.tasks.models import (
     build_overdue_condition,
 )
 from tongban.tasks.visibility import build_member_scopes, build_task_visibility
-from tongban.text_search import SEARCH_PATTERN, SEARCH_TEXT, build_search_parameters
+from tongban.text_search import SEARCH_PATTERN, SEARCH_TEXT, build_search_parameters, match_ngrams
 
 TRIGRAM_LENGTH = 3
 
@@ -219,8 +218,5 @@ def _match_short_query() -> ColumnElement[bool]:
     The first condition only saves extracting n-grams from each scanned row. As a LIKE, it would
     count that frequency twice, and could start a scan of the whole trigram index.
     """
-    ngram = func.lower(SEARCH_TEXT)
-    return and_(
-        func.strpos(func.lower(Task.title), ngram) != 0,
-        func.extract_short_ngrams(Task.title).bool_op("@>")(array([ngram])),
-    )
+    has_substring = func.strpos(func.lower(Task.title), func.lower(SEARCH_TEXT)) != 0
+    return and_(has_substring, match_ngrams(Task.title))
