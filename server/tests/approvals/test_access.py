@@ -46,6 +46,12 @@ async def test_other_company_lists_are_empty(team, other_admin, deactivate_user)
     assert set((await other_admin.get_json("/templates/counts")).values()) == {0}
 
 
+@pytest.mark.usefixtures("pending_request")
+@pytest.mark.parametrize("query", ["client visit", "chen j"])
+async def test_other_company_finds_no_pending_request(other_admin, query):
+    assert await other_admin.list_requests("allPending", query=query) == []
+
+
 async def test_other_company_cannot_use_template(
     team, create_approval_template, other_admin, count_rows
 ):

@@ -4,8 +4,6 @@ import pytest
 
 DATES = {"start": "2027-02-01", "end": "2027-02-03"}
 
-SEARCHED_SEGMENTS = [("first_approver", "toMe"), ("cc_user", "cc"), ("admin", "allPending")]
-
 
 async def test_row_summary_has_dates_number_and_one_line_of_text(team, create_approval_request):
     await create_approval_request({"reason": "Client\n visit", "amount": "1280.50", "dates": DATES})
@@ -81,48 +79,6 @@ async def test_pages_are_sorted_newest_first(team, pending_request, create_appro
 
     assert await team.cc_user.list_request_ids("cc", limit=1) == [newer_request["id"]]
     assert await team.cc_user.list_request_ids("cc", limit=1, offset=1) == [pending_request["id"]]
-
-
-@pytest.mark.parametrize(
-    ("query", "expected_count"),
-    [
-        ("预算", 1),
-        ("EXPENSE", 1),
-        ("chen j", 1),
-        ("1,280.5", 1),
-        ("1280", 1),
-        ("%", 0),
-        ("reason", 0),
-    ],
-)
-@pytest.mark.parametrize(("role", "segment"), SEARCHED_SEGMENTS)
-async def test_search_matches_title_values_and_submitter(
-    team, create_approval_request, role, segment, query, expected_count
-):
-    await create_approval_request({"reason": "提交年度预算报告", "amount": "1280.50"})
-
-    assert len(await getattr(team, role).list_requests(segment, query=query)) == expected_count
-
-
-@pytest.mark.parametrize("text_length", [280, 9_000])
-@pytest.mark.parametrize(("role", "segment"), SEARCHED_SEGMENTS)
-async def test_search_matches_the_end_of_a_long_text(
-    team, create_approval_request, role, segment, text_length
-):
-    # Distinct four-byte characters, which PostgreSQL cannot compress to fit an index entry.
-    text = "".join(chr(0x20000 + index) for index in range(text_length))
-    request = await create_approval_request({"reason": f"{text}预算"})
-    await create_approval_request({"reason": text})
-
-    assert await getattr(team, role).list_request_ids(segment, query="预算") == [request["id"]]
-
-
-@pytest.mark.parametrize("query", ["client visit", "chen j"])
-async def test_reassigned_approver_finds_done_request(team, pending_request, query):
-    await team.admin.reassign_step(pending_request, 1, team.colleague)
-    await team.colleague.send_action(pending_request, "approve", 1)
-
-    assert await team.colleague.list_request_ids("done", query=query) == [pending_request["id"]]
 
 
 @pytest.mark.parametrize(

@@ -1,17 +1,18 @@
-"""The request lists. Each selects its page's ids from one index, and reads only those requests."""
+"""The request lists. Each selects its page's ids first, and reads only those requests."""
 
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, or_, select
+from sqlalchemy import Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from tongban.accounts.actor import Actor, ActorPlaceholder, AnyActor
+from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.accounts.models import User
-from tongban.approvals.models import ApprovalRequest, ReadReceipt, RequestParticipant, RequestStep
+from tongban.approvals.models import ApprovalRequest, ReadReceipt
 from tongban.approvals.schemas import RequestSegment, RequestSummary
-from tongban.conditions import match_any_row
+from tongban.approvals.search import select_matching_ids
+from tongban.approvals.segments import ADMIN_SEGMENTS, select_segment_ids
 from tongban.errors import ForbiddenError
 from tongban.pagination import (
     AnySelect,
@@ -21,10 +22,7 @@ from tongban.pagination import (
     execute_paginated_statement,
     paginate_statement,
 )
-from tongban.text_search import SEARCH_PATTERN, build_search_parameters, match_indexed_substring
-
-ADMIN_SEGMENTS = (RequestSegment.ALL_PENDING, RequestSegment.BLOCKED)
-PARTICIPANT_SEGMENTS = (RequestSegment.CC, RequestSegment.DONE)
+from tongban.text_search import build_search_parameters
 
 HEADER_COLUMNS = (
     ApprovalRequest.id,
@@ -71,31 +69,21 @@ async def list_requests(
 ) -> Page[RequestSummary]:
     if segment in ADMIN_SEGMENTS and not user.is_admin:
         raise ForbiddenError("admin_required", f"segment={segment} requires role=admin")
-    statement = _select_page(user.placeholder, segment, has_query=bool(search_text))
     parameters = user.build_parameters(**build_search_parameters(search_text.lower()))
+    if search_text:
+        ids = await select_matching_ids(db_session, user.placeholder, segment, parameters)
+    else:
+        ids = select_segment_ids(user.placeholder, segment)
     rows, next_offset = await execute_paginated_statement(
-        db_session, statement, page_request, parameters
+        db_session, _select_page(user.placeholder, ids), page_request, parameters
     )
     return Page(items=[_build_summary(row) for row in rows], next_offset=next_offset)
 
 
-def select_blocked_request_ids(user: AnyActor) -> Select[UUID]:
-    """Select the requests that have a pending step with a deactivated approver."""
-    deactivated_ids = select(User.id).where(User.company_id == user.company_id, ~User.active)
-    return (
-        select(RequestStep.request_id)
-        .where(match_any_row(RequestStep.approver_id, deactivated_ids), RequestStep.is_pending)
-        .distinct()
-    )
-
-
 @cache
-def _select_page(user: ActorPlaceholder, segment: RequestSegment, *, has_query: bool) -> AnySelect:
-    ids = _select_segment_ids(user, segment).correlate(None)
+def _select_page(user: ActorPlaceholder, ids: Select[UUID]) -> AnySelect:
     (id_column,) = ids.selected_columns
-    if has_query:
-        ids = ids.where(_build_search_condition(user, segment, id_column))
-    page_ids = func.array(paginate_statement(ids, id_column).scalar_subquery())
+    page_ids = func.array(paginate_statement(ids.correlate(None), id_column).scalar_subquery())
     page = func.unnest(page_ids).table_valued("id", with_ordinality="position").render_derived()
 
     own_receipt = (
@@ -109,49 +97,6 @@ def _select_page(user: ActorPlaceholder, segment: RequestSegment, *, has_query: 
         .join(page, page.c.id == ApprovalRequest.id)
         .where(ApprovalRequest.company_id == user.company_id)
         .order_by(page.c.position)
-    )
-
-
-def _select_segment_ids(user: ActorPlaceholder, segment: RequestSegment) -> Select[UUID]:
-    request_ids = select(ApprovalRequest.id)
-    participated_ids = select(RequestParticipant.request_id).filter_by(user_id=user.id)
-    match segment:
-        case RequestSegment.TO_ME:
-            statement = request_ids.where(ApprovalRequest.current_approver_id == user.id)
-            return statement.order_by(ApprovalRequest.updated_at.desc())
-        case RequestSegment.SUBMITTED:
-            statement = request_ids.where(ApprovalRequest.submitter_id == user.id)
-            return statement.order_by(ApprovalRequest.created_at.desc())
-        case RequestSegment.CC:
-            statement = participated_ids.where(RequestParticipant.cc_position.is_not(None))
-            return statement.order_by(RequestParticipant.submitted_at.desc())
-        case RequestSegment.DONE:
-            statement = participated_ids.where(RequestParticipant.done_at.is_not(None))
-            return statement.order_by(RequestParticipant.done_at.desc())
-        case RequestSegment.ALL_PENDING:
-            statement = request_ids.where(
-                ApprovalRequest.company_id == user.company_id,
-                ApprovalRequest.current_approver_id.is_not(None),
-            )
-            return statement.order_by(ApprovalRequest.updated_at)
-        case RequestSegment.BLOCKED:
-            is_blocked = match_any_row(ApprovalRequest.id, select_blocked_request_ids(user))
-            return _select_segment_ids(user, RequestSegment.ALL_PENDING).where(is_blocked)
-
-
-def _build_search_condition(
-    user: ActorPlaceholder, segment: RequestSegment, id_column: SQLColumnExpression[UUID]
-) -> ColumnElement[bool]:
-    """Match the columns that the segment's index includes. Only a long text needs its row."""
-    model = RequestParticipant if segment in PARTICIPANT_SEGMENTS else ApprovalRequest
-    request = aliased(ApprovalRequest)
-    full_text = select(request.search_text).where(request.id == id_column).scalar_subquery()
-    matching_user_ids = select(User.id).where(
-        User.company_id == user.company_id, match_indexed_substring(User.name)
-    )
-    return or_(
-        func.coalesce(model.short_search_text, full_text).like(SEARCH_PATTERN),
-        model.submitter_id.in_(matching_user_ids),
     )
 
 

@@ -16,7 +16,9 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tongban.database import Base, CompanyId, PrimaryKey, build_enum_type
+from tongban.text_search import build_ngram_index
 
+IS_PENDING_SQL = "current_approver_id IS NOT NULL"
 # A list segment whose index includes these columns is searched in that index alone.
 SEARCH_COLUMN_NAMES = ["submitter_id", "short_search_text"]
 
@@ -160,7 +162,7 @@ class ApprovalRequest(Base):
             "current_approver_id",
             text("updated_at DESC"),
             "id",
-            postgresql_where=text("current_approver_id IS NOT NULL"),
+            postgresql_where=text(IS_PENDING_SQL),
         ),
         Index(
             "ix_approval_requests_pending",
@@ -168,8 +170,20 @@ class ApprovalRequest(Base):
             "updated_at",
             "id",
             postgresql_include=SEARCH_COLUMN_NAMES,
-            postgresql_where=text("current_approver_id IS NOT NULL"),
+            postgresql_where=text(IS_PENDING_SQL),
         ),
+        Index(
+            "ix_approval_requests_pending_submitter",
+            "submitter_id",
+            postgresql_include=["company_id", "updated_at", "id"],
+            postgresql_where=text(IS_PENDING_SQL),
+        ),
+        Index(
+            "ix_approval_requests_pending_long_text",
+            "company_id",
+            postgresql_where=text(f"{IS_PENDING_SQL} AND short_search_text IS NULL"),
+        ),
+        build_ngram_index("approval_requests", "short_search_text", where=text(IS_PENDING_SQL)),
         Index("ix_approval_requests_submitted", "submitter_id", text("created_at DESC"), "id"),
         Index(None, "company_id", "leave_end", postgresql_where=text("leave_end IS NOT NULL")),
         Index(None, "submitter_id", "leave_end", postgresql_where=text("leave_end IS NOT NULL")),

@@ -5,9 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tongban.accounts.actor import Actor
 from tongban.accounts.models import User
-from tongban.approvals.lists import select_blocked_request_ids
 from tongban.approvals.models import ApprovalRequest, ApprovalTemplate, TemplateStep
 from tongban.approvals.people import get_people_by_id
+from tongban.approvals.segments import select_blocked_request_ids
 from tongban.approvals.template_schemas import (
     Approver,
     TemplateCounts,
