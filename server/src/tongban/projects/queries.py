@@ -71,10 +71,13 @@ def _build_summary_statement() -> AnySelect:
         select(
             func.count().label("task_count"),
             func.count().filter(Task.status == TaskStatus.DONE).label("done_count"),
-            func.count().filter(build_overdue_condition(TODAY)).label("overdue_count"),
         )
         .where(Task.project_id == Project.id)
         .lateral()
+    )
+    # The condition on `completed_at` is implied. It narrows the scan of `ix_tasks_project_listing`.
+    overdue_count = select(func.count()).where(
+        Task.project_id == Project.id, Task.completed_at.is_(None), build_overdue_condition(TODAY)
     )
     return select(
         Project.id,
@@ -86,6 +89,7 @@ def _build_summary_statement() -> AnySelect:
         func.to_json(func.array(other_members), type_=JSON).label("other_members"),
         select(func.count()).where(ProjectMember.project_id == Project.id).label("member_count"),
         task_counts,
+        overdue_count.label("overdue_count"),
     ).join_from(Project, task_counts, true())
 
 

@@ -73,7 +73,8 @@ class Task(Base):
         CheckConstraint(
             "(status = 'done') = (completed_at IS NOT NULL)", name="completed_at_matches_status"
         ),
-        Index(None, "project_id", "status", "due_date"),
+        # Stores each repeated key once, so that a count reads few pages.
+        Index(None, "project_id", "status"),
         # A project's rows are scattered over the table. This index alone suffices to sort, count
         # and search them.
         Index(
