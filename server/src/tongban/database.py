@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 
 from asyncpg import InternalClientError
 from pydantic.alias_generators import to_snake
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection, Dialect, ExceptionContext
 from sqlalchemy.exc import InvalidatePoolError
@@ -28,12 +29,14 @@ CONNECT_TIMEOUT_SECONDS = 10
 MAX_IDLE_SECONDS_WITHOUT_PING = 1
 # Above the number of distinct statements in the server; the default is 100.
 PREPARED_STATEMENT_CACHE_SIZE = 500
-PLANNER_SETTINGS = {
+CONNECTION_SETTINGS = {
     # JIT compilation and starting a parallel worker both take longer than a typical statement.
     "jit": "off",
     "max_parallel_workers_per_gather": "0",
     # The default of 4 models a rotating disk, and prefers a table scan to a few index lookups.
     "random_page_cost": "1.1",
+    # Each text search scans the index entries that are not yet merged. The default is 4MB.
+    "gin_pending_list_limit": "1MB",
 }
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -82,11 +85,12 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine
             "dsn": build_dsn(database_url),
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
-            "server_settings": PLANNER_SETTINGS,
+            "server_settings": CONNECTION_SETTINGS,
         },
         pool_size=pool_size,
         max_overflow=pool_size,
         pool_use_lifo=True,
+        json_deserializer=from_json,
         # Bound parameters include password hashes and codes, which must not reach the logs.
         hide_parameters=True,
     )
