@@ -60,15 +60,16 @@ async def test_requests_of_revision_0010_stay_read(
     assert item["isUnread"] is False
 
 
+@pytest.mark.parametrize("query", ["高峰", "expo"])
 @pytest.mark.parametrize("path", ["/projects", "/tasks", "/users"])
 async def test_records_of_revision_0012_are_searchable(
-    create_user, create_project, create_task, create_client, upgrade_from_revision, path
+    create_user, create_project, create_task, create_client, upgrade_from_revision, path, query
 ):
-    admin = await create_user(name="高峰", role="admin")
-    await create_project(manager=admin, name="高峰论坛")
-    await create_task(assignee=admin, title="筹备高峰论坛")
+    admin = await create_user(name="高峰 (Export)", role="admin")
+    await create_project(manager=admin, name="Expo 高峰论坛")
+    await create_task(assignee=admin, title="筹备 Expo 高峰论坛")
 
     await upgrade_from_revision("0012")
 
-    page = await get_json(await create_client(admin), path, query="高峰")
+    page = await get_json(await create_client(admin), path, query=query)
     assert len(page["items"]) == 1

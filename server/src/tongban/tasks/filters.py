@@ -79,7 +79,6 @@ class FilterShape(NamedTuple):
     has_assignee: bool = False
     has_query: bool = False
     has_trigram: bool = False
-    has_cased_letter: bool = False
 
     @property
     def covers_all_visible_tasks(self) -> bool:
@@ -93,6 +92,12 @@ IS_OUTSIDE_ARCHIVED_PROJECT = (
     .correlate(Task)
     .scalar_subquery()
     .is_not(False)
+)
+
+# Unlike LIKE, this avoids the title indexes, whose cost grows with the company. The subquery
+# converts the text once, instead of for each row.
+CONTAINS_SEARCH_TEXT = (
+    func.strpos(Task.search_title, select(func.lower(SEARCH_TEXT)).scalar_subquery()) != 0
 )
 
 PRIORITY_RANK = func.array_position(literal_column(PRIORITY_ORDER_SQL), Task.priority)
@@ -128,7 +133,6 @@ def build_filter_shape(user: Actor, filters: TaskFilters) -> FilterShape:
         has_assignee=filters.assignee_id is not None,
         has_query=bool(filters.query),
         has_trigram=len(filters.query) >= TRIGRAM_LENGTH,
-        has_cased_letter=filters.query.lower() != filters.query.upper(),
     )
 
 
@@ -193,30 +197,17 @@ def _build_due_condition(due: DueFilter) -> ColumnElement[bool]:
 
 
 def _build_search_condition(shape: FilterShape) -> ColumnElement[bool]:
-    if shape.user.is_admin and shape.covers_all_visible_tasks:
-        if not shape.has_trigram:
-            return _match_short_query()
-        if shape.has_cased_letter:
-            return Task.title.ilike(SEARCH_PATTERN)
-        # Chinese text has no case, and ILIKE spends most of its time converting each title.
-        return Task.title.like(SEARCH_PATTERN)
-    # Equivalent to ILIKE, but avoids the title indexes, whose cost grows with the company.
-    has_substring = func.lower(Task.title).like(func.lower(SEARCH_PATTERN))
     if not shape.covers_all_visible_tasks:
-        return has_substring
-    # Without an OR, a member's projects are searched in `ix_tasks_project_listing` alone.
-    matching_ids = [
-        select(Task.id).where(scope, has_substring).correlate(None)
-        for scope in build_member_scopes(shape.user)
-    ]
-    return match_any_row(Task.id, union_all(*matching_ids))
-
-
-def _match_short_query() -> ColumnElement[bool]:
-    """Match a `SEARCH_TEXT` that is a single n-gram, whose frequency PostgreSQL knows.
-
-    The first condition only saves extracting n-grams from each scanned row. As a LIKE, it would
-    count that frequency twice, and could start a scan of the whole trigram index.
-    """
-    has_substring = func.strpos(func.lower(Task.title), func.lower(SEARCH_TEXT)) != 0
-    return and_(has_substring, match_ngrams(Task.title))
+        return CONTAINS_SEARCH_TEXT
+    if not shape.user.is_admin:
+        # Without an OR, a member's projects are searched in `ix_tasks_project_listing` alone.
+        matching_ids = [
+            select(Task.id).where(scope, CONTAINS_SEARCH_TEXT).correlate(None)
+            for scope in build_member_scopes(shape.user)
+        ]
+        return match_any_row(Task.id, union_all(*matching_ids))
+    if shape.has_trigram:
+        return Task.search_title.like(func.lower(SEARCH_PATTERN))
+    # The first condition only saves extracting n-grams from each scanned row. As a LIKE, it would
+    # count the text's frequency twice, and could start a scan of the whole trigram index.
+    return and_(CONTAINS_SEARCH_TEXT, match_ngrams(Task.title))

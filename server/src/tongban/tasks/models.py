@@ -84,7 +84,7 @@ class Task(Base):
             "due_date",
             postgresql_include=[
                 *("id", "company_id", "assignee_id", "creator_id", "sequence_number"),
-                *("created_at", "status", "priority", "title"),
+                *("created_at", "status", "priority", "search_title"),
             ],
         ),
         *(
@@ -106,9 +106,9 @@ class Task(Base):
         ),
         Index(
             "ix_tasks_title_trigrams",
-            "title",
+            "search_title",
             postgresql_using="gin",
-            postgresql_ops={"title": "gin_trgm_ops"},
+            postgresql_ops={"search_title": "gin_trgm_ops"},
         ),
         build_ngram_index("tasks", "title"),
     )
@@ -119,6 +119,8 @@ class Task(Base):
     # Insertion order, which `created_at` does not give for the tasks of one bulk call.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     title: Mapped[str]
+    # Converting the case of each row would take most of a search's time.
+    search_title: Mapped[str] = mapped_column(Computed("lower(title)", persisted=True))
     description: Mapped[str] = mapped_column(server_default="")
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
