@@ -11,7 +11,7 @@ def upgrade() -> None:
     drop_search_indexes()
     lower_title = sa.Computed("lower(title)", persisted=True)
     op.add_column("tasks", sa.Column("search_title", sa.Text(), lower_title, nullable=False))
-    create_search_indexes("search_title")
+    create_search_indexes("search_title", sequence_included_columns=["id", "search_title"])
     move_statistics_target(source_column_name="title", target_column_name="search_title")
 
 
@@ -19,10 +19,16 @@ def downgrade() -> None:
     drop_search_indexes()
     move_statistics_target(source_column_name="search_title", target_column_name="title")
     op.drop_column("tasks", "search_title")
-    create_search_indexes("title")
+    create_search_indexes("title", sequence_included_columns=[])
 
 
-def create_search_indexes(column_name: str) -> None:
+def create_search_indexes(column_name: str, sequence_included_columns: list[str]) -> None:
+    op.create_index(
+        op.f("ix_tasks_company_id_sequence_number"),
+        "tasks",
+        ["company_id", "sequence_number"],
+        postgresql_include=sequence_included_columns,
+    )
     op.create_index(
         "ix_tasks_project_listing",
         "tasks",
@@ -42,6 +48,7 @@ def create_search_indexes(column_name: str) -> None:
 
 
 def drop_search_indexes() -> None:
+    op.drop_index(op.f("ix_tasks_company_id_sequence_number"))
     op.drop_index("ix_tasks_project_listing")
     op.drop_index("ix_tasks_title_trigrams")
 

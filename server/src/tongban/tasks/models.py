@@ -95,7 +95,7 @@ class Task(Base):
             Index(f"ix_tasks_personal_{name}", name, postgresql_where=text("project_id IS NULL"))
             for name in ("assignee_id", "creator_id")
         ),
-        Index(None, "company_id", "sequence_number"),
+        Index(None, "company_id", "sequence_number", postgresql_include=["id", "search_title"]),
         Index(
             "ix_tasks_default_order",
             "company_id",
