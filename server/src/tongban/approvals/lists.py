@@ -11,7 +11,7 @@ from tongban.accounts.actor import Actor, ActorPlaceholder
 from tongban.accounts.models import User
 from tongban.approvals.models import ApprovalRequest, ReadReceipt
 from tongban.approvals.schemas import RequestSegment, RequestSummary
-from tongban.approvals.search import select_matching_ids
+from tongban.approvals.search import choose_search_statement
 from tongban.approvals.segments import ADMIN_SEGMENTS, select_segment_ids
 from tongban.errors import ForbiddenError
 from tongban.pagination import (
@@ -71,7 +71,7 @@ async def list_requests(
         raise ForbiddenError("admin_required", f"segment={segment} requires role=admin")
     parameters = user.build_parameters(**build_search_parameters(search_text.lower()))
     if search_text:
-        ids = await select_matching_ids(db_session, user.placeholder, segment, parameters)
+        ids = await choose_search_statement(db_session, user.placeholder, segment, parameters)
     else:
         ids = select_segment_ids(user.placeholder, segment)
     rows, next_offset = await execute_paginated_statement(
@@ -82,6 +82,7 @@ async def list_requests(
 
 @cache
 def _select_page(user: ActorPlaceholder, ids: Select[UUID]) -> AnySelect:
+    """`ids` must be a cached statement, because its identity is part of the cache key."""
     (id_column,) = ids.selected_columns
     page_ids = func.array(paginate_statement(ids.correlate(None), id_column).scalar_subquery())
     page = func.unnest(page_ids).table_valued("id", with_ordinality="position").render_derived()
