@@ -70,5 +70,5 @@ def replace_ngram_indexes(function_name: str) -> None:
         expression = sa.text(f"{function_name}({column_name})")
         op.drop_index(index_name)
         op.create_index(index_name, table_name, [expression], postgresql_using="gin")
-        # The planner's n-gram frequencies are dropped with the index.
-        op.execute(f"ANALYZE {table_name}")
+    # The planner's n-gram frequencies are dropped with each index.
+    op.execute("ANALYZE users, projects, tasks")
